@@ -1,0 +1,10 @@
+export { abs, divide, parseAmount, sum, toDecimal, toMinor } from './amount';
+export type { AmountProblem, Rounding } from './amount';
+export * from './assets';
+export * from './conversion';
+export * from './digits';
+export * from './fees';
+export * from './format';
+export * from './lending';
+export * from './separators';
+export * from './typed-amount';
