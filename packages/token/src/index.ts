@@ -1,0 +1,1 @@
+export { connectOperator, type Backing } from './operator';
