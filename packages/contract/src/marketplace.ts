@@ -1,1 +1,3 @@
-export {};
+export * from './market-catalogue';
+export * from './market-offers';
+export * from './offer-fields';
