@@ -1,0 +1,5 @@
+export * from './costs';
+export * from './credit';
+export * from './savings';
+export * from './units';
+export * from './wording';
