@@ -1,4 +1,4 @@
-import { periodRate, roundHalfUp, type Pence, type Percent } from './units';
+import { periodRate, roundHalfUp, roundRate, type Pence, type Percent } from './units';
 
 /** A run of equal monthly payments. */
 export interface Payments {
@@ -105,6 +105,10 @@ export function solveAprc(received: Pence, schedule: readonly Payments[]): Perce
   }
   return low;
 }
+
+/** The APR or APRC as it is quoted, to one decimal. */
+export const aprcOf = (received: Pence, schedule: readonly Payments[]) =>
+  roundRate(solveAprc(received, schedule), 1);
 
 export interface LoanExample {
   amount: Pence;

@@ -1,0 +1,155 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import {
+  MAX_SHEET_ROWS,
+  OFFER_FIELDS,
+  type OfferCells,
+  type OfferField,
+  type OfferFields,
+} from '@florin/contract';
+import { CsvError, parse } from 'csv-parse';
+import { err, ok, type Result } from 'neverthrow';
+import { BYTE_ORDER_MARK, csvLines, unguardText } from '#lib/csv';
+import { holdsFigure, squash, type CellStyle } from './cells';
+import { cellText } from './offer-cells';
+
+export interface SheetRow {
+  row: number;
+  cells: OfferCells;
+  /** The first value that stands under no heading, which means that the row has slipped. */
+  stray: string | undefined;
+}
+
+export interface Sheet {
+  rows: SheetRow[];
+  ignoredColumns: string[];
+  style: CellStyle;
+}
+
+export interface SheetFault {
+  code: 'invalid_file' | 'too_large';
+  detail: string;
+}
+
+interface Header {
+  delimiter: string;
+  row: number;
+  names: string[];
+  fields: (OfferField | undefined)[];
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_BYTES = 64 * 1024;
+const HEADER_WITHIN_ROWS = 50;
+const MAX_ROWS_WITH_EMPTY = 5 * MAX_SHEET_ROWS;
+const TOTALS_ROW = /^\s*(grand |sub-?)?totals?:?\s*$/i;
+
+const FIELD_BY_HEADING = new Map(OFFER_FIELDS.map(field => [squash(field), field]));
+const fieldOfHeading = (name: string) => FIELD_BY_HEADING.get(squash(name.replace(/\(.*\)/, '')));
+
+const invalid = (detail: string) => err<never, SheetFault>({ code: 'invalid_file', detail });
+const filled = (cell: string | undefined) => Boolean(cell?.trim());
+
+/** Other calls are served between chunks, so a large sheet holds nobody up. */
+async function* chunksOf(bytes: Buffer) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+    await setImmediate();
+  }
+}
+
+const recordsOf = (bytes: Buffer, delimiter: string, to?: number): AsyncIterable<string[]> =>
+  Readable.from(chunksOf(bytes)).pipe(
+    parse({
+      delimiter,
+      to,
+      bom: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      max_record_size: CHUNK_BYTES,
+      // A wrong delimiter can upset the quotes, which must not end the search for the header.
+      skip_records_with_error: to !== undefined,
+    }),
+  );
+
+/** The header is the row, and the delimiter the one, that names the most of our columns. */
+async function findHeader(bytes: Buffer) {
+  let best: Header | undefined;
+  const known = (header?: Header) => header?.fields.filter(Boolean).length ?? 1;
+  for (const delimiter of DELIMITERS) {
+    let row = 0;
+    const start = bytes.subarray(0, CHUNK_BYTES);
+    for await (const names of recordsOf(start, delimiter, HEADER_WITHIN_ROWS)) {
+      const header = { delimiter, row: (row += 1), names, fields: names.map(fieldOfHeading) };
+      if (known(header) > known(best)) best = header;
+    }
+  }
+  return best;
+}
+
+export async function readSheet(bytes: Buffer): Promise<Result<Sheet, SheetFault>> {
+  const header = await findHeader(bytes);
+  if (!header) {
+    return invalid(
+      'No header row was found. The file must be saved as “CSV UTF-8”, with columns such as code and title, as in an export.',
+    );
+  }
+  if (!header.fields.includes('code')) {
+    return invalid(`Row ${header.row} has no code column, which says which offer each row is.`);
+  }
+  const repeated = header.fields.find((field, at) => field && header.fields.indexOf(field) < at);
+  if (repeated) return invalid(`Row ${header.row} has two ${repeated} columns. Remove one.`);
+
+  return (await readRows(bytes, header)).map(rows => ({
+    rows,
+    ignoredColumns: header.names.filter((name, at) => filled(name) && !header.fields[at]),
+    style: { decimalComma: rows.some(hasDecimalComma) },
+  }));
+}
+
+async function readRows(bytes: Buffer, header: Header): Promise<Result<SheetRow[], SheetFault>> {
+  const rows: SheetRow[] = [];
+  let row = 0;
+  try {
+    for await (const record of recordsOf(bytes, header.delimiter)) {
+      row += 1;
+      const cells = row > header.row ? cellsOf(record, header) : {};
+      if (holdsOffer(cells)) {
+        rows.push({ row, cells, stray: record.slice(header.names.length).find(filled) });
+      }
+      if (rows.length > MAX_SHEET_ROWS || row > MAX_ROWS_WITH_EMPTY) {
+        const detail = `A sheet holds at most ${MAX_SHEET_ROWS.toLocaleString('en-GB')} rows.`;
+        return err({ code: 'too_large', detail });
+      }
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    return invalid(`A quotation mark (") is opened and never closed, at or before line ${error.lines}.`);
+  }
+  return ok(rows);
+}
+
+function cellsOf(record: string[], { fields }: Header) {
+  const cells: OfferCells = {};
+  fields.forEach((field, at) => {
+    if (field) cells[field] = unguardText(record[at] ?? '');
+  });
+  return cells;
+}
+
+function holdsOffer(cells: OfferCells) {
+  const first = Object.values(cells).find(filled);
+  const isTotals = TOTALS_ROW.test(first ?? '') && !filled(cells.category);
+  return first !== undefined && !isTotals;
+}
+
+const FIGURE_FIELDS = OFFER_FIELDS.filter(holdsFigure);
+
+const hasDecimalComma = ({ cells }: SheetRow) =>
+  FIGURE_FIELDS.some(field => /,\d\d?(?!\d)/.test(cells[field] ?? ''));
+
+export const writeSheet = (offers: readonly OfferFields[]) =>
+  BYTE_ORDER_MARK +
+  csvLines([OFFER_FIELDS, ...offers.map(offer => OFFER_FIELDS.map(field => cellText(offer[field])))]);
