@@ -1,0 +1,40 @@
+import type { BankDetails } from '@florin/banking';
+import type { Rail } from '@florin/contract';
+import type { FiatAsset } from '@florin/money';
+
+export type Payee = BankDetails & { name: string };
+
+export type NameCheck =
+  { result: 'match' | 'no_match' | 'unavailable' } | { result: 'close_match'; name: string };
+
+export interface RailPayment {
+  /** Travels with the payment, and comes back on the bank's statement. */
+  endToEndId: string;
+  rail: Rail;
+  payee: Payee;
+  payerName: string;
+  amount: bigint;
+  currency: FiatAsset;
+  reference: string;
+}
+
+export interface RailBatch {
+  id: string;
+  createdAt: Date;
+  payments: RailPayment[];
+}
+
+/** How a payment stands at the bank. A reason is an ISO 20022 return code. */
+export interface RailNews {
+  outcome?: { kind: 'settled' } | { kind: 'refused' | 'returned'; reason: string };
+  /** When there will be more to tell. */
+  askAgainAt?: Date;
+}
+
+export interface BankRail {
+  checkName(payee: Payee): Promise<NameCheck>;
+  /** Hands payments over. After a crash the same batch, with the same ids, is handed over again. */
+  submit(batch: RailBatch): Promise<void>;
+  /** Absent on a rail whose news arrives only as statements. */
+  enquire?(payee: Payee, submittedAt: Date, now: Date): Promise<RailNews>;
+}
