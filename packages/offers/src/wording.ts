@@ -29,7 +29,12 @@ export const NOTICES = {
     'Figures are illustrations, before tax, and assume that variable rates stay as they are. The partner decides whether to accept you, and on what terms.',
 };
 
-export const creditBrokerNotice = (operator: { legalName: string; address: string }) =>
+export interface Operator {
+  legalName: string;
+  address: string;
+}
+
+export const creditBrokerNotice = (operator: Operator) =>
   `For loans and mortgages listed here, Florin is a credit broker, not the lender. Florin is run by ${operator.legalName}, ${operator.address}.`;
 
 export const PROTECTION = {
@@ -40,16 +45,17 @@ export const PROTECTION = {
   unprotected: 'Not protected by the FSCS.',
 };
 
-export interface Example {
+interface Example {
   amount: Pence;
   months: number;
   apr: Percent;
+  monthlyPayment: Pence;
   total: Pence;
 }
 
-export const loanExampleText = ({ amount, months, apr, total }: Example, payment: Pence) =>
+export const loanExampleText = ({ amount, months, apr, monthlyPayment, total }: Example) =>
   `Borrow ${roundPounds(amount)} over ${months} months at ${rateText(apr, 1)}% a year (fixed), with no fees. ` +
-  `Representative ${rateText(apr, 1)}% APR. ${months} monthly payments of ${pounds(payment)}. ` +
+  `Representative ${rateText(apr, 1)}% APR. ${months} monthly payments of ${pounds(monthlyPayment)}. ` +
   `Total amount payable ${pounds(total)}.`;
 
 export function mortgageExampleText(

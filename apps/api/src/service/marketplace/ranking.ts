@@ -1,0 +1,66 @@
+import { OFFER_CATEGORIES, type OfferQuery, type OfferSort } from '@florin/contract';
+import { missesNothing, takesAmountAndTerm, type Applicant } from './criteria';
+import { searchable, type Listing } from './listing';
+import type { Plan } from './pricing';
+
+/** Where an offer stands: by category, since their pounds differ in kind, then score, then code. */
+export type Place = [category: number, score: number, code: string];
+
+const INVESTMENT_MONTHS = 12;
+
+/** What to illustrate. An investment's cost is for a year, so it needs no term. */
+export function planFor({ fields }: Listing, { amount, months }: Applicant): Plan | undefined {
+  const term = months ?? (fields.category === 'investment' ? INVESTMENT_MONTHS : undefined);
+  return amount && term ? { amount, months: term } : undefined;
+}
+
+function scoreOf(listing: Listing, sort: OfferSort, applicant: Applicant) {
+  if (sort === 'checked') return -Date.parse(listing.fields.termsCheckedOn ?? '');
+  const { rateScore, poundsScore, monthlyScore = poundsScore } = listing.pricing;
+  const plan = planFor(listing, applicant);
+  if (sort === 'rate' || !plan) return rateScore(applicant.amount);
+  return sort === 'monthly' ? monthlyScore(plan) : poundsScore(plan);
+}
+
+const byPlace = (a: Place, b: Place) =>
+  a[0] - b[0] || a[1] - b[1] || (a[2] < b[2] ? -1 : a[2] > b[2] ? 1 : 0);
+
+function filterOf(query: OfferQuery, applicant: Applicant) {
+  const { category, kind, fixedMonths, noFees, noBonus, meetsCriteria, q = '' } = query;
+  const wanted = searchable(q).split(/\s+/).filter(Boolean);
+  return ({ fields, limits, words, chargesFees }: Listing) =>
+    (!category || fields.category === category) &&
+    (!kind || fields.kind === kind) &&
+    (!fixedMonths || fields.fixedMonths === fixedMonths) &&
+    !(noFees && chargesFees) &&
+    !(noBonus && fields.bonusMonths) &&
+    wanted.every(word => words.includes(word)) &&
+    (!meetsCriteria || !takesAmountAndTerm(limits, applicant) || missesNothing(limits, applicant));
+}
+
+/** The first `count` offers after a place. Commission plays no part in it. */
+export function rank(
+  listings: readonly Listing[],
+  query: OfferQuery,
+  applicant: Applicant,
+  { after, count }: { after?: Place; count: number },
+) {
+  const matching = listings.filter(filterOf(query, applicant));
+  const priced = matching.filter(listing => takesAmountAndTerm(listing.limits, applicant));
+  let leaders: { listing: Listing; place: Place }[] = [];
+  let bar: Place | undefined;
+  const keepBest = () => leaders.sort((a, b) => byPlace(a.place, b.place)).slice(0, count);
+
+  // Sorting only those that could still reach the page keeps a large catalogue linear.
+  for (const listing of priced) {
+    const { category, code } = listing.fields;
+    const score = scoreOf(listing, query.sort ?? 'best', applicant);
+    const place: Place = [OFFER_CATEGORIES.indexOf(category), score, code];
+    if ((after && byPlace(place, after) <= 0) || (bar && byPlace(place, bar) > 0)) continue;
+    if (leaders.push({ listing, place }) === 2 * count) {
+      leaders = keepBest();
+      bar = leaders.at(-1)?.place;
+    }
+  }
+  return { ranked: keepBest(), total: priced.length, outOfRange: matching.length - priced.length };
+}
