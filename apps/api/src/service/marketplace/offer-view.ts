@@ -161,7 +161,9 @@ export function chartOf(listing: Listing, applicant: Applicant): OfferDetail['ch
 export function noticesFor(offers: readonly MarketOffer[], operator: Operator): MarketNotice[] {
   const showsCredit = offers.some(offer => offer.representativeExample);
   return [
-    ...(showsCredit ? [{ kind: 'credit_broker', text: creditBrokerNotice(operator) } as const] : []),
+    ...(showsCredit
+      ? [{ kind: 'credit_broker', text: creditBrokerNotice(operator) } as const]
+      : []),
     { kind: 'not_whole_market', text: NOTICES.not_whole_market },
     { kind: 'illustration', text: NOTICES.illustration },
   ];

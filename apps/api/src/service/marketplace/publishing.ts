@@ -12,7 +12,13 @@ import {
 import { exampleProblems } from './example-check';
 import { penceOf, percentOf } from './figures';
 
-const EXAMPLE = ['apr', 'exampleAmount', 'exampleMonths', 'exampleMonthly', 'exampleTotal'] as const;
+const EXAMPLE = [
+  'apr',
+  'exampleAmount',
+  'exampleMonths',
+  'exampleMonthly',
+  'exampleTotal',
+] as const;
 const CREDIT = [...EXAMPLE, 'minAmount', 'maxAmount', 'minMonths', 'maxMonths'] as const;
 
 const ALWAYS_REQUIRED: OfferField[] = ['kind', 'summary', 'url', 'termsCheckedOn'];
@@ -65,8 +71,9 @@ export function shapeProblems(fields: OfferFields): FieldProblem[] {
     ...(kind && !kinds.includes(kind)
       ? problem('kind', `For ${category} offers, use one of: ${kinds.join(', ')}.`)
       : []),
-    ...OFFER_FIELDS.filter(field => fields[field] !== undefined && !own.includes(field))
-      .flatMap(field => problem(field, `This does not apply to ${category} offers. Leave it empty.`)),
+    ...OFFER_FIELDS.filter(field => fields[field] !== undefined && !own.includes(field)).flatMap(
+      field => problem(field, `This does not apply to ${category} offers. Leave it empty.`),
+    ),
   ];
 }
 

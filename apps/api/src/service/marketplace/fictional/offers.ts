@@ -7,6 +7,7 @@ type Brand = keyof typeof FICTIONAL_PARTNERS;
 type Terms = Partial<OfferFields>;
 type Row = [Brand, OfferKind, title: string, summary: string, Terms];
 
+// prettier-ignore
 const SAVINGS: Row[] = [
   ['quill', 'regular', 'Monthly Habit Saver', 'Pay in up to £300 a month for a year.', { aer: '7', maxMonthlyDeposit: '300', fixedMonths: 12, laterRate: '1.5', commission: '25' }],
   ['tarn', 'regular', 'Steady Saver', 'Pay in up to £500 a month for a year.', { aer: '5.75', maxMonthlyDeposit: '500', fixedMonths: 12, laterRate: '2.75' }],
@@ -22,6 +23,7 @@ const SAVINGS: Row[] = [
   ['tarn', 'fixed', 'Five Year Fixed Bond', 'No withdrawals for five years.', { aer: '4.3', fixedMonths: 60, laterRate: '2', minAmount: '2000', commission: '35' }],
 ];
 
+// prettier-ignore
 const LOANS: Row[] = [
   ['quill', 'personal', 'Quillmere Personal Loan', 'Fixed payments, with the lowest rate from £7,500.', { apr: '6.1', tier1From: '1000', tier1Rate: '13.9', tier2From: '5000', tier2Rate: '7.4', tier3From: '7500', tier3Rate: '6.1', minIncome: '15000', commission: '90' }],
   ['osk', 'personal', 'Oskerby Clear Loan', 'One rate for every amount.', { apr: '6.9', minAmount: '3000', minIncome: '12000' }],
@@ -33,6 +35,7 @@ const LOANS: Row[] = [
   ['tarn', 'home_improvement', 'Tarnwold Home Improvement Loan', 'For homeowners, and not secured on your home.', { apr: '6.3', minAmount: '5000', maxAmount: '40000', maxMonths: 120, homeownersOnly: true, commission: '75' }],
 ];
 
+// prettier-ignore
 const MORTGAGES: Row[] = [
   ['wend', 'fixed', 'Two Year Fix, Low Rate', 'A low first rate with a larger fee.', { initialRate: '3.89', fixedMonths: 24, laterRate: '7.74', upfrontFee: '1499', maxLtv: '60', commission: '450' }],
   ['tarn', 'fixed', 'Two Year Fix, No Fee', 'Nothing to pay up front.', { initialRate: '4.44', fixedMonths: 24, laterRate: '6.49', maxLtv: '75' }],
@@ -43,6 +46,7 @@ const MORTGAGES: Row[] = [
   ['tarn', 'tracker', 'Stepped Tracker', 'Tracks for two years, then three at a discount.', { initialRate: '4.55', fixedMonths: 24, secondRate: '5.74', secondMonths: 36, laterRate: '6.49', upfrontFee: '799', maxLtv: '90' }],
 ];
 
+// prettier-ignore
 const INVESTMENTS: Row[] = [
   ['marl', 'isa', 'Global Index ISA', 'One fund that follows world shares.', { platformFee: '0.15', platformFeeCap: '375', fundFee: '0.22', minAmount: '500' }],
   ['yarr', 'isa', 'Managed Portfolio ISA', 'Chosen and rebalanced for you.', { platformFee: '0.65', fundFee: '0.2', minAmount: '100', commission: '80' }],
@@ -52,6 +56,7 @@ const INVESTMENTS: Row[] = [
   ['pip', 'pension', 'Flat Fee Pension', 'One monthly fee. Locked until the minimum pension age.', { platformFee: '0', fundFee: '0.15', monthlyFee: '9.99', maxAge: 74 }],
 ];
 
+// prettier-ignore
 const INSURANCE: Row[] = [
   ['hob', 'home', 'Contents Cover', 'Your belongings against fire, flood and theft.', { monthlyPremium: '4.5', premiumPerThousand: '0.08', excess: '200', maxAmount: '100000', commission: '22' }],
   ['sel', 'home', 'Buildings and Contents', 'Your home and what is in it.', { monthlyPremium: '11', premiumPerThousand: '0.03', excess: '250', upfrontFee: '25', maxAmount: '750000', homeownersOnly: true, commission: '35' }],
@@ -62,6 +67,7 @@ const INSURANCE: Row[] = [
   ['hob', 'pet', 'Lifetime Pet Cover', 'Vets’ bills for a cat or a dog, renewed each year.', { monthlyPremium: '9', premiumPerThousand: '1.6', excess: '99', maxAmount: '12000', commission: '18' }],
 ];
 
+// prettier-ignore
 const CATALOGUE: [OfferCategory, Row[], usualTerms: Terms][] = [
   ['savings', SAVINGS, { interestPaid: 'yearly', protection: 'fscs', minAmount: '1', maxAmount: '1000000' }],
   ['loan', LOANS, { minAmount: '1000', maxAmount: '25000', minMonths: 12, maxMonths: 84, exampleAmount: '10000', exampleMonths: 48 }],
@@ -76,7 +82,9 @@ export function withWorkedExample(fields: OfferFields): OfferFields {
   const { amount, months, apr } = statedExample(fields);
   const terms = mortgageTermsOf(fields);
   const { monthlyPayment, total, stages } =
-    fields.category === 'loan' ? repayLoan(amount, apr, months) : repayMortgage(amount, terms, months);
+    fields.category === 'loan'
+      ? repayLoan(amount, apr, months)
+      : repayMortgage(amount, terms, months);
   return {
     ...fields,
     apr: fields.apr ?? rateText(aprcOf(amount - terms.upfrontFee, stages), 1),

@@ -115,9 +115,14 @@ function readYesOrNo(text: string): Reading {
 }
 
 const ENGLISH = { locale: 'en-US', zone: 'utc' };
-const DAY_FORMATS = ['yyyy M d', 'd M yy', 'd MMM yy', 'd MMMM yy', 'MMM d yyyy', 'MMMM d yyyy'].map(
-  format => DateTime.buildFormatParser(format, ENGLISH),
-);
+const DAY_FORMATS = [
+  'yyyy M d',
+  'd M yy',
+  'd MMM yy',
+  'd MMMM yy',
+  'MMM d yyyy',
+  'MMMM d yyyy',
+].map(format => DateTime.buildFormatParser(format, ENGLISH));
 const SPREADSHEET_EPOCH = DateTime.utc(1899, 12, 30);
 const MIDNIGHT = /[ T]0?0:00(:00(\.0+)?)?Z?$/;
 

@@ -126,7 +126,9 @@ async function readRows(bytes: Buffer, header: Header): Promise<Result<SheetRow[
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return invalid(`A quotation mark (") is opened and never closed, at or before line ${error.lines}.`);
+    return invalid(
+      `A quotation mark (") is opened and never closed, at or before line ${error.lines}.`,
+    );
   }
   return ok(rows);
 }
@@ -152,4 +154,7 @@ const hasDecimalComma = ({ cells }: SheetRow) =>
 
 export const writeSheet = (offers: readonly OfferFields[]) =>
   BYTE_ORDER_MARK +
-  csvLines([OFFER_FIELDS, ...offers.map(offer => OFFER_FIELDS.map(field => cellText(offer[field])))]);
+  csvLines([
+    OFFER_FIELDS,
+    ...offers.map(offer => OFFER_FIELDS.map(field => cellText(offer[field]))),
+  ]);
