@@ -1,0 +1,48 @@
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NoticeBar } from '@/components/frame/notice-bar.component';
+import { QuestionSheet } from '@/components/frame/question-sheet.component';
+import { SessionQueries } from '@/components/frame/session-queries.component';
+import '@/locales';
+import { GestureRoot } from '@/platform/gesture-root';
+import { RootStack } from '@/screens/root.stack';
+import { restoreSession, useSession } from '@/state/session.state';
+import { FONTS } from '@/theme/fonts';
+import { Themed } from '@/theme/themed.component';
+
+const FILL = { flex: 1 };
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts({
+    [FONTS.medium]: Manrope_500Medium,
+    [FONTS.bold]: Manrope_700Bold,
+  });
+  const restored = useSession(state => state.restored);
+  const session = useSession(state => state.session);
+  useEffect(() => void restoreSession(), []);
+
+  if (!restored || !(fontsLoaded || fontError)) return null;
+  return (
+    <GestureRoot style={FILL}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <Themed className="flex-1">
+          <View className="flex-1 items-center bg-bar">
+            <View role="main" className="w-full max-w-phone flex-1 overflow-hidden bg-ground">
+              <SessionQueries key={session?.token} session={session}>
+                {session && <RootStack />}
+              </SessionQueries>
+              <QuestionSheet />
+              <NoticeBar />
+            </View>
+          </View>
+        </Themed>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

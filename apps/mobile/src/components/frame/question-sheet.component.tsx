@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/button.component';
+import { Sheet } from '@/components/shared/sheet.component';
+import { Text } from '@/components/shared/text.component';
+import { useQuestion } from '@/state/question.state';
+
+export function QuestionSheet() {
+  const { t } = useTranslation();
+  const question = useQuestion(state => state.open);
+  if (!question) return null;
+  const { title, body, confirmLabel, cancelLabel, destructive, answer } = question;
+  return (
+    <Sheet
+      open
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('cancel')}
+            variant="secondary"
+            onPress={() => answer(false)}
+          />
+        </>
+      }
+    >
+      {!!body && <Text tone="muted">{body}</Text>}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+import type { CryptoAsset } from '@florin/money';
+
+export const DepositAddress = (_props: { asset: CryptoAsset }) => null;

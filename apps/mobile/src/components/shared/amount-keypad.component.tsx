@@ -1,0 +1,85 @@
+import { FIAT_SYMBOLS, decimalsOf, isFiat, separatorsOf } from '@florin/money';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import type { TypedAmount } from '@/hooks/useAmount';
+import { LOCALE } from '@/locales/numbers';
+import { KeyFace, Keypad, UNSEEN_FIELD } from './keypad.component';
+import { MoneyFigure } from './money-text.component';
+import { Text } from './text.component';
+
+const { decimal: POINT, group: GROUP } = separatorsOf(LOCALE);
+
+/** Groups what the keypad typed. Anything else is shown just as it was typed or pasted. */
+function figureOf({ text, asset }: TypedAmount) {
+  const [whole = '', ...fraction] = text.split(POINT);
+  if (/[^\d\s.,]/.test(text)) return text;
+  const grouped = /^\d*$/.test(whole) ? (whole || '0').replace(/\B(?=(\d{3})+$)/g, GROUP) : whole;
+  const figure = [grouped, ...fraction].join(POINT);
+  return isFiat(asset) ? `${FIAT_SYMBOLS[asset]}${figure}` : `${figure}\u00A0${asset}`;
+}
+
+interface Props {
+  amount: TypedAmount;
+  label?: string;
+  error?: string;
+  onSubmit?: () => void;
+  /** Shown under the figure: the balance, the fee, chips. */
+  children?: ReactNode;
+}
+
+/** An amount, large and centred over the keypad. It fills the height that it is given. */
+export function AmountKeypad({ amount, label, error, onSubmit, children }: Props) {
+  const { t } = useTranslation();
+  const field = useRef<TextInput>(null);
+  const { text, asset } = amount;
+  const fraction = text.split(POINT)[1];
+  const problem = amount.error ?? error;
+
+  const type = (next: string) => {
+    amount.setText(next);
+    field.current?.focus();
+  };
+  const addDigit = (digit: string) => {
+    if ((fraction?.length ?? 0) < decimalsOf(asset)) type(text === '0' ? digit : text + digit);
+  };
+  const addPoint = () => {
+    if (fraction === undefined) type((text || '0') + POINT);
+  };
+
+  return (
+    <View className="grow">
+      <View className="grow items-center justify-center gap-2 py-2">
+        <View className="min-h-12 w-full justify-center">
+          <MoneyFigure aria-hidden tone={text ? 'ink' : 'muted'} className="text-center">
+            {figureOf(amount)}
+          </MoneyFigure>
+          <TextInput
+            ref={field}
+            aria-label={label ?? t('amount')}
+            aria-invalid={!!problem}
+            inputMode="none"
+            autoComplete="off"
+            autoFocus
+            caretHidden
+            value={text}
+            onChangeText={amount.setText}
+            onSubmitEditing={onSubmit}
+            style={UNSEEN_FIELD}
+          />
+        </View>
+        {!!problem && (
+          <Text role="alert" variant="small" tone="negative" className="text-center">
+            {problem}
+          </Text>
+        )}
+        {children}
+      </View>
+      <Keypad
+        onDigit={addDigit}
+        onDelete={() => type(text.slice(0, -1))}
+        corner={{ label: t('decimalPoint'), face: <KeyFace>{POINT}</KeyFace>, onPress: addPoint }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Awaiting, Staleness, type Readable } from './query-state.component';
+import { SkeletonRows } from './skeleton.component';
+
+interface Pages<T> extends Readable<{ items: T[] }> {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage(options: { cancelRefetch: boolean }): Promise<unknown>;
+}
+
+interface Props<T> {
+  /** From `useApiPages`. */
+  query: Pages<T>;
+  keyOf: (item: T) => string;
+  renderItem: (item: T, index: number, items: T[]) => ReactElement;
+  empty: ReactNode;
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+const GUTTERS = { paddingHorizontal: 20, paddingBottom: 24 };
+// New entries belong at the top, in view.
+const STAY_AT_THE_TOP = { disabled: true };
+
+/** A list that loads as it scrolls, with every state. It goes in a `<Screen scroll={false}>`. */
+export function PagedList<T>({ query, keyOf, renderItem, empty, header, footer }: Props<T>) {
+  const pull = usePullToRefresh(query.refetch);
+  const items = query.data?.items ?? [];
+  return (
+    <View className="-mx-5 flex-1">
+      <FlashList
+        {...pull}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderItem(item, index, items)}
+        contentContainerStyle={GUTTERS}
+        maintainVisibleContentPosition={STAY_AT_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        onEndReachedThreshold={1}
+        onEndReached={() => {
+          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+        }}
+        ListHeaderComponent={
+          <View>
+            {header}
+            {!query.isFetchNextPageError && <Staleness query={query} />}
+          </View>
+        }
+        ListEmptyComponent={<View>{query.data ? empty : <Awaiting query={query} />}</View>}
+        ListFooterComponent={
+          <View>
+            {query.hasNextPage ? (
+              <Awaiting
+                query={{ ...query, refetch: () => query.fetchNextPage({ cancelRefetch: false }) }}
+                skeleton={<SkeletonRows count={1} />}
+              />
+            ) : (
+              footer
+            )}
+          </View>
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { Pressable, View } from 'react-native';
+import { haptics } from '@/platform/haptics';
+import { Icon, type Glyph } from './icon.component';
+import { Text } from './text.component';
+
+interface Props {
+  label: string;
+  icon: Glyph;
+  onPress: () => void;
+  /** The first of a row is black. */
+  primary?: boolean;
+  disabled?: boolean;
+}
+
+/** One of a row of round actions. Put them in a `flex-row`. */
+export function QuickAction({ label, icon, onPress, primary, disabled }: Props) {
+  const isBlack = primary && !disabled;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      className={`flex-1 items-center gap-2 ${disabled ? 'opacity-40' : 'active:opacity-60'}`}
+    >
+      <View
+        className={`h-12 w-12 items-center justify-center rounded-full ${isBlack ? 'bg-ink' : 'bg-chip'}`}
+      >
+        <Icon icon={icon} tone={isBlack ? 'ground' : 'ink'} />
+      </View>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.3} className="text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

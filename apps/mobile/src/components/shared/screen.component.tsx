@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useService } from '@/hooks/useService';
+import { Badge } from './badge.component';
+import { IconButton } from './button.component';
+import { Text } from './text.component';
+
+interface Props {
+  /** Text, or text with a `<Text variant="title" tone="link">` inside it. */
+  title?: ReactNode;
+  subtitle?: string;
+  beta?: boolean;
+  /** Icon buttons, at the top right. */
+  actions?: ReactNode;
+  /** In place of going back a screen, as between the steps of a flow. */
+  onBack?: () => void;
+  /** The main action, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a `PagedList`, which scrolls by itself. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+const FILL = { flex: 1 };
+
+export function Screen({
+  title,
+  subtitle,
+  beta,
+  actions,
+  onBack,
+  footer,
+  scroll = true,
+  onRefresh,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const pull = usePullToRefresh(onRefresh);
+  const { isSandbox } = useService();
+  const goBack = onBack ?? (!isTab && navigation?.canGoBack() ? navigation.goBack : undefined);
+
+  const heading = title !== undefined && (
+    <View className="gap-2 pb-5">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text role="heading" variant="title" className="shrink">
+          {title}
+        </Text>
+        {beta && <Badge label={t('beta')} tone="link" />}
+      </View>
+      {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+    </View>
+  );
+
+  return (
+    <View
+      className="flex-1 bg-ground"
+      style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <View className="min-h-[52px] flex-row items-center px-2">
+          {goBack && <IconButton label={t('back')} icon={ChevronLeft} onPress={goBack} />}
+          <View className={`flex-1 flex-row px-3 ${goBack ? 'justify-end' : ''}`}>
+            {isSandbox && <Badge label={t('playMoney')} />}
+          </View>
+          {actions}
+        </View>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            contentContainerClassName="grow px-5 pb-6"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl {...pull} />}
+          >
+            {heading}
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1 px-5">
+            {heading}
+            {children}
+          </View>
+        )}
+        {!!footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

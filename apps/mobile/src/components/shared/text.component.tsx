@@ -1,0 +1,55 @@
+import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
+
+const VARIANTS = {
+  amount: 'font-bold text-[40px] leading-[48px] tracking-[-1px]',
+  title: 'font-bold text-[32px] leading-[38px] tracking-[-0.8px]',
+  heading: 'font-bold text-[20px] leading-[26px] tracking-[-0.3px]',
+  strong: 'font-bold text-[16px] leading-[22px]',
+  body: 'font-medium text-[16px] leading-[22px]',
+  smallStrong: 'font-bold text-[14px] leading-[20px]',
+  small: 'font-medium text-[14px] leading-[20px]',
+  captionStrong: 'font-bold text-[12px] leading-[16px]',
+  caption: 'font-medium text-[12px] leading-[16px]',
+  label: 'font-bold text-[12px] leading-[16px] uppercase tracking-[0.5px]',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  link: 'text-link',
+  positive: 'text-positive',
+  negative: 'text-negative',
+  warning: 'text-warning',
+  ground: 'text-ground',
+};
+
+export type Tone = keyof typeof TONES;
+
+export interface TextProps extends NativeProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  /** Gives every digit the same width, so that figures line up. */
+  tabular?: boolean;
+}
+
+const TABULAR = { fontVariant: ['tabular-nums' as const] };
+
+/** All text. `className` is for layout: size and colour come from `variant` and `tone`. */
+export function Text({
+  variant = 'body',
+  tone,
+  tabular,
+  className = '',
+  style,
+  ...text
+}: TextProps) {
+  const isLarge = variant === 'title' || variant === 'amount';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLarge ? 1.3 : 2}
+      className={`${VARIANTS[variant]} ${TONES[tone ?? (variant === 'label' ? 'muted' : 'ink')]} ${className}`}
+      style={[tabular && TABULAR, style]}
+      {...text}
+    />
+  );
+}

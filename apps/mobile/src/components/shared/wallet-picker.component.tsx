@@ -1,0 +1,24 @@
+import type { Asset } from '@florin/money';
+import { useTranslation } from 'react-i18next';
+import { useWallets } from '@/hooks/useWallets';
+import { showMoney } from '@/locales/numbers';
+import { AssetIcon } from './asset-icon.component';
+import { Select, type SelectProps } from './select.component';
+
+interface Props<A extends Asset> extends Omit<SelectProps<A>, 'options'> {
+  /** The assets on offer, each shown with the user's balance. */
+  assets: readonly A[];
+}
+
+export function WalletPicker<A extends Asset>({ assets, ...select }: Props<A>) {
+  const { t } = useTranslation();
+  const wallets = useWallets().data?.items;
+  const options = assets.map(asset => ({
+    value: asset,
+    label: t(`assets.${asset as Asset}`),
+    subtitle:
+      wallets && showMoney(wallets.find(wallet => wallet.asset === asset)?.balance ?? 0n, asset),
+    leading: <AssetIcon asset={asset} size={36} />,
+  }));
+  return <Select placeholder={t('chooseWallet')} options={options} {...select} />;
+}

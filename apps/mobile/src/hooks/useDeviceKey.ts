@@ -1,0 +1,23 @@
+import { meApi } from '@florin/contract';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/api/call';
+import { biometrics } from '@/platform/biometrics';
+import { notify } from '@/state/notice.state';
+import { updateUser, useUser } from '@/state/session.state';
+
+/** Asks for a face or finger and gives the `Confirmation`. Undefined while biometrics are off. */
+export function useDeviceKey() {
+  const { t } = useTranslation();
+  if (!useUser().biometricEnabled) return undefined;
+
+  return async (prompt: string = t('pin.biometricPrompt')) => {
+    const released = await biometrics.release(prompt);
+    if (released === 'gone') {
+      updateUser({ biometricEnabled: false });
+      notify(t('pin.biometricsChanged'));
+      // If the API cannot be told now, its key is one that nobody holds.
+      await call(meApi.removeDeviceKey).catch(() => {});
+    }
+    return typeof released === 'object' ? `device ${released.deviceKey}` : undefined;
+  };
+}

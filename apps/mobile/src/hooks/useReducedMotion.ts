@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export function useReducedMotion() {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const watching = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => watching?.remove();
+  }, []);
+  return reduced;
+}

@@ -1,0 +1,16 @@
+import { formatMoney, toMinor, type Asset } from '@florin/money';
+import { getLocales } from 'expo-localization';
+
+/** The phone's locale, which decides how figures are written and read. */
+export const LOCALE = getLocales()[0].languageTag;
+
+/** Minor units, or a decimal as the API gives it, as people read it: `£1,250.00`. */
+export const showMoney = (amount: bigint | string, asset: Asset, { signed = false } = {}) =>
+  formatMoney(typeof amount === 'string' ? toMinor(amount, asset) : amount, asset, {
+    locale: LOCALE,
+    signed,
+  });
+
+/** A rate, price or percentage, which is only ever shown. Amounts go through `showMoney`. */
+export const showNumber = (value: string | number, options?: Intl.NumberFormatOptions) =>
+  new Intl.NumberFormat(LOCALE, options ?? { maximumSignificantDigits: 8 }).format(Number(value));

@@ -1,0 +1,4 @@
+export type ActivityParams = {
+  Receipt: { transactionId: string };
+  Statement: { currency: 'GBP' | 'EUR' };
+};

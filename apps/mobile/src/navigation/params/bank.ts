@@ -1,0 +1,3 @@
+export type BankParams = {
+  BankAccount: undefined;
+};

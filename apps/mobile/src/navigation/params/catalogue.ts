@@ -1,0 +1,3 @@
+export type CatalogueParams = {
+  Catalogue: undefined;
+};

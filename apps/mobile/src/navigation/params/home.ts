@@ -1,0 +1,9 @@
+import type { Asset } from '@florin/money';
+
+export type HomeParams = {
+  Wallet: { asset: Asset };
+  AddMoney: { asset?: Asset } | undefined;
+  Inbox: undefined;
+  Identity: undefined;
+  ChangePin: undefined;
+};

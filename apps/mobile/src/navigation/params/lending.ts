@@ -1,0 +1,5 @@
+export type LendingParams = {
+  Borrow: undefined;
+  Apply: undefined;
+  Loan: { id: string };
+};

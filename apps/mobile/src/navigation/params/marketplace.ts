@@ -1,0 +1,3 @@
+export type MarketplaceParams = {
+  Offer: { id: string };
+};

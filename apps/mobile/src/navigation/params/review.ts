@@ -1,0 +1,1 @@
+export type ReviewParams = Record<never, never>;

@@ -1,0 +1,7 @@
+import type { Asset } from '@florin/money';
+
+export type TradeParams = {
+  Exchange: { from?: Asset } | undefined;
+  BuyWithCard: { asset?: Asset } | undefined;
+  Card: undefined;
+};

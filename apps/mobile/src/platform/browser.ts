@@ -1,0 +1,5 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+export async function openPage(url: string) {
+  await openBrowserAsync(url);
+}

@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { tap: still, success: still, failure: still };

@@ -1,0 +1,53 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmationSheet } from '@/components/frame/confirmation-sheet.component';
+import { Gate } from '@/components/frame/gate.component';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useUnconfirmed } from '@/hooks/useUnconfirmed';
+import { navigator } from '@/navigation/navigator';
+import type { AreaParams, RootParams } from '@/navigation/routes';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
+import { ROUTES } from './areas';
+import { linking } from './linking';
+import { MainTabs } from './main.tab';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const areaScreens = Object.entries(ROUTES).map(([name, { component, access, feature }]) => (
+  <Stack.Screen
+    key={name}
+    name={name as keyof AreaParams}
+    component={component as ComponentType}
+    layout={({ children }) => <Gate needs={{ access, feature }}>{children}</Gate>}
+  />
+));
+
+/** Work that may navigate, and so waits for the navigator. */
+function Watchers() {
+  useUnconfirmed();
+  return null;
+}
+
+export function RootStack() {
+  const { t } = useTranslation();
+  const [ready, setReady] = useState(false);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        {areaScreens}
+      </Stack.Navigator>
+      {ready && <Watchers />}
+      <ConfirmationSheet />
+    </NavigationContainer>
+  );
+}

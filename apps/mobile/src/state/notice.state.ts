@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+import { resetWithSession } from './session.state';
+
+export interface Notice {
+  message: string;
+  title?: string;
+  tone?: 'info' | 'success' | 'error';
+  onPress?: () => void;
+}
+
+export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+/** Drops a message from the top of the screen for a few seconds. */
+export const notify = (notice: Notice | string) =>
+  useNotice.setState({ notice: typeof notice === 'string' ? { message: notice } : notice });
+
+export const dismissNotice = () => useNotice.setState({ notice: null });
+
+resetWithSession(dismissNotice);

@@ -1,0 +1,17 @@
+const { PALETTES } = require('./src/theme/palette');
+const { FONTS } = require('./src/theme/fonts');
+
+const tokens = Object.keys(PALETTES.light).map(name => [name, `var(--${name})`]);
+
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is its own font file, so `font-bold` names a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: { transparent: 'transparent', ...Object.fromEntries(tokens) },
+    fontFamily: { medium: [FONTS.medium], bold: [FONTS.bold] },
+    extend: { borderColor: { DEFAULT: 'var(--rule)' }, maxWidth: { phone: '430px' } },
+  },
+};
