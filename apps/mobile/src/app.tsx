@@ -10,7 +10,9 @@ import { QuestionSheet } from '@/components/frame/question-sheet.component';
 import { SessionQueries } from '@/components/frame/session-queries.component';
 import '@/locales';
 import { GestureRoot } from '@/platform/gesture-root';
-import { RootStack } from '@/screens/root.stack';
+import { hideFromAppSwitcher } from '@/platform/privacy';
+import { AccessStack } from '@/screens/access/access.stack';
+import { SignedInStack } from '@/screens/signed-in.stack';
 import { restoreSession, useSession } from '@/state/session.state';
 import { FONTS } from '@/theme/fonts';
 import { Themed } from '@/theme/themed.component';
@@ -24,7 +26,10 @@ export function App() {
   });
   const restored = useSession(state => state.restored);
   const session = useSession(state => state.session);
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    void restoreSession();
+    void hideFromAppSwitcher();
+  }, []);
 
   if (!restored || !(fontsLoaded || fontError)) return null;
   return (
@@ -35,7 +40,7 @@ export function App() {
           <View className="flex-1 items-center bg-bar">
             <View role="main" className="w-full max-w-phone flex-1 overflow-hidden bg-ground">
               <SessionQueries key={session?.token} session={session}>
-                {session && <RootStack />}
+                {session ? <SignedInStack /> : <AccessStack />}
               </SessionQueries>
               <QuestionSheet />
               <NoticeBar />

@@ -1,13 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '@/components/frame/confirmation-sheet.component';
 import { Gate } from '@/components/frame/gate.component';
+import { useLiveUpdates } from '@/hooks/home/useLiveUpdates';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useUnconfirmed } from '@/hooks/useUnconfirmed';
 import { navigator } from '@/navigation/navigator';
 import type { AreaParams, RootParams } from '@/navigation/routes';
+import { useSession } from '@/state/session.state';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 import { ROUTES } from './areas';
 import { linking } from './linking';
@@ -27,6 +29,10 @@ const areaScreens = Object.entries(ROUTES).map(([name, { component, access, feat
 /** Work that may navigate, and so waits for the navigator. */
 function Watchers() {
   useUnconfirmed();
+  useLiveUpdates();
+  useEffect(() => {
+    if (useSession.getState().isNew) navigator.navigate('Identity');
+  }, []);
   return null;
 }
 

@@ -7,6 +7,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** May be asked on the lock screen. */
+  overLock?: boolean;
 }
 
 export const useQuestion = create<{ open: (Question & { answer(yes: boolean): void }) | null }>(

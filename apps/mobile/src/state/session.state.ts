@@ -72,6 +72,8 @@ export function updateUser(changes: Partial<User>) {
   void secrets.setItem(SESSION, JSON.stringify(session));
 }
 
+export const forgetRecoveryCode = () => useSession.setState({ recoveryCode: null });
+
 export const setLocked = (locked: boolean) => useSession.setState({ locked });
 
 /** Wipes all that the device holds of the user, except the key of an unconfirmed payment. */

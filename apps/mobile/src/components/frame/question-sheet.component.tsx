@@ -8,10 +8,11 @@ export function QuestionSheet() {
   const { t } = useTranslation();
   const question = useQuestion(state => state.open);
   if (!question) return null;
-  const { title, body, confirmLabel, cancelLabel, destructive, answer } = question;
+  const { title, body, confirmLabel, cancelLabel, destructive, overLock, answer } = question;
   return (
     <Sheet
       open
+      overLock={overLock}
       title={title}
       onClose={() => answer(false)}
       footer={

@@ -11,7 +11,7 @@ import { Badge } from './badge.component';
 import { IconButton } from './button.component';
 import { Text } from './text.component';
 
-interface Props {
+export interface ScreenLayout {
   /** Text, or text with a `<Text variant="title" tone="link">` inside it. */
   title?: ReactNode;
   subtitle?: string;
@@ -40,7 +40,7 @@ export function Screen({
   scroll = true,
   onRefresh,
   children,
-}: Props) {
+}: ScreenLayout) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);

@@ -13,17 +13,18 @@ interface Props {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  overLock?: boolean;
   children?: ReactNode;
 }
 
 const AT_THE_FOOT = { flex: 1, justifyContent: 'flex-end', alignItems: 'center' } as const;
 
-export function Sheet({ open, title, onClose, footer, children }: Props) {
+export function Sheet({ open, title, onClose, footer, overLock, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // A modal would float above the lock screen.
   const locked = useSession(state => state.session !== null && state.locked);
-  if (!open || locked) return null;
+  if (!open || (locked && !overLock)) return null;
 
   return (
     <Modal

@@ -1,1 +1,61 @@
-export const access = {} as const;
+export const access = {
+  welcome: {
+    title: 'All your money, in one place',
+    subtitle: 'Hold five currencies and crypto, and pay anyone on Florin for free.',
+    signUp: 'Create account',
+    signIn: 'Sign in',
+  },
+  ended: {
+    expired: 'Your session has ended. Sign in again.',
+    wrongPins: 'Too many wrong PINs, so the session is locked. Sign in again.',
+  },
+  email: 'Email',
+  emailInvalid: 'Enter an email address, such as ada@example.com.',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordMissing: 'Enter your password.',
+  passwordHint: 'At least {{count}} characters.',
+  passwordShort: 'Use at least {{count}} characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signUp: {
+    title: 'Create your account',
+    handle: 'Handle',
+    handleHint: 'Friends pay you with this.',
+    handleInvalid: 'Use 3 to 20 letters, digits or underscores.',
+  },
+  signIn: { title: 'Welcome back', forgot: 'Forgot your password?' },
+  recover: {
+    title: 'Reset your password',
+    subtitle: 'Use the recovery code that you saved. This signs you out everywhere else.',
+    code: 'Recovery code',
+    codeMissing: 'Enter your recovery code.',
+    submit: 'Reset password',
+  },
+  recoveryCode: {
+    title: 'Save your recovery code',
+    subtitle: 'It’s the only way back in if you forget your password.',
+    warning:
+      'You’ll see it only this once. Keep it in a password manager or on paper, and never share it.',
+    saved: 'I’ve saved it',
+  },
+  pin: {
+    choose: 'Choose a PIN',
+    chooseHint: 'Six digits that unlock Florin and confirm payments.',
+    repeat: 'Enter it again',
+    repeatHint: 'So we know it’s the one you meant.',
+    weak: 'A PIN can’t be one digit repeated.',
+    mismatch: 'Those didn’t match. Choose your PIN again.',
+    current: 'Enter your current PIN',
+    forgot: 'Forgot your PIN?',
+    byPassword: 'Enter your password',
+    byPasswordHint: 'Then you can choose a new PIN. Your other devices will be signed out.',
+    changed: 'Your PIN has changed',
+  },
+  unlock: { title: 'Enter your PIN', prompt: 'Unlock Florin' },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    body: 'Your balances and history are removed from this device. You’ll need your password to get back in.',
+  },
+} as const;

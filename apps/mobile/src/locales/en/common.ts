@@ -46,6 +46,7 @@ export const common = {
   },
   unconfirmed: { title: 'Payment unconfirmed', done: 'Your payment went through' },
   gate: {
+    first: 'Verify identity first',
     verify: 'Verify your identity to use this. It takes about two minutes.',
     pending: 'We’re checking your identity. This opens as soon as that’s done.',
     seeCheck: 'See your identity check',

@@ -1,1 +1,23 @@
-export const profile = {} as const;
+export const profile = {
+  status: {
+    none: 'Not verified',
+    pending: 'Being checked',
+    passed: 'Verified',
+    failed: 'Not verified',
+  },
+  handle: 'Handle',
+  identity: 'Identity',
+  fees: 'Fees',
+  catalogue: 'Marketplace catalogue',
+  security: 'Security',
+  changePin: 'Change PIN',
+  biometrics: { faceId: 'Face ID', touchId: 'Touch ID', other: 'Fingerprint or face' },
+  biometricsHint: 'Unlock and confirm without your PIN',
+  biometricsSummary: 'Turn on {{name}}',
+  biometricsDeclined: '{{name}} is still off.',
+  preferences: 'Preferences',
+  homeCurrency: 'Home currency',
+  notifications: 'Notifications',
+  notificationsHint: 'Show banners. Your inbox keeps everything.',
+  operatedBy: 'Florin is operated by {{name}}, {{address}}.',
+} as const;

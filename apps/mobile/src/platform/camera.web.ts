@@ -1,0 +1,13 @@
+import { MAX_PHOTO_BYTES } from '@florin/contract';
+import { CameraType, launchCameraAsync } from 'expo-image-picker';
+import type { Lens, Shot } from './camera.types';
+import { asErrand } from './errand';
+
+/** A phone's browser opens the camera; a computer's asks for a file. */
+export async function takePhoto(lens: Lens): Promise<Shot> {
+  const [shot] =
+    (await asErrand(() => launchCameraAsync({ cameraType: CameraType[lens] }))).assets ?? [];
+  if (!shot?.file) return 'cancelled';
+  if (shot.file.size > MAX_PHOTO_BYTES) return 'tooLarge';
+  return { uri: shot.uri, upload: shot.file, discard: () => URL.revokeObjectURL(shot.uri) };
+}

@@ -1,0 +1,53 @@
+import { authApi } from '@florin/contract';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/api/call';
+import {
+  EmailField,
+  FormScreen,
+  PasswordField,
+  VERBATIM,
+} from '@/components/access/account-fields.component';
+import { FormField } from '@/components/shared/form-field.component';
+import { useAccountForm } from '@/hooks/access/useAccountForm';
+import { beginSession } from '@/state/session.state';
+
+export function RecoverScreen() {
+  const { t } = useTranslation('access');
+  const form = useAccountForm({ email: '', recoveryCode: '', password: '' }, async body =>
+    beginSession(await call(authApi.recover, { body })),
+  );
+  const { control, setFocus } = form;
+
+  return (
+    <FormScreen
+      title={t('recover.title')}
+      subtitle={t('recover.subtitle')}
+      form={form}
+      submitLabel={t('recover.submit')}
+    >
+      <EmailField
+        control={control}
+        name="email"
+        autoFocus
+        onSubmitEditing={() => setFocus('recoveryCode')}
+      />
+      <FormField
+        {...VERBATIM}
+        control={control}
+        name="recoveryCode"
+        label={t('recover.code')}
+        autoComplete="off"
+        enterKeyHint="next"
+        rules={{ required: t('recover.codeMissing') }}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('newPassword')}
+        isNew
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}

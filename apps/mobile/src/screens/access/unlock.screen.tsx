@@ -1,0 +1,60 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { unlock } from '@/api/unlock';
+import { PinChange } from '@/components/access/pin-change.component';
+import { Button } from '@/components/shared/button.component';
+import { Logo } from '@/components/shared/logo.component';
+import { PinEntry } from '@/components/shared/pin-entry.component';
+import { Text } from '@/components/shared/text.component';
+import { useSignOut } from '@/hooks/access/useSignOut';
+import { usePinCheck } from '@/hooks/usePinCheck';
+import { setLocked, useUser } from '@/state/session.state';
+
+export function UnlockScreen() {
+  const { t } = useTranslation('access');
+  const { top, bottom } = useSafeAreaInsets();
+  const { handle } = useUser();
+  const check = usePinCheck(unlock, { prompt: t('unlock.prompt') });
+  const signOut = useSignOut();
+  const [forgotten, setForgotten] = useState(false);
+
+  return (
+    <>
+      <StatusBar style="light" />
+      {forgotten ? (
+        <PinChange
+          by="password"
+          onBack={() => setForgotten(false)}
+          onDone={() => setLocked(false)}
+        />
+      ) : (
+        <ScrollView
+          contentContainerClassName="grow px-5"
+          style={{ marginTop: top, marginBottom: bottom }}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="grow items-center justify-end gap-1 pt-6">
+            <Logo size={56} />
+            <Text role="heading" variant="heading" className="pt-4">
+              {t('unlock.title')}
+            </Text>
+            <Text tone="muted">@{handle}</Text>
+          </View>
+          <PinEntry {...check} />
+          <View className="flex-row flex-wrap justify-between px-3 py-4">
+            <Button
+              compact
+              variant="link"
+              label={t('pin.forgot')}
+              onPress={() => setForgotten(true)}
+            />
+            <Button compact variant="link" label={t('signOut.label')} onPress={signOut} />
+          </View>
+        </ScrollView>
+      )}
+    </>
+  );
+}

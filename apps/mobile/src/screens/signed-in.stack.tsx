@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { PinChange } from '@/components/access/pin-change.component';
+import { useAutoLock } from '@/hooks/access/useAutoLock';
+import { useFreshUser } from '@/hooks/access/useFreshUser';
+import { setLocked, useSession, useUser } from '@/state/session.state';
+import { Themed } from '@/theme/themed.component';
+import { RecoveryCodeScreen } from './access/recovery-code.screen';
+import { UnlockScreen } from './access/unlock.screen';
+import { RootStack } from './root.stack';
+
+/** What stands between a session and the app: the recovery code, a first PIN, and the lock. */
+export function SignedInStack() {
+  const { hasPin } = useUser();
+  const locked = useSession(state => state.locked);
+  const recoveryCode = useSession(state => state.recoveryCode);
+  const away = useAutoLock();
+  useFreshUser();
+
+  // Once opened the app stays mounted behind the lock, so a half-typed payment is still there.
+  const [opened, setOpened] = useState(false);
+  if (!opened && !locked && hasPin && !recoveryCode) setOpened(true);
+
+  if (recoveryCode) return <RecoveryCodeScreen code={recoveryCode} />;
+  if (!hasPin) return <PinChange by="nothing" onDone={() => setLocked(false)} />;
+  return (
+    <>
+      <View aria-hidden={locked} className={`flex-1 ${locked ? 'web:hidden' : ''}`}>
+        {opened && <RootStack />}
+      </View>
+      {locked && (
+        <Themed scheme="dark" className="absolute inset-0">
+          {/* Unlock asks for a face or finger as it appears, which the background cannot do. */}
+          <View className="flex-1 bg-ground">{!away && <UnlockScreen />}</View>
+        </Themed>
+      )}
+    </>
+  );
+}
