@@ -1,4 +1,4 @@
-import { Type, type Static } from '@sinclair/typebox';
+import { Type, type Static, type TSchema } from '@sinclair/typebox';
 import { Amount, Day, oneOf } from './shapes';
 
 export const OFFER_CATEGORIES = ['savings', 'loan', 'mortgage', 'investment', 'insurance'] as const;
@@ -97,6 +97,23 @@ export type OfferFields = Static<typeof OfferFields>;
 export type OfferField = keyof OfferFields;
 
 export const OFFER_FIELDS = Object.keys(OfferFields.properties) as OfferField[];
+
+export const schemaOfField = (field: OfferField): TSchema => OfferFields.properties[field];
+
+/** How a field is typed, read and shown. */
+export function typeOfField(field: OfferField) {
+  const schema = schemaOfField(field);
+  if (schema.enum) return 'choice';
+  if (schema.title === 'Amount') return 'pounds';
+  if (schema.title === 'Rate') return 'rate';
+  if (schema.type === 'integer') return 'whole';
+  if (schema.type === 'boolean') return 'yesOrNo';
+  return schema.format === 'date' ? 'day' : 'text';
+}
+
+/** A field's value as a cell of a sheet holds it. */
+export const cellText = (value: OfferFields[OfferField]) =>
+  value === undefined ? null : value === true ? 'yes' : String(value);
 
 /** The fields that every offer has, whatever its category. */
 export const LISTING_FIELDS = [

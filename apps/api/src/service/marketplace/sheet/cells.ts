@@ -1,7 +1,6 @@
-import { OfferFields, type OfferField } from '@florin/contract';
+import { schemaOfField, typeOfField, type OfferField } from '@florin/contract';
 import { readTypedAmount, toDecimal } from '@florin/money';
 import { rateText } from '@florin/offers';
-import type { TSchema } from '@sinclair/typebox';
 import { DateTime } from 'luxon';
 import { err, ok, type Result } from 'neverthrow';
 
@@ -30,29 +29,33 @@ export const tidyText = (text: string) =>
     .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
     .trim();
 
-const schemaOf = (field: OfferField): TSchema => OfferFields.properties[field];
-
-export const holdsFigure = (field: OfferField) =>
-  schemaOf(field).type === 'integer' || ['Amount', 'Rate'].includes(schemaOf(field).title ?? '');
-
 export function readCell(field: OfferField, typed: string, style: CellStyle): Reading {
   const text = typed && tidyText(typed);
   if (text === '') return ok(undefined);
   if (text.includes('\uFFFD')) {
     return err('A character here could not be read. Save the sheet as “CSV UTF-8”.');
   }
-  const schema = schemaOf(field);
-  if (field === 'code') return readCode(text);
-  if (schema.enum) return readChoice(text, schema.enum);
-  if (schema.title === 'Amount') return readPounds(plainFigure(text), style);
-  if (schema.title === 'Rate') return readRate(plainFigure(text), field);
-  if (schema.type === 'integer') return readWhole(plainFigure(text), field, schema.maximum);
-  if (schema.type === 'boolean') return readYesOrNo(text);
-  if (schema.format === 'date') return readDay(text.normalize('NFKC'));
-  return text.length > schema.maxLength
-    ? err(`Use at most ${schema.maxLength} characters.`)
-    : ok(text);
+  const schema = schemaOfField(field);
+  switch (typeOfField(field)) {
+    case 'choice':
+      return readChoice(text, schema.enum);
+    case 'pounds':
+      return readPounds(plainFigure(text), style);
+    case 'rate':
+      return readRate(plainFigure(text), field);
+    case 'whole':
+      return readWhole(plainFigure(text), field, schema.maximum);
+    case 'yesOrNo':
+      return readYesOrNo(text);
+    case 'day':
+      return readDay(text.normalize('NFKC'));
+    case 'text':
+      return field === 'code' ? readCode(text) : readWords(text, schema.maxLength);
+  }
 }
+
+const readWords = (text: string, most: number): Reading =>
+  text.length > most ? err(`Use at most ${most} characters.`) : ok(text);
 
 const readCode = (text: string): Reading =>
   /^[a-z\d][\w.-]{0,59}$/i.test(text)

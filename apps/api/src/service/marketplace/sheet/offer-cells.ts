@@ -1,5 +1,6 @@
 import {
   OFFER_FIELDS,
+  cellText,
   type FieldChange,
   type FieldProblem,
   type OfferCells,
@@ -31,9 +32,6 @@ export function readOfferCells(
   // Each cell was read by its own field's schema.
   return problems.length > 0 ? err(problems) : ok(fields as OfferFields);
 }
-
-export const cellText = (value: string | number | boolean | undefined) =>
-  value === undefined ? null : value === true ? 'yes' : String(value);
 
 export const changesBetween = (before: OfferFields, after: OfferFields): FieldChange[] =>
   OFFER_FIELDS.filter(field => before[field] !== after[field]).map(field => ({

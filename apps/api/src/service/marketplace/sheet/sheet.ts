@@ -3,6 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import {
   MAX_SHEET_ROWS,
   OFFER_FIELDS,
+  cellText,
+  typeOfField,
   type OfferCells,
   type OfferField,
   type OfferFields,
@@ -10,8 +12,7 @@ import {
 import { CsvError, parse } from 'csv-parse';
 import { err, ok, type Result } from 'neverthrow';
 import { BYTE_ORDER_MARK, csvLines, unguardText } from '#lib/csv';
-import { holdsFigure, squash, type CellStyle } from './cells';
-import { cellText } from './offer-cells';
+import { squash, type CellStyle } from './cells';
 
 export interface SheetRow {
   row: number;
@@ -147,7 +148,7 @@ function holdsOffer(cells: OfferCells) {
   return first !== undefined && !isTotals;
 }
 
-const FIGURE_FIELDS = OFFER_FIELDS.filter(holdsFigure);
+const FIGURE_FIELDS = OFFER_FIELDS.filter(field => ['pounds', 'rate'].includes(typeOfField(field)));
 
 const hasDecimalComma = ({ cells }: SheetRow) =>
   FIGURE_FIELDS.some(field => /,\d\d?(?!\d)/.test(cells[field] ?? ''));

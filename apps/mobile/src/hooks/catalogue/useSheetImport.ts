@@ -1,0 +1,71 @@
+import {
+  MAX_SHEET_BYTES,
+  catalogueApi,
+  type ImportResult,
+  type SheetCorrections,
+} from '@florin/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/api/useApiMutation';
+import { useTask } from '@/hooks/useTask';
+import { pickFile } from '@/platform/files';
+import type { PickedFile } from '@/platform/files.types';
+import { notify } from '@/state/notice.state';
+import { useDiscardGuard } from './useDiscardGuard';
+
+export const MAX_SHEET_MEGABYTES = MAX_SHEET_BYTES / 2 ** 20;
+
+// Windows and Android each have their own idea of what a .csv file is.
+const SHEET_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-excel'];
+
+interface Draft {
+  file: PickedFile;
+  corrections: SheetCorrections;
+}
+
+const inputOf = ({ file, corrections }: Draft, dryRun: boolean) => ({
+  body: file.bytes,
+  query: { dryRun, corrections: JSON.stringify(corrections) },
+});
+
+/** Picks a sheet, previews it with any cells fixed since, and imports exactly what was previewed. */
+export function useSheetImport(onImported: (result: ImportResult) => void) {
+  const { t } = useTranslation('catalogue');
+  const [draft, setDraft] = useState<Draft>();
+  const markSaved = useDiscardGuard(Boolean(draft?.corrections.length));
+  const preview = useApiMutation(catalogueApi.import, { onError: 'inline', refreshes: [] });
+
+  function check(next = draft) {
+    setDraft(next);
+    if (next) preview.mutate(inputOf(next, true));
+  }
+
+  const saving = useApiMutation(catalogueApi.import, {
+    onSuccess(result) {
+      if (!result.saved) {
+        notify({ message: t('sheet.overtaken'), tone: 'error' });
+        return check();
+      }
+      markSaved();
+      onImported(result);
+    },
+  });
+
+  const picking = useTask(async () => {
+    const file = await pickFile(SHEET_TYPES);
+    if (!file) return;
+    if (file.bytes.length <= MAX_SHEET_BYTES) return check({ file, corrections: [] });
+    notify({ message: t('sheet.tooLarge', { megabytes: MAX_SHEET_MEGABYTES }), tone: 'error' });
+  });
+
+  return {
+    draft,
+    preview,
+    isSaving: saving.isPending,
+    pick: () => picking.mutate(),
+    check: () => check(),
+    save: () => draft && saving.mutate(inputOf(draft, false)),
+    fix: (correction: SheetCorrections[number]) =>
+      draft && check({ ...draft, corrections: [...draft.corrections, correction] }),
+  };
+}

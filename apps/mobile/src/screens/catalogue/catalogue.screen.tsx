@@ -1,0 +1,111 @@
+import { OFFER_STATUSES, catalogueApi, type OfferStatus } from '@florin/contract';
+import Building from 'lucide-react-native/icons/building';
+import Download from 'lucide-react-native/icons/download';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Store from 'lucide-react-native/icons/store';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { callForBytes } from '@/api/call';
+import { useApiPages } from '@/api/useApi';
+import { CatalogueRow } from '@/components/catalogue/catalogue-row.component';
+import { ChipChoice } from '@/components/shared/chip.component';
+import { EmptyState } from '@/components/shared/empty-state.component';
+import { Icon } from '@/components/shared/icon.component';
+import { PagedList } from '@/components/shared/paged-list.component';
+import { QuickAction } from '@/components/shared/quick-action.component';
+import { Screen } from '@/components/shared/screen.component';
+import { TextField } from '@/components/shared/text-field.component';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useTask } from '@/hooks/useTask';
+import type { ScreenProps } from '@/navigation/routes';
+import { shareFile } from '@/platform/files';
+
+type Shown = 'all' | 'reported' | OfferStatus;
+
+const filterOf = (shown: Shown) =>
+  shown === 'all' ? {} : shown === 'reported' ? { reported: true } : { status: shown };
+
+export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
+  const { t } = useTranslation('catalogue');
+  const [shown, setShown] = useState<Shown>('all');
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim());
+  const query = { q, ...filterOf(shown) };
+  const offers = useApiPages(catalogueApi.offers, { query }, { keepPrevious: true });
+  const exporting = useTask(async () => {
+    const content = await callForBytes(catalogueApi.export);
+    await shareFile({ name: t('exportFile'), mediaType: 'text/csv', content });
+  });
+  const empty = q || shown !== 'all' ? 'noMatch' : 'none';
+
+  const header = (
+    <View className="gap-2">
+      <View className="flex-row pb-3">
+        <QuickAction
+          primary
+          label={t('newOffer')}
+          icon={Plus}
+          onPress={() => navigation.navigate('CatalogueEditor')}
+        />
+        <QuickAction
+          label={t('import')}
+          icon={Upload}
+          onPress={() => navigation.navigate('CatalogueImport')}
+        />
+        <QuickAction
+          label={t('export')}
+          icon={Download}
+          disabled={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
+        <QuickAction
+          label={t('partners')}
+          icon={Building}
+          onPress={() => navigation.navigate('CataloguePartners')}
+        />
+      </View>
+      <TextField
+        hideLabel
+        label={t('search')}
+        placeholder={t('search')}
+        leading={<Icon icon={Search} tone="muted" />}
+        inputMode="search"
+        maxLength={100}
+        value={search}
+        onChangeText={setSearch}
+      />
+      <ChipChoice<Shown>
+        label={t('show')}
+        value={shown}
+        onChange={setShown}
+        options={[
+          { value: 'all', label: t('all') },
+          { value: 'reported', label: t('reported') },
+          ...OFFER_STATUSES.map(value => ({ value, label: t(`choices.${value}`) })),
+        ]}
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <PagedList
+        query={offers}
+        header={header}
+        keyOf={offer => offer.id}
+        renderItem={offer => (
+          <CatalogueRow
+            offer={offer}
+            onPress={() => navigation.navigate('CatalogueOffer', { id: offer.id })}
+          />
+        )}
+        empty={
+          <EmptyState icon={Store} title={t(`${empty}.title`)} message={t(`${empty}.message`)} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { OFFER_KINDS, catalogueApi, type OfferField } from '@florin/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useApi } from '@/api/useApi';
+import { CellInput } from '@/components/catalogue/cell-input.component';
+import { fieldGroups } from '@/components/catalogue/offer-fields';
+import { Button } from '@/components/shared/button.component';
+import { Callout } from '@/components/shared/callout.component';
+import { Awaiting, QueryState } from '@/components/shared/query-state.component';
+import { Screen } from '@/components/shared/screen.component';
+import { Section } from '@/components/shared/section.component';
+import { useOfferEditor } from '@/hooks/catalogue/useOfferEditor';
+import type { ScreenProps } from '@/navigation/routes';
+import { notify } from '@/state/notice.state';
+
+export function OfferEditorScreen({ navigation, route }: ScreenProps<'CatalogueEditor'>) {
+  const { t } = useTranslation('catalogue');
+  const id = route.params?.id ?? '';
+  const offer = useApi(catalogueApi.offer, { params: { id } }, { enabled: id !== '' });
+  const partners = useApi(catalogueApi.partners);
+  const editor = useOfferEditor(offer.data, savedId => {
+    notify({ message: t('saved'), tone: 'success' });
+    if (id) navigation.popTo('CatalogueOffer', { id });
+    else navigation.replace('CatalogueOffer', { id: savedId });
+  });
+  const { category, problems, otherError } = editor;
+  const title = id ? t('offer.edit') : t('newOffer');
+
+  if (id && !offer.data) {
+    return (
+      <Screen title={title}>
+        <Awaiting query={offer} />
+      </Screen>
+    );
+  }
+
+  const choices: Partial<Record<OfferField, readonly string[]>> = {
+    partner: partners.data?.items.map(partner => partner.name),
+    kind: category && OFFER_KINDS[category],
+  };
+  const inputOf = (field: OfferField) =>
+    (field !== 'kind' || category) && (
+      <CellInput
+        key={field}
+        field={field}
+        value={editor.valueOf(field)}
+        onChange={value => editor.change(field, value)}
+        choices={choices[field]}
+        error={problems.find(problem => problem.field === field)?.message}
+      />
+    );
+
+  const footer = (
+    <>
+      {problems.length > 0 && (
+        <Callout
+          tone="error"
+          title={t('editor.fix', { count: problems.length })}
+          message={problems
+            .slice(0, 4)
+            .map(({ field }) => t(`fields.${field}`))
+            .join(', ')}
+        />
+      )}
+      {!!otherError && <Callout tone="error" message={otherError} />}
+      <Button
+        label={id ? t('save') : t('editor.saveDraft')}
+        busy={editor.isPending}
+        onPress={editor.save}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} subtitle={offer.data?.fields.title} footer={footer}>
+      <QueryState query={partners}>
+        {({ items }) => (
+          <>
+            {offer.data?.fields.status === 'published' && <Callout message={t('editor.live')} />}
+            {items.length === 0 && (
+              <Callout
+                message={t('editor.noPartners')}
+                action={{
+                  label: t('partner.add'),
+                  onPress: () => navigation.navigate('CataloguePartner'),
+                }}
+              />
+            )}
+            {fieldGroups(category)
+              .filter(({ fields }) => fields.length > 0)
+              .map(({ group, fields }) => (
+                <Section key={group} title={t(`groups.${group}`)}>
+                  <View className="gap-4 pt-1">{fields.map(inputOf)}</View>
+                </Section>
+              ))}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
