@@ -25,4 +25,9 @@ const project = platform => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 90_000,
+  globalSetup: '<rootDir>/src/testing/start-api.ts',
+  globalTeardown: '<rootDir>/src/testing/stop-api.ts',
+};

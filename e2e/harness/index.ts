@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { fileURLToPath } from 'node:url';
 import { apiOf, type Api } from './api';
 import { phoneOf, type Phone } from './phone';
 import { startServer, type Server } from './server';
@@ -6,6 +7,8 @@ import { startServer, type Server } from './server';
 export { expect };
 export type { Api, Customer } from './api';
 export type { Phone } from './phone';
+
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Collects what must never happen: a call to another host, a crash, a blocked resource. */
 function watch(context: BrowserContext, url: string, faults: string[]) {
@@ -32,7 +35,7 @@ export const test = base.extend<Fixtures, { demoData: boolean; server: Server }>
   demoData: [false, { option: true, scope: 'worker' }],
   server: [
     async ({ demoData }, use) => {
-      const server = await startServer({ demoData });
+      const server = await startServer({ root: ROOT, demoData });
       await use(server);
       await server.stop();
     },

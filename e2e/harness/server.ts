@@ -4,7 +4,12 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const ROOT = new URL('../..', import.meta.url);
+interface Options {
+  /** The repository. */
+  root: string;
+  apiOnly?: boolean;
+  demoData?: boolean;
+}
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -15,13 +20,14 @@ async function freePort() {
 }
 
 /** The real API on an in-memory database, serving the app's web build. */
-export async function startServer({ demoData }: { demoData: boolean }) {
+export async function startServer({ root, apiOnly = false, demoData = false }: Options) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const sandboxKey = randomUUID();
   const { DATABASE_URL, PUBLIC_URL, MODE, ...inherited } = process.env;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts', 'serve'], {
-    cwd: ROOT,
+  const command = ['apps/api/src/main.ts', 'serve', ...(apiOnly ? ['--api-only'] : [])];
+  const child = spawn(process.execPath, ['--import', 'tsx', ...command], {
+    cwd: root,
     env: {
       ...inherited,
       HOST: '127.0.0.1',

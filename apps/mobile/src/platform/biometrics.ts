@@ -2,6 +2,7 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import type { Biometrics } from './biometrics.types';
+import { asErrand } from './errand';
 
 const NAME = 'florin.device-key';
 
@@ -35,14 +36,14 @@ export const biometrics: Biometrics = {
       if (!asked.success) return false;
     }
     await this.forget();
-    return SecureStore.setItemAsync(NAME, deviceKey, guarded(promptMessage)).then(
+    return asErrand(() => SecureStore.setItemAsync(NAME, deviceKey, guarded(promptMessage))).then(
       () => true,
       () => false,
     );
   },
 
   release: prompt =>
-    SecureStore.getItemAsync(NAME, guarded(prompt)).then(
+    asErrand(() => SecureStore.getItemAsync(NAME, guarded(prompt))).then(
       deviceKey => (deviceKey ? { deviceKey } : 'gone'),
       () => 'declined',
     ),

@@ -1,6 +1,6 @@
 let errands = 0;
 
-/** Whether the user is in the camera, a picker or a share sheet that the app sent them to. */
+/** Whether the user is in the camera, a prompt or a share sheet that the app sent them to. */
 export const isOnErrand = () => errands > 0;
 
 /** Android counts those as leaving the app, and the app should not lock behind them. */

@@ -1,7 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, View, useWindowDimensions } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { Icon } from './icon.component';
 import { Text } from './text.component';
@@ -18,7 +18,7 @@ export const UNSEEN_FIELD = {
   height: '100%',
   margin: 0,
   // iOS gives no touches to a view that is any fainter.
-  opacity: 0.02,
+  opacity: Platform.OS === 'web' ? 0 : 0.02,
   color: 'transparent',
   borderBottomWidth: 0,
 } as const;

@@ -1,6 +1,6 @@
 export const access = {
   welcome: {
-    title: 'All your money, in one place',
+    title: 'All your money,\nin one place',
     subtitle: 'Hold five currencies and crypto, and pay anyone on Florin for free.',
     signUp: 'Create account',
     signIn: 'Sign in',

@@ -1,0 +1,108 @@
+import type { CustomerWish } from '@florin/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { http } from '@/api/call';
+import { App } from '@/app';
+import { useSession } from '@/state/session.state';
+import { device, resetDevice } from './device';
+import { API, adapter, exchange, network } from './network';
+
+http.defaults.adapter = adapter(config => http.getUri(config));
+
+beforeEach(async () => {
+  resetDevice();
+  setConnected(true);
+  network.calls.length = 0;
+  network.mishaps.clear();
+  await AsyncStorage.clear();
+});
+
+/** Calls the API as someone else would, apart from the app. */
+export async function callApi(who: any, route: string, body?: object) {
+  const [method, path] = route.split(' ');
+  const headers = {
+    'Sandbox-Key': process.env.TEST_SANDBOX_KEY,
+    'Idempotency-Key': randomUUID(),
+    ...(body && { 'Content-Type': 'application/json' }),
+    ...(who && { Authorization: `Bearer ${who.token}`, Confirmation: `pin ${who.pin}` }),
+  };
+  const { status, data } = await exchange(method, API + path, headers, JSON.stringify(body));
+  if (status >= 300) throw new Error(`${route} answered ${status}: ${data}`);
+  return data && JSON.parse(data);
+}
+
+export const makeCustomer = (wish: CustomerWish = {}) =>
+  callApi(null, 'POST /sandbox/customers', wish);
+
+export const balanceOf = async (who: any, asset = 'GBP') =>
+  (await callApi(who, 'GET /wallets')).items.find((wallet: any) => wallet.asset === asset).balance;
+
+export const button = (name: string | RegExp) => screen.findByRole('button', { name });
+
+export async function tap(name: string | RegExp) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export const see = async (words: string | RegExp) => (await screen.findAllByText(words))[0];
+
+export const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function enterPin(pin: string) {
+  await waitFor(() => expect(screen.getByLabelText('PIN')).toHaveDisplayValue(''));
+  await type('PIN', pin);
+}
+
+let running: ReturnType<typeof render> | undefined;
+afterEach(() => {
+  running = undefined;
+});
+
+/** Starts the app afresh, with only what the device has stored. */
+export function launch() {
+  if (running) running.unmount();
+  useSession.setState(useSession.getInitialState());
+  running = render(<App />);
+}
+
+export async function signIn({ email, password, pin }: any) {
+  await tap('Sign in');
+  await type('Email', email);
+  await type('Password', password);
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await enterPin(pin);
+  await see('Total balance');
+}
+
+export async function openAs(customer: any) {
+  launch();
+  await signIn(customer);
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
+
+export async function signOut() {
+  await openTab('Profile');
+  await tap('Sign out');
+  await see('Sign out?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+  await button('Create account');
+}
+
+export function setConnected(isConnected: boolean) {
+  device.connected = isConnected;
+  act(() => device.connectionWatchers.forEach(watcher => watcher({ isConnected })));
+}
+
+export const setAppState = (state: 'active' | 'inactive' | 'background') =>
+  act(() => [...device.appStateWatchers].forEach(watcher => watcher(state)));
+
+/** All that the app has written to the device, as text. */
+export async function stored() {
+  const plain = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return JSON.stringify([...plain, ...device.keychain]);
+}
