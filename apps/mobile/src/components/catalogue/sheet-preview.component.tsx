@@ -50,7 +50,7 @@ export function SheetPreview({ preview, onFix }: Props) {
             <ListRow
               key={index}
               tone="negative"
-              title={t(problem.column ? 'sheet.place' : 'sheet.row', { ...problem })}
+              title={t(problem.column ? 'sheet.place' : 'sheet.row', { row: problem.row, column: problem.column ?? '' })}
               subtitle={problem.message}
               trailing={problem.column && <Badge label={t('sheet.fix')} tone="link" />}
               onPress={problem.column ? () => onFix(problem) : undefined}

@@ -25,7 +25,7 @@ export function OfferHistoryScreen({ route }: ScreenProps<'CatalogueHistory'>) {
             <View className="gap-0.5 py-3">
               <Text variant="strong">
                 {t(created ? 'history.created' : 'history.changed')}{' '}
-                {t(`history.${by === null ? 'schedule' : source}`, { by })}
+                {by === null ? t('history.schedule') : t(`history.${source}`, { by })}
               </Text>
               <FieldChanges changes={changes} />
               <Text variant="caption" tone="muted">
