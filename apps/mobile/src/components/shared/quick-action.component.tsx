@@ -24,7 +24,7 @@ export function QuickAction({ label, icon, onPress, primary, disabled }: Props) 
         haptics.tap();
         onPress();
       }}
-      className={`flex-1 items-center gap-2 ${disabled ? 'opacity-40' : 'active:opacity-60'}`}
+      className={`flex-1 items-center gap-2 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <View
         className={`h-12 w-12 items-center justify-center rounded-full ${isBlack ? 'bg-ink' : 'bg-chip'}`}

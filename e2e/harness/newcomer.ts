@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import type { Phone } from './phone';
+
+const ANY_PHOTO = fileURLToPath(new URL('../../apps/mobile/assets/icon.png', import.meta.url));
+
+export function newcomer() {
+  const handle = `new_${randomUUID().slice(0, 8)}`;
+  return { handle, email: `${handle}@example.com`, password: 'three plain words', pin: '246810' };
+}
+
+/** From a fresh install to the start of onboarding. Gives the recovery code. */
+export async function signUp(
+  app: Phone,
+  { email, handle, password, pin }: ReturnType<typeof newcomer>,
+) {
+  await app.visit();
+  await app.tap('Create account');
+  await app.field('Email').fill(email);
+  await app.field('Handle').fill(handle);
+  await app.field('Password').fill(password);
+  await app.tap('Create account');
+  const shown = await app.button(/^Copy Recovery code/).getAttribute('aria-label');
+  await app.shot('recovery-code');
+  await app.tap('I’ve saved it');
+  await app.enterPin(pin);
+  await app.see('Enter it again');
+  await app.shot('choose-pin');
+  await app.enterPin(pin);
+  await app.see('Verify your identity');
+  return shown!.split(', ')[1]!;
+}
+
+/** Answers onboarding's questions and submits them. */
+export async function submitIdentity(
+  app: Phone,
+  { legalName, dob = '14/03/1990' }: { legalName: string; dob?: string },
+) {
+  await app.field('Legal name').fill(legalName);
+  await app.tap('Continue');
+  await app.field('Date of birth').fill(dob);
+  await app.shot('identity-dob');
+  await app.tap('Continue');
+  await app.shot('identity-country');
+  await app.page.getByRole('radio', { name: 'United Kingdom' }).click();
+  await app.field('Address').fill('1 Mill Lane\nLeeds LS1 1AA');
+  await app.tap('Continue');
+  for (const photo of ['document', 'selfie']) {
+    await app.shot(`identity-${photo}`);
+    const [camera] = await Promise.all([
+      app.page.waitForEvent('filechooser'),
+      app.tap('Take photo'),
+    ]);
+    await camera.setFiles(ANY_PHOTO);
+    await app.tap('Continue');
+  }
+  await app.shot('identity-check');
+  await app.tap('Submit');
+}
