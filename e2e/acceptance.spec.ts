@@ -1,5 +1,5 @@
 import { expect, test } from './harness';
-import { newcomer, signUp, submitIdentity } from './harness/newcomer';
+import { newcomer, signUp } from './harness/newcomer';
 
 test('1. A new user sees 16 empty wallets, and Send is disabled with "Verify identity"', async ({
   app,

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { resetWithSession } from './session.state';
 
@@ -21,6 +22,7 @@ const dismiss = () => useQuestion.getState().open?.answer(false);
 export const ask = (question: Question) =>
   new Promise<boolean>(resolve => {
     dismiss();
+    Keyboard.dismiss();
     const answer = (yes: boolean) => {
       useQuestion.setState({ open: null });
       resolve(yes);

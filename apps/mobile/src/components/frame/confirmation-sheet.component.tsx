@@ -16,7 +16,7 @@ function OpenSheet({ summary, pinOnly, submit, cancel }: ConfirmationRequest) {
   const check = usePinCheck(submit, { pinOnly, prompt: summary });
   return (
     // Once the call has left, closing the sheet could not stop it.
-    <Sheet open title={t('pin.confirmTitle')} onClose={() => check.busy || cancel()}>
+    <Sheet open topmost title={t('pin.confirmTitle')} onClose={() => check.busy || cancel()}>
       {!!summary && (
         <Text tone="muted" className="pb-2">
           {summary}

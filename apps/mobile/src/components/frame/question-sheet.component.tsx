@@ -12,6 +12,7 @@ export function QuestionSheet() {
   return (
     <Sheet
       open
+      topmost
       overLock={overLock}
       title={title}
       onClose={() => answer(false)}

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '@/platform/overlay';
 import { useSession } from '@/state/session.state';
 import { Themed } from '@/theme/themed.component';
 import { IconButton } from './button.component';
@@ -14,26 +15,22 @@ interface Props {
   onClose: () => void;
   footer?: ReactNode;
   overLock?: boolean;
+  /** For the app's own prompts, which may open over another sheet. */
+  topmost?: boolean;
   children?: ReactNode;
 }
 
 const AT_THE_FOOT = { flex: 1, justifyContent: 'flex-end', alignItems: 'center' } as const;
 
-export function Sheet({ open, title, onClose, footer, overLock, children }: Props) {
+export function Sheet({ open, title, onClose, footer, overLock, topmost, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  // A modal would float above the lock screen.
+  // A sheet would float above the lock screen.
   const locked = useSession(state => state.session !== null && state.locked);
   if (!open || (locked && !overLock)) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} topmost={topmost} onDismiss={onClose}>
       <Themed className="flex-1">
         <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top + 16 }}>
           <KeyboardAvoidingView behavior="padding" style={AT_THE_FOOT}>
@@ -61,6 +58,6 @@ export function Sheet({ open, title, onClose, footer, overLock, children }: Prop
           </KeyboardAvoidingView>
         </View>
       </Themed>
-    </Modal>
+    </Overlay>
   );
 }
