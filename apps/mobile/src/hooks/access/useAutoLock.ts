@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { isOnErrand } from '@/platform/errand';
+import { dismissNotice } from '@/state/notice.state';
 import { setLocked } from '@/state/session.state';
 
 const LONGEST_ERRAND_MS = 120_000;
@@ -18,6 +19,7 @@ export function useAutoLock() {
         setAway(true);
         if (isOnErrand()) return;
         Keyboard.dismiss();
+        dismissNotice();
         setLocked(true);
       } else if (state === 'active') {
         if (leftAt !== undefined && Math.abs(Date.now() - leftAt) > LONGEST_ERRAND_MS)
