@@ -21,7 +21,7 @@ export const KycState = Type.Object({
 });
 export type KycState = Static<typeof KycState>;
 
-const Photo = Type.Unsafe<unknown>({ type: 'string', format: 'binary' });
+const Photo = Type.Unsafe<unknown>({ format: 'binary', contentMediaType: 'image/jpeg' });
 
 export const kycApi = {
   submit: endpoint({

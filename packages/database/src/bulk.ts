@@ -1,0 +1,38 @@
+import { sql, type Insertable } from 'kysely';
+import type { Db } from './connect';
+import type { Tables } from './tables';
+
+const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+
+/** A value for a `json` or `jsonb` column. Left alone, `pg` would send a list as an SQL array. */
+export const json = <T>(value: T) => sql<T>`${JSON.stringify(value)}`;
+
+/** Rows as a set to select from, typed by their table. One parameter carries any number. */
+export function rowsOf<T extends keyof Tables>(
+  table: T,
+  rows: readonly Partial<Insertable<Tables[T]>>[],
+) {
+  const fields = Object.keys(rows[0] ?? {}).map(key => [key, snakeCase(key)] as const);
+  const records = rows.map((row: Record<string, unknown>) => {
+    const record: Record<string, unknown> = {};
+    for (const [key, column] of fields) {
+      const value = row[key];
+      record[column] = typeof value === 'bigint' ? String(value) : (value ?? undefined);
+    }
+    return record;
+  });
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+/** Inserts any number of rows, in order, with one statement. Each has the first row's keys. */
+export async function insertAll<T extends keyof Tables>(
+  db: Db,
+  table: T,
+  rows: readonly Insertable<Tables[T]>[],
+) {
+  if (!rows[0]) return;
+  const columns = sql.join(Object.keys(rows[0]).map(key => sql.ref(key)));
+  await sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${rowsOf(table, rows)}`.execute(
+    db,
+  );
+}
