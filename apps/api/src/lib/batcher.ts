@@ -1,0 +1,53 @@
+import { BUSY, RefusalError } from './refusal';
+
+interface Limits {
+  maxSize: number;
+  /** Batches in flight at once. */
+  concurrency?: number;
+  /** Past this many waiting, callers are refused at once. */
+  maxWaiting?: number;
+}
+
+interface Waiter<In, Out> {
+  item: In;
+  resolve(result: Out): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Turns work on a list into a function of one item. Items that arrive together run together, and
+ * none waits for a batch to fill. If a batch throws, its items run singly, so one cannot harm
+ * another: `run` must be safe to repeat, and answer in the order it was asked.
+ */
+export function batcher<In, Out>(
+  { maxSize, concurrency = 1, maxWaiting = 2000 }: Limits,
+  run: (items: In[]) => Promise<Out[]>,
+): (item: In) => Promise<Out> {
+  const waiting: Waiter<In, Out>[] = [];
+  let workers = 0;
+
+  async function settle(batch: Waiter<In, Out>[]) {
+    try {
+      const results = await run(batch.map(waiter => waiter.item));
+      batch.forEach((waiter, index) => waiter.resolve(results[index] as Out));
+    } catch (error) {
+      if (batch.length === 1) return batch[0]?.reject(error);
+      for (const waiter of batch) await settle([waiter]);
+    }
+  }
+
+  async function work() {
+    while (waiting.length > 0) await settle(waiting.splice(0, maxSize));
+    workers -= 1;
+  }
+
+  return item =>
+    new Promise((resolve, reject) => {
+      if (waiting.length >= maxWaiting) throw new RefusalError(BUSY);
+      waiting.push({ item, resolve, reject });
+      if (workers < concurrency) {
+        workers += 1;
+        setImmediate(work);
+      }
+    });
+}

@@ -1,0 +1,22 @@
+import { Command } from 'commander';
+import { bankCommands } from '#commands/bank.commands';
+import { operatorCommands } from '#commands/operator.commands';
+import { pricesCommands } from '#commands/prices.commands';
+import { serveCommand } from '#commands/serve.command';
+import { tokenCommands } from '#commands/token.commands';
+
+// The same distance from this file and from its bundle in ../dist.
+const WEB_BUILD = new URL('../../mobile/dist', import.meta.url);
+
+const program = new Command('florin')
+  .description('Florin, a multi-currency wallet. Settings come from the environment.')
+  .addCommand(serveCommand(WEB_BUILD), { isDefault: true });
+
+for (const command of [...operatorCommands, ...pricesCommands, ...bankCommands, ...tokenCommands]) {
+  program.addCommand(command);
+}
+
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  console.error(`florin: ${error.message || error.code}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,56 @@
+import type { Db, Row, Tables } from '@florin/database';
+import { sql, type Insertable, type Updateable } from 'kysely';
+
+/** Undefined if the email or the handle is taken. */
+export const insertUser = (tx: Db, user: Insertable<Tables['users']>) =>
+  tx
+    .insertInto('users')
+    .values(user)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+
+export const updateUser = (db: Db, userId: string, changes: Updateable<Tables['users']>) =>
+  db.updateTable('users').set(changes).where('id', '=', userId).execute();
+
+const withCredentials = (db: Db) =>
+  db.selectFrom('users').innerJoin('credentials', 'userId', 'id').selectAll();
+
+export const findUser = (db: Db, userId: string) =>
+  withCredentials(db).where('id', '=', userId).executeTakeFirstOrThrow();
+
+export const findUserByEmail = (db: Db, email: string) =>
+  withCredentials(db).where('email', '=', email).executeTakeFirst();
+
+/** Who a payment is from or to. */
+export interface Party extends Pick<Row<'users'>, 'id' | 'handle'> {
+  legalName: string;
+}
+
+export const findVerifiedByHandles = (db: Db, handles: readonly string[]): Promise<Party[]> =>
+  db
+    .selectFrom('users')
+    .select(['id', 'handle', 'legalName'])
+    .where('handle', '=', sql<string>`any(${handles})`)
+    .where('kycStatus', '=', 'passed')
+    .$narrowType<{ legalName: string }>()
+    .execute();
+
+export const insertCredentials = (tx: Db, credentials: Insertable<Tables['credentials']>) =>
+  tx.insertInto('credentials').values(credentials).execute();
+
+export const updateCredentials = (
+  tx: Db,
+  userId: string,
+  changes: Updateable<Tables['credentials']>,
+) => tx.updateTable('credentials').set(changes).where('userId', '=', userId).execute();
+
+/** Whatever changes a user's credentials or sessions holds this lock first. */
+export const lockCredentials = (tx: Db, userIds: readonly string[]) =>
+  tx
+    .selectFrom('credentials')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .orderBy('userId')
+    .forNoKeyUpdate()
+    .execute();
