@@ -1,0 +1,73 @@
+import type { ActivityFilter, Page, Transaction } from '@florin/contract';
+import { isAsset, toDecimal } from '@florin/money';
+import { err, ok } from 'neverthrow';
+import { inLondon } from '#lib/clock';
+import type { Context } from '#lib/context';
+import { UUID, readCursor, rowsFor, toPage } from '#lib/paging';
+import { invalidField, notFound, type Outcome } from '#lib/refusal';
+import { HOUSE_ID } from '#service/ledger/accounts';
+import { findAccounts } from '#service/ledger/ledger.repository';
+import { findEntries, type Entry, type Selection } from './activity.repository';
+import { readSearch } from './search';
+
+export async function listTransactions(
+  context: Context,
+  userId: string,
+  { limit, cursor, ...filter }: ActivityFilter & { limit?: number; cursor?: string },
+): Promise<Outcome<Page<Transaction>>> {
+  const after = readCursor(cursor, ['time', 'number']);
+  if (after.isErr()) return err(after.error);
+  const selection = await readFilter(context, userId, filter);
+  if (selection.isErr()) return err(selection.error);
+  const rows = await findEntries(context.db, selection.value, rowsFor(limit), after.value);
+  return ok(toPage(rows, limit, row => [row.createdAt, row.seq], toTransaction));
+}
+
+export async function readFilter(
+  context: Context,
+  userId: string,
+  { type, wallet, from, to, q }: ActivityFilter,
+): Promise<Outcome<Selection>> {
+  if (from && to && from > to) return invalidField('to', 'The last day is before the first.');
+  const walletId = wallet ? await findWalletId(context, userId, wallet) : ok(undefined);
+  return walletId.map(id => ({
+    userId,
+    walletId: id,
+    type,
+    since: from ? inLondon(from).toJSDate() : undefined,
+    before: to ? inLondon(to).plus({ days: 1 }).toJSDate() : undefined,
+    search: readSearch(q),
+  }));
+}
+
+async function findWalletId(
+  { db }: Context,
+  userId: string,
+  idOrAsset: string,
+): Promise<Outcome<string>> {
+  const [id, asset] = [idOrAsset.toLowerCase(), idOrAsset.toUpperCase()];
+  if (!UUID.test(id) && !isAsset(asset))
+    return invalidField('wallet', "wallet must be a wallet's id or an asset code such as GBP.");
+  const wallets = await findAccounts(db, userId, 'wallet');
+  const wallet = wallets.find(each => each.id === id || each.asset === asset);
+  if (wallet) return ok(wallet.id);
+  // An asset that the customer has never held has an empty log: no account has this id.
+  return isAsset(asset) ? ok(HOUSE_ID) : notFound('wallet');
+}
+
+export const toTransaction = ({ asset, ...entry }: Entry): Transaction => ({
+  id: entry.id,
+  userId: entry.userId,
+  walletId: entry.accountId,
+  asset,
+  type: entry.type,
+  amount: toDecimal(entry.change + entry.fee, asset),
+  fee: toDecimal(entry.fee, asset),
+  balanceAfter: toDecimal(entry.balanceAfter, asset),
+  counterparty: entry.counterparty,
+  reference: entry.reference,
+  rate: entry.rate,
+  status: entry.status,
+  transferId: entry.transferId ?? undefined,
+  createdAt: entry.createdAt.toISOString(),
+});
