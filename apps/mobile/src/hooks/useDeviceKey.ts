@@ -8,7 +8,7 @@ import { updateUser, useUser } from '@/state/session.state';
 /** Asks for a face or finger and gives the `Confirmation`. Undefined while biometrics are off. */
 export function useDeviceKey() {
   const { t } = useTranslation();
-  if (!useUser().biometricEnabled) return undefined;
+  if (!useUser().biometricEnabled || !biometrics.supported) return undefined;
 
   return async (prompt: string = t('pin.biometricPrompt')) => {
     const released = await biometrics.release(prompt);

@@ -16,6 +16,8 @@ const guarded = (authenticationPrompt?: string): SecureStore.SecureStoreOptions 
 });
 
 export const biometrics: Biometrics = {
+  supported: true,
+
   async kind() {
     const level = await LocalAuthentication.getEnrolledLevelAsync();
     if (level !== LocalAuthentication.SecurityLevel.BIOMETRIC_STRONG) return null;

@@ -1,4 +1,5 @@
 export interface Biometrics {
+  supported: boolean;
   /** What this device has enrolled, if it is strong enough to guard a key. */
   kind(): Promise<'faceId' | 'touchId' | 'other' | null>;
   /** False if the user declined. */

@@ -10,6 +10,7 @@ export const identity = {
     documentHint: 'Passport, driving licence or ID card',
     selfie: 'A selfie',
     selfieHint: 'Only our reviewers see your photos',
+    sandbox: 'This is a sandbox. Made-up details and any two pictures will do.',
     start: 'Start',
   },
   legalName: {
@@ -63,6 +64,9 @@ export const identity = {
     subtitle: 'A person looks at every check. We’ll tell you here as soon as it’s decided.',
   },
   passed: { title: 'You’re verified', subtitle: 'You can send, receive and exchange money.' },
-  failed: { title: 'We couldn’t verify you', subtitle: 'You can put it right and try again.' },
+  failed: {
+    title: 'We couldn’t verify you',
+    subtitle: 'If something was wrong or has changed, try again.',
+  },
   timeline: { sent: 'Details sent', review: 'In review', decided: 'Decision' },
 } as const;

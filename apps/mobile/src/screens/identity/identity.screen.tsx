@@ -11,6 +11,7 @@ import { FactRow } from '@/components/shared/fact-row.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Timeline } from '@/components/shared/timeline.component';
+import { useService } from '@/hooks/useService';
 import { showCountry } from '@/locales/countries';
 import { showDate, showDateTime } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
@@ -27,6 +28,7 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>) {
   const { t } = useTranslation(['identity', 'common']);
   const { kycStatus, legalName, dob, country } = useUser();
   const check = useApi(kycApi.get).data;
+  const { isSandbox } = useService();
   const [answering, setAnswering] = useState(false);
   const start = () => setAnswering(true);
 
@@ -54,6 +56,7 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>) {
             subtitle={t(`intro.${name}Hint`)}
           />
         ))}
+        {isSandbox && <Callout className="mt-5" message={t('intro.sandbox')} />}
       </Screen>
     );
   }
