@@ -5,7 +5,7 @@ export {
   normaliseBankDetails,
   ukAccountOf,
 } from './bank-details';
-export type { BankDetails } from './bank-details';
+export type { BankDetails, UkAccount } from './bank-details';
 export { passesModulus } from './modulus';
 export { parseModulusTables } from './modulus-tables';
 export type { ModulusTables } from './modulus-tables';

@@ -20,6 +20,35 @@ const Reference = Type.Optional(Type.String({ maxLength: 1000 }));
 const ArrangementStatus = oneOf(['active', 'cancelled']);
 const OfAccount = PageQuery({ bankAccountId: Type.Optional(Id) });
 
+export const BankAccount = Type.Object({
+  id: Id,
+  userId: Id,
+  currency: AccountCurrency,
+  sortCode: nullable(Type.String()),
+  accountNumber: nullable(Type.String()),
+  iban: Type.String(),
+  status: oneOf(['opening', 'open', 'closed']),
+  openedAt: Instant,
+});
+export type BankAccount = Static<typeof BankAccount>;
+
+export const bankAccountsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/bank-accounts',
+    summary: 'Your GBP and EUR accounts',
+    response: Page(BankAccount),
+  }),
+  open: endpoint({
+    method: 'POST',
+    path: '/bank-accounts',
+    access: 'verified',
+    summary: 'Open an account, or get the one that is already open in that currency',
+    body: Type.Object({ currency: AccountCurrency }),
+    response: BankAccount,
+  }),
+};
+
 export const FREQUENCIES = ['weekly', 'monthly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
@@ -45,7 +74,9 @@ export const NewStandingOrder = Type.Object({
   amount: Amount,
   reference: Reference,
   frequency: oneOf(FREQUENCIES),
-  nextDate: Type.String({ ...Day, description: 'The first payment: today or later, in London' }),
+  nextDate: Type.Optional(
+    Type.String({ ...Day, description: 'The first payment, in London. Today unless given' }),
+  ),
 });
 export type NewStandingOrder = Static<typeof NewStandingOrder>;
 
@@ -64,7 +95,7 @@ export const standingOrdersApi = {
     access: 'verified',
     summary: 'Check a standing order, and what each payment would cost',
     body: NewStandingOrder,
-    response: Type.Pick(StandingOrder, ['payee', 'amount', 'fee', 'currency', 'reference']),
+    response: Type.Pick(StandingOrder, ['payee', 'amount', 'fee', 'currency', 'nextDate']),
   }),
   create: endpoint({
     method: 'POST',
@@ -143,7 +174,7 @@ export const BankException = Type.Object({
   actions: Type.Array(BankAction),
   resolution: nullable(
     Type.Object({
-      action: Type.String(),
+      action: BankAction,
       note: Type.String(),
       by: nullable(Type.String()),
       at: Instant,

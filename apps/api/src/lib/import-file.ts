@@ -1,4 +1,23 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { ok } from 'neverthrow';
+import { refuse, type Outcome } from './refusal';
+
 export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;
 
-/** Thrown from deep inside a streaming parser, and turned into a refusal by whoever began it. */
+/** Thrown from deep inside a streaming parser, with the place and the fault. */
 export class MalformedFile extends Error {}
+
+export const orMalformed = <T>(reading: Promise<T>): Promise<Outcome<T>> =>
+  reading.then(ok, (error: unknown) => {
+    if (error instanceof MalformedFile) return refuse('invalid_file', error.message);
+    throw error;
+  });
+
+/** A file that an operator named on the command line. */
+export async function openImport(path: string) {
+  const file = await stat(path);
+  if (!file.isFile()) throw new Error(`${path} is not a file.`);
+  if (file.size > MAX_IMPORT_BYTES) throw new Error(`${path} is over the limit of 100 MB.`);
+  return createReadStream(path);
+}

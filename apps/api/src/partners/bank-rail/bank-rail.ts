@@ -32,9 +32,13 @@ export interface RailNews {
 }
 
 export interface BankRail {
+  /** Whether the operator has an account to pay this currency from. */
+  carries(currency: FiatAsset): boolean;
+  /** Whether an IBAN or UK account number, as a statement gives it, is the operator's. */
+  holds(account: string): boolean;
   checkName(payee: Payee): Promise<NameCheck>;
   /** Hands payments over. After a crash the same batch, with the same ids, is handed over again. */
   submit(batch: RailBatch): Promise<void>;
   /** Absent on a rail whose news arrives only as statements. */
-  enquire?(payee: Payee, submittedAt: Date, now: Date): Promise<RailNews>;
+  enquire?(payee: Payee, sentAt: Date, now: Date): Promise<RailNews>;
 }

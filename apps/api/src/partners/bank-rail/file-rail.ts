@@ -6,6 +6,10 @@ import { writePain001, type Debtor } from './pain-001';
 
 /** Leaves ISO 20022 payment files in a folder, from which the operator's bank collects them. */
 export const fileRail = (outbox: string, debtor: Debtor): BankRail => ({
+  carries: currency => currency in debtor.ibans,
+  holds: account =>
+    account.length >= 8 && Object.values(debtor.ibans).some(iban => iban.endsWith(account)),
+
   // A file cannot ask another bank whose account this is.
   checkName: async () => ({ result: 'unavailable' }),
 

@@ -1,8 +1,8 @@
 import { ukAccountOf } from '@florin/banking';
 import { sum, toDecimal, type FiatAsset } from '@florin/money';
 import anyAscii from 'any-ascii';
-import { DateTime } from 'luxon';
 import { create } from 'xmlbuilder2';
+import { londonDay } from '#lib/clock';
 import type { RailBatch, RailPayment } from './bank-rail';
 
 /** The operator, as its own bank knows it. */
@@ -70,7 +70,7 @@ function instruction(
     CtrlSum: controlSum(payments),
     ...(rail === 'sepa' && { PmtTpInf: { SvcLvl: { Cd: 'SEPA' } } }),
     ...(rail === 'faster_payments' && { PmtTpInf: { SvcLvl: { Cd: 'URNS' } } }),
-    ReqdExctnDt: { Dt: DateTime.fromJSDate(createdAt, { zone: 'Europe/London' }).toISODate() },
+    ReqdExctnDt: { Dt: londonDay(createdAt) },
     Dbtr: party(debtor.name),
     DbtrAcct: { Id: { IBAN: iban }, Ccy: currency },
     DbtrAgt: { FinInstnId: { BICFI: debtor.bic } },

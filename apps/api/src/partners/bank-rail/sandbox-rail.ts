@@ -1,8 +1,7 @@
 import { ukAccountOf } from '@florin/banking';
+import { HOUR_MS } from '#lib/clock';
 import { nameWords, nearlySame } from '#lib/names';
 import type { BankRail, NameCheck, Payee, RailNews } from './bank-rail';
-
-const HOUR_MS = 3_600_000;
 
 type Script = { afterMs: number; outcome: RailNews['outcome'] }[];
 
@@ -45,6 +44,9 @@ function compareNames(typed: string, onAccount: string): NameCheck {
 
 /** Keeps no state: what becomes of a payment follows from its payee and the clock. */
 export const sandboxRail: BankRail = {
+  carries: () => true,
+  holds: () => true,
+
   async checkName(payee) {
     const known = lookUp(payee);
     return known ? compareNames(payee.name, known.name) : { result: 'unavailable' };
@@ -52,13 +54,13 @@ export const sandboxRail: BankRail = {
 
   async submit() {},
 
-  async enquire(payee, submittedAt, now) {
+  async enquire(payee, sentAt, now) {
     const script = lookUp(payee)?.script ?? SETTLES;
-    const elapsed = now.getTime() - submittedAt.getTime();
+    const elapsed = now.getTime() - sentAt.getTime();
     const next = script.find(({ afterMs }) => afterMs > elapsed);
     return {
       outcome: script.filter(({ afterMs }) => afterMs <= elapsed).at(-1)?.outcome,
-      askAgainAt: next && new Date(submittedAt.getTime() + next.afterMs),
+      askAgainAt: next && new Date(sentAt.getTime() + next.afterMs),
     };
   },
 };

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
+import type { ListedName } from '@florin/database';
 import { CsvError, parse, type Info } from 'csv-parse';
 import { MalformedFile } from '#lib/import-file';
-import type { ListedName } from './name-index';
 
 const GIVEN_NAMES = ['Name 1', 'Name 2', 'Name 3', 'Name 4', 'Name 5'] as const;
 const COLUMNS = [

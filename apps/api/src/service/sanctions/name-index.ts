@@ -1,17 +1,5 @@
+import type { ListedName } from '@florin/database';
 import { nameWords, nearlySame } from '#lib/names';
-
-/** One name of one listed person or firm. */
-export interface ListedName {
-  uniqueId: string;
-  name: string;
-  /** Empty where the list does not set it apart, in which case the last word stands in. */
-  surname: string;
-  regime: string;
-  /** As the list writes them: `14/03/1968`, `dd/mm/1971`. */
-  birthDates: string[];
-  /** An alias that the list itself calls low quality. */
-  weak: boolean;
-}
 
 interface Entry {
   listed: ListedName;

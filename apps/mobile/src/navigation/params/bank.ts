@@ -1,3 +1,5 @@
 export type BankParams = {
-  BankAccount: undefined;
+  BankAccount: { currency?: 'GBP' | 'EUR' } | undefined;
+  NewStandingOrder: { bankAccountId: string; currency: 'GBP' | 'EUR' };
+  BankExceptions: undefined;
 };
