@@ -20,6 +20,8 @@ import { RESERVE_ACCOUNTS, reserveLegs } from './reserve';
 export interface Posted {
   /** The first entry on a wallet, which has the receipt; the posting's id if there is none. */
   transactionId: string;
+  /** Every entry on a wallet, in the order of the legs. */
+  entryIds: string[];
 }
 
 /**
@@ -78,7 +80,8 @@ export class Books {
     }
     const postingId = newId();
     const entries = legs.map(leg => this.enter(postingId, leg));
-    return ok({ transactionId: entries.find(entry => entry.userId)?.id ?? postingId });
+    const entryIds = entries.filter(entry => entry.userId).map(entry => entry.id);
+    return ok({ transactionId: entryIds[0] ?? postingId, entryIds });
   }
 
   async save() {

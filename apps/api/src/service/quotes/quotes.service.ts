@@ -20,6 +20,8 @@ export const QUOTE_EXPIRED = refuse(
   'That quote has expired. Refresh it to get the current rate.',
 );
 
+export const QUOTE_USED = refuse('quote_used', 'That quote has already been used.');
+
 export type Conversion = Pick<
   Quote,
   'fromAsset' | 'toAsset' | 'fromAmount' | 'toAmount' | 'fee' | 'rate'
@@ -68,7 +70,7 @@ export function checkQuote(
   now: Date,
 ): Outcome<Quote> {
   if (quote?.userId !== userId || quote.purpose !== purpose) return notFound('quote');
-  if (quote.used) return refuse('quote_used', 'That quote has already been used.');
+  if (quote.used) return QUOTE_USED;
   return quote.expiresAt > now ? ok(quote) : QUOTE_EXPIRED;
 }
 
