@@ -21,10 +21,15 @@ export async function readDailyTotals(db: Db, senderIds: readonly string[], now:
 }
 
 /** Why a payment must wait for a reviewer; nothing if it may go. */
-export function flagReasons(sent: Pick<Sent, 'recentGbp'>, gbpValue: bigint | undefined, match?: SanctionsMatch) {
+export function flagReasons(
+  sent: Pick<Sent, 'recentGbp'>,
+  gbpValue: bigint | undefined,
+  match?: SanctionsMatch,
+) {
   const reasons: FlagReason[] = [];
   const total = sent.recentGbp + (gbpValue ?? 0n);
-  if (total > DAILY_LIMIT_PENCE) reasons.push({ rule: 'daily_total', totalGbp: toDecimal(total, 'GBP') });
+  if (total > DAILY_LIMIT_PENCE)
+    reasons.push({ rule: 'daily_total', totalGbp: toDecimal(total, 'GBP') });
   if (gbpValue === undefined) reasons.push({ rule: 'no_price' });
   if (match) reasons.push({ rule: 'sanctions', ...match });
   return reasons;

@@ -11,16 +11,27 @@ const SENDER_NEWS = {
   payment_rejected: ['Payment not made', 'could not be made. Your money is back in your wallet.'],
   payment_completed: ['Payment arrived', 'has reached their bank.'],
   payment_failed: ['Payment failed', 'did not go through. Your money is back in your wallet.'],
-  payment_returned: ['Payment returned', 'was sent back by their bank. It is in your wallet, with the fee.'],
+  payment_returned: [
+    'Payment returned',
+    'was sent back by their bank. It is in your wallet, with the fee.',
+  ],
 } as const;
 
-export function tellSender(type: keyof typeof SENDER_NEWS, { id, senderId, amount, asset, payeeName }: TransferRow): News {
+export function tellSender(
+  type: keyof typeof SENDER_NEWS,
+  { id, senderId, amount, asset, payeeName }: TransferRow,
+): News {
   const [title, ending] = SENDER_NEWS[type];
   const body = `Your payment of ${formatMoney(amount, asset)} to ${payeeName} ${ending}`;
   return { userId: senderId, type, title, body, subject: { kind: 'transfer', id } };
 }
 
-export const tellRecipient = ({ amount, asset, reference }: TransferRow, sender: Party, userId: string, entryId: string): News => ({
+export const tellRecipient = (
+  { amount, asset, reference }: TransferRow,
+  sender: Party,
+  userId: string,
+  entryId: string,
+): News => ({
   userId,
   type: 'payment_received',
   title: `You received ${formatMoney(amount, asset)}`,

@@ -19,23 +19,42 @@ export interface Payee {
 }
 
 /** Who each recipient turns out to be, in the order asked. */
-export async function findPayees(db: Db, recipients: readonly Recipient[]): Promise<Outcome<Payee>[]> {
+export async function findPayees(
+  db: Db,
+  recipients: readonly Recipient[],
+): Promise<Outcome<Payee>[]> {
   const handles = recipients.flatMap(to => ('handle' in to ? [to.handle] : []));
   const banks = recipients.flatMap(to => ('handle' in to ? [] : [to]));
-  const users = new Map((handles.length > 0 ? await findVerifiedByHandles(db, handles) : []).map(user => [user.handle, user]));
+  const users = new Map(
+    (handles.length > 0 ? await findVerifiedByHandles(db, handles) : []).map(user => [
+      user.handle,
+      user,
+    ]),
+  );
   const accounts = await findFlorinAccounts(db, banks);
 
   return recipients.map(to => {
     if ('handle' in to) {
       const user = users.get(to.handle);
-      return user ? ok(florinPayee(to, user)) : refuse('recipient_not_found', `Nobody on Florin can be paid as @${to.handle}.`);
+      return user
+        ? ok(florinPayee(to, user))
+        : refuse('recipient_not_found', `Nobody on Florin can be paid as @${to.handle}.`);
     }
     const account = accounts[banks.indexOf(to)];
-    return ok(account ? { ...florinPayee(to, account.owner), accountCurrency: account.currency } : { to, key: bankKey(to), name: to.name });
+    return ok(
+      account
+        ? { ...florinPayee(to, account.owner), accountCurrency: account.currency }
+        : { to, key: bankKey(to), name: to.name },
+    );
   });
 }
 
-const florinPayee = (to: Recipient, user: Party): Payee => ({ to, key: user.id, name: shortName(user.legalName), user });
+const florinPayee = (to: Recipient, user: Party): Payee => ({
+  to,
+  key: user.id,
+  name: shortName(user.legalName),
+  user,
+});
 
 function bankKey(details: BankDetails) {
   const account = ukAccountOf(details) ?? details;

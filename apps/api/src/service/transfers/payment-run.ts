@@ -30,7 +30,11 @@ export class PaymentRun {
 
   /** The senders must already be locked. */
   static async open(context: Context, tx: Db, plans: readonly Plan[]) {
-    const totals = await readDailyTotals(tx, plans.map(plan => plan.order.sender.id), context.clock.now());
+    const totals = await readDailyTotals(
+      tx,
+      plans.map(plan => plan.order.sender.id),
+      context.clock.now(),
+    );
     const books = await Books.open(context, tx, accountsFor(plans, totals));
     return new PaymentRun(context, tx, books, totals);
   }
@@ -44,33 +48,36 @@ export class PaymentRun {
     const recipientId = terms.payee.user?.id ?? null;
     const status = flagged ? 'flagged' : recipientId ? 'completed' : 'pending';
 
-    return this.books.post(legsOf(plan, flagged)).andThen(({ entryIds: [entryId = '', recipientEntryId] }) => {
-      const now = later(this.books.now, sent.lastSentAt);
-      sent.lastSentAt = now;
-      sent.recentGbp += gbpValue ?? 0n;
-      sent.runningGbp += gbpValue ?? 0n;
-      const transfer: TransferRow = {
-        ...paymentOf(plan),
-        ...NOT_YET,
-        recipientId,
-        entryId,
-        rail: terms.rail,
-        payeeKey: terms.payee.key,
-        gbpValue: gbpValue ?? 0n,
-        runningGbp: sent.runningGbp,
-        status,
-        flagReasons: flagged ? reasons : null,
-        reviewDueAt: flagged ? after(now, DAY_MS) : null,
-        dispatchAt: status === 'pending' ? after(now, UNDO_SECONDS * SECOND_MS) : null,
-        completedAt: status === 'completed' ? now : null,
-        createdAt: now,
-      };
-      this.transfers.push(transfer);
-      if (quote) this.usedQuoteIds.push(quote.id);
-      if (flagged) this.news.push(tellSender('payment_in_review', transfer));
-      if (recipientId && recipientEntryId) this.news.push(tellRecipient(transfer, order.sender, recipientId, recipientEntryId));
-      return ok(presentTransfer(transfer, now));
-    });
+    return this.books
+      .post(legsOf(plan, flagged))
+      .andThen(({ entryIds: [entryId = '', recipientEntryId] }) => {
+        const now = later(this.books.now, sent.lastSentAt);
+        sent.lastSentAt = now;
+        sent.recentGbp += gbpValue ?? 0n;
+        sent.runningGbp += gbpValue ?? 0n;
+        const transfer: TransferRow = {
+          ...paymentOf(plan),
+          ...NOT_YET,
+          recipientId,
+          entryId,
+          rail: terms.rail,
+          payeeKey: terms.payee.key,
+          gbpValue: gbpValue ?? 0n,
+          runningGbp: sent.runningGbp,
+          status,
+          flagReasons: flagged ? reasons : null,
+          reviewDueAt: flagged ? after(now, DAY_MS) : null,
+          dispatchAt: status === 'pending' ? after(now, UNDO_SECONDS * SECOND_MS) : null,
+          completedAt: status === 'completed' ? now : null,
+          createdAt: now,
+        };
+        this.transfers.push(transfer);
+        if (quote) this.usedQuoteIds.push(quote.id);
+        if (flagged) this.news.push(tellSender('payment_in_review', transfer));
+        if (recipientId && recipientEntryId)
+          this.news.push(tellRecipient(transfer, order.sender, recipientId, recipientEntryId));
+        return ok(presentTransfer(transfer, now));
+      });
   }
 
   async save() {
@@ -81,7 +88,14 @@ export class PaymentRun {
   }
 }
 
-const NOT_YET = { cancelRequestedAt: null, decidedAt: null, dispatchedAt: null, failure: null, failureReason: null, failedAt: null };
+const NOT_YET = {
+  cancelRequestedAt: null,
+  decidedAt: null,
+  dispatchedAt: null,
+  failure: null,
+  failureReason: null,
+  failedAt: null,
+};
 
 const paymentOf = ({ id, order, terms }: Plan) => ({
   id,
@@ -100,16 +114,23 @@ const paymentOf = ({ id, order, terms }: Plan) => ({
 function legsOf(plan: Plan, flagged: boolean) {
   const payment = paymentOf(plan);
   const { user } = plan.terms.payee;
-  return [fromSender(payment), ...(user && !flagged ? [toRecipient(payment, plan.order.sender, user.id)] : hold(payment))];
+  return [
+    fromSender(payment),
+    ...(user && !flagged ? [toRecipient(payment, plan.order.sender, user.id)] : hold(payment)),
+  ];
 }
 
 /** Everyone shares the held account, so it is locked only if one of these payments may need it. */
 function accountsFor(plans: readonly Plan[], totals: Map<string, Sent>) {
-  const ifAllGo = new Map([...totals].map(([senderId, { recentGbp }]) => [senderId, { recentGbp }]));
+  const ifAllGo = new Map(
+    [...totals].map(([senderId, { recentGbp }]) => [senderId, { recentGbp }]),
+  );
   return plans.flatMap(plan => {
     const sent = ifAllGo.get(plan.order.sender.id) as Pick<Sent, 'recentGbp'>;
     const mayBeFlagged = flagReasons(sent, plan.gbpValue, plan.order.screening).length > 0;
     sent.recentGbp += plan.gbpValue ?? 0n;
-    return [...legsOf(plan, false), ...(mayBeFlagged ? legsOf(plan, true) : [])].map(leg => leg.account);
+    return [...legsOf(plan, false), ...(mayBeFlagged ? legsOf(plan, true) : [])].map(
+      leg => leg.account,
+    );
   });
 }

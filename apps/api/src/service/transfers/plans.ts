@@ -10,7 +10,15 @@ import { findQuotes, type Quote } from '#service/quotes/quotes.repository';
 import { checkQuote, priceConversion } from '#service/quotes/quotes.service';
 import { gbpValueOf } from './flagging';
 import { findPayees, type Payee } from './payee';
-import { convertedTerms, converts, courseOf, directTerms, type Course, type Instruction, type Terms } from './terms';
+import {
+  convertedTerms,
+  converts,
+  courseOf,
+  directTerms,
+  type Course,
+  type Instruction,
+  type Terms,
+} from './terms';
 import { figuresOf } from './transfer-view';
 
 /** A payment that has been read and screened, and waits its turn. */
@@ -29,19 +37,41 @@ export interface Plan {
   quote?: Quote;
 }
 
-const TERMS_CHANGED = refuse('terms_changed', 'The figures have changed since you saw them. Check them again.');
+const TERMS_CHANGED = refuse(
+  'terms_changed',
+  'The figures have changed since you saw them. Check them again.',
+);
 
 /** Plans many orders with one look-up of each kind. Their senders must already be locked. */
-export async function planOrders(context: Context, tx: Db, orders: readonly Order[]): Promise<Outcome<Plan>[]> {
-  const payees = await findPayees(tx, orders.map(order => order.to));
-  const quotes = await findQuotes(tx, orders.flatMap(order => order.quoteId ?? []));
+export async function planOrders(
+  context: Context,
+  tx: Db,
+  orders: readonly Order[],
+): Promise<Outcome<Plan>[]> {
+  const payees = await findPayees(
+    tx,
+    orders.map(order => order.to),
+  );
+  const quotes = await findQuotes(
+    tx,
+    orders.flatMap(order => order.quoteId ?? []),
+  );
   const needsPrices = orders.some(order => order.asset !== 'GBP' || converts(order));
   const prices = needsPrices ? await readPrices(context, tx) : undefined;
 
   return orders.map((order, index) => {
     const { sender, quoteId } = order;
-    const quote = quoteId ? checkQuote(quotes.find(({ id }) => id === quoteId), sender.id, 'transfer', context.clock.now()) : ok(undefined);
-    const course = (payees[index] as Outcome<Payee>).andThen(payee => courseOf(sender.id, order, payee));
+    const quote = quoteId
+      ? checkQuote(
+          quotes.find(({ id }) => id === quoteId),
+          sender.id,
+          'transfer',
+          context.clock.now(),
+        )
+      : ok(undefined);
+    const course = (payees[index] as Outcome<Payee>).andThen(payee =>
+      courseOf(sender.id, order, payee),
+    );
     return Result.combine([course, quote]).andThen(([course, quote]) =>
       termsOf(course, order.amount, quote, prices)
         .andThrough(terms => checkExpected(terms, order.expected))
@@ -50,14 +80,22 @@ export async function planOrders(context: Context, tx: Db, orders: readonly Orde
   });
 }
 
-function termsOf(course: Course, amount: bigint, quote?: Quote, prices?: PriceBoard): Outcome<Terms> {
+function termsOf(
+  course: Course,
+  amount: bigint,
+  quote?: Quote,
+  prices?: PriceBoard,
+): Outcome<Terms> {
   const { asset: fromAsset, receivedAsset: toAsset } = course;
   if (quote) {
-    const matches = quote.fromAsset === fromAsset && quote.toAsset === toAsset && quote.fromAmount === amount;
+    const matches =
+      quote.fromAsset === fromAsset && quote.toAsset === toAsset && quote.fromAmount === amount;
     return matches ? convertedTerms(course, quote) : TERMS_CHANGED;
   }
   return converts(course) && prices
-    ? priceConversion(prices, 'bank', { fromAsset, toAsset, fromAmount: amount }).andThen(conversion => convertedTerms(course, conversion))
+    ? priceConversion(prices, 'bank', { fromAsset, toAsset, fromAmount: amount }).andThen(
+        conversion => convertedTerms(course, conversion),
+      )
     : directTerms(course, amount);
 }
 

@@ -12,12 +12,25 @@ import { issueQuote, priceConversion, type Conversion } from '#service/quotes/qu
 import { gbpValueOf } from './flagging';
 import { countIfNobody } from './look-ups';
 import { findPayees, type Payee } from './payee';
-import { convertedTerms, converts, courseOf, directTerms, feeKindOf, readInstruction, type Course, type Terms } from './terms';
+import {
+  convertedTerms,
+  converts,
+  courseOf,
+  directTerms,
+  feeKindOf,
+  readInstruction,
+  type Course,
+  type Terms,
+} from './terms';
 import { figuresOf } from './transfer-view';
 import { warningsFor } from './warnings';
 
 /** What a payment would come to. Only a conversion leaves anything behind: its quote. */
-export async function preview(context: Context, senderId: string, request: PreviewRequest): Promise<Outcome<TransferPreview>> {
+export async function preview(
+  context: Context,
+  senderId: string,
+  request: PreviewRequest,
+): Promise<Outcome<TransferPreview>> {
   const { db } = context;
   const instruction = readInstruction(context, request);
   if (instruction.isErr()) return err(instruction.error);
@@ -28,17 +41,29 @@ export async function preview(context: Context, senderId: string, request: Previ
   ]);
   const priced = (await countIfNobody(context, senderId, payee as Outcome<Payee>))
     .andThen(found => courseOf(senderId, instruction.value, found))
-    .andThen(course => fixedAmount(course, request, balance).andThen(amount => price(course, amount, request.amountIs === 'received', prices)))
+    .andThen(course =>
+      fixedAmount(course, request, balance).andThen(amount =>
+        price(course, amount, request.amountIs === 'received', prices),
+      ),
+    )
     .andThrough(({ terms }) => checkFunds(senderId, terms, balance));
   if (priced.isErr()) return err(priced.error);
 
   const { terms, conversion } = priced.value;
   const warnings = await warningsFor(context, senderId, terms, gbpValueOf(terms, prices));
   const quote = conversion && (await issueQuote(context, senderId, 'transfer', conversion));
-  return ok({ ...figuresOf(terms), warnings, quote: quote ? { id: quote.id, secondsLeft: QUOTE_SECONDS } : null });
+  return ok({
+    ...figuresOf(terms),
+    warnings,
+    quote: quote ? { id: quote.id, secondsLeft: QUOTE_SECONDS } : null,
+  });
 }
 
-function fixedAmount(course: Course, { amount, amountIs }: PreviewRequest, balance: bigint): Outcome<bigint> {
+function fixedAmount(
+  course: Course,
+  { amount, amountIs }: PreviewRequest,
+  balance: bigint,
+): Outcome<bigint> {
   const { asset, receivedAsset } = course;
   if (amountIs !== 'everything') {
     if (amount === undefined) return invalidField('amount', 'amount is required.');
@@ -48,15 +73,25 @@ function fixedAmount(course: Course, { amount, amountIs }: PreviewRequest, balan
   if (most > 0n) return ok(most);
   if (balance === 0n) return refuse('insufficient_funds', `You have no ${asset} to send.`);
   const fee = formatMoney(minimumFee(feeKindOf(course), asset), asset);
-  return refuse('insufficient_funds', `You have insufficient funds including fee: the ${fee} fee would leave nothing to send.`);
+  return refuse(
+    'insufficient_funds',
+    `You have insufficient funds including fee: the ${fee} fee would leave nothing to send.`,
+  );
 }
 
-function price(course: Course, amount: bigint, isReceived: boolean, prices: PriceBoard): Outcome<{ terms: Terms; conversion?: Conversion }> {
+function price(
+  course: Course,
+  amount: bigint,
+  isReceived: boolean,
+  prices: PriceBoard,
+): Outcome<{ terms: Terms; conversion?: Conversion }> {
   if (!converts(course)) return directTerms(course, amount).map(terms => ({ terms }));
   const pair = { fromAsset: course.asset, toAsset: course.receivedAsset };
-  return priceConversion(prices, 'bank', isReceived ? { ...pair, toAmount: amount } : { ...pair, fromAmount: amount }).andThen(conversion =>
-    convertedTerms(course, conversion).map(terms => ({ terms, conversion })),
-  );
+  return priceConversion(
+    prices,
+    'bank',
+    isReceived ? { ...pair, toAmount: amount } : { ...pair, fromAmount: amount },
+  ).andThen(conversion => convertedTerms(course, conversion).map(terms => ({ terms, conversion })));
 }
 
 function checkFunds(senderId: string, terms: Terms, balance: bigint): Outcome {

@@ -6,41 +6,74 @@ import { notFound, refuse, type Outcome } from '#lib/refusal';
 import { inTransaction } from '#lib/transaction';
 import { refundTransfer } from './lifecycle.service';
 import { canUndo, presentTransfer } from './transfer-view';
-import { findTransfer, insertMessage, lockTransfers, messagesOf, updateTransfers, type TransferRow } from './transfers.repository';
+import {
+  findTransfer,
+  insertMessage,
+  lockTransfers,
+  messagesOf,
+  updateTransfers,
+  type TransferRow,
+} from './transfers.repository';
 
 // What a sender can do with a payment that they have made.
 
 const MAX_MESSAGES = 100;
 const NOT_IN_REVIEW = refuse('already_decided', 'This payment is not in review any more.');
 
-export async function readTransfer({ clock }: Context, db: Db, senderId: string, id: string): Promise<Outcome<Transfer>> {
+export async function readTransfer(
+  { clock }: Context,
+  db: Db,
+  senderId: string,
+  id: string,
+): Promise<Outcome<Transfer>> {
   const transfer = await findTransfer(db, id);
   if (transfer?.senderId !== senderId) return notFound('payment');
-  return ok(presentTransfer(transfer, clock.now(), transfer.reviewDueAt ? await messagesOf(db, id) : []));
+  return ok(
+    presentTransfer(transfer, clock.now(), transfer.reviewDueAt ? await messagesOf(db, id) : []),
+  );
 }
 
 export const undoTransfer = (context: Context, senderId: string, id: string) =>
   change(context, senderId, id, async (tx, transfer) => {
     if (transfer.failure === 'undone') return ok();
-    if (transfer.status === 'flagged') return refuse('wrong_state', 'This payment is in review. You can ask to cancel it.');
-    if (!canUndo(transfer)) return refuse('already_decided', 'It is too late to undo this payment.');
+    if (transfer.status === 'flagged')
+      return refuse('wrong_state', 'This payment is in review. You can ask to cancel it.');
+    if (!canUndo(transfer))
+      return refuse('already_decided', 'It is too late to undo this payment.');
     return ok(await refundTransfer(context, tx, transfer, 'undone', 'You undid this payment.'));
   });
 
 export const answerReviewer = (context: Context, senderId: string, id: string, text: string) =>
   change(context, senderId, id, async (tx, transfer) => {
     if (transfer.status !== 'flagged') return NOT_IN_REVIEW;
-    if ((await messagesOf(tx, id)).length >= MAX_MESSAGES) return refuse('limit_exceeded', 'This conversation is full.');
-    return ok(await insertMessage(tx, { transferId: id, author: 'customer', text: text.trim(), createdAt: context.clock.now() }));
+    if ((await messagesOf(tx, id)).length >= MAX_MESSAGES)
+      return refuse('limit_exceeded', 'This conversation is full.');
+    return ok(
+      await insertMessage(tx, {
+        transferId: id,
+        author: 'customer',
+        text: text.trim(),
+        createdAt: context.clock.now(),
+      }),
+    );
   });
 
 export const askToCancel = (context: Context, senderId: string, id: string) =>
   change(context, senderId, id, async (tx, transfer) => {
     if (transfer.status !== 'flagged') return NOT_IN_REVIEW;
-    return ok(await updateTransfers(tx, [id], { cancelRequestedAt: transfer.cancelRequestedAt ?? context.clock.now() }));
+    return ok(
+      await updateTransfers(tx, [id], {
+        cancelRequestedAt: transfer.cancelRequestedAt ?? context.clock.now(),
+      }),
+    );
   });
 
-const change = (context: Context, senderId: string, id: string, work: (tx: Db, transfer: TransferRow) => Promise<Outcome<unknown>>) =>
+const change = (
+  context: Context,
+  senderId: string,
+  id: string,
+  work: (tx: Db, transfer: TransferRow) => Promise<Outcome<unknown>>,
+) =>
   inTransaction(context.db, async (tx): Promise<Outcome<Transfer>> => {
     const [transfer] = await lockTransfers(tx, [id]);
     if (transfer?.senderId !== senderId) return notFound('payment');

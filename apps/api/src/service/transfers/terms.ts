@@ -27,37 +27,65 @@ export interface Course extends Omit<Instruction, 'to'> {
 /** A payment in full. The preview and the real call both get theirs from here. */
 export type Terms = Course & Pick<TransferRow, 'amount' | 'fee' | 'receivedAmount' | 'rate'>;
 
-export function readInstruction(context: Context, request: Omit<PreviewRequest, 'amount'>): Outcome<Instruction> {
+export function readInstruction(
+  context: Context,
+  request: Omit<PreviewRequest, 'amount'>,
+): Outcome<Instruction> {
   const { currency: asset, recipientCurrency: receivedAsset = asset, reference = '' } = request;
   return requireAsset(context, asset)
     .andThen(() => checkRecipient(context, request.to))
     .map(to => ({ to, asset, receivedAsset, reference }));
 }
 
-export function courseOf(senderId: string, { to, asset, receivedAsset, reference }: Instruction, payee: Payee): Outcome<Course> {
+export function courseOf(
+  senderId: string,
+  { to, asset, receivedAsset, reference }: Instruction,
+  payee: Payee,
+): Outcome<Course> {
   if (payee.user?.id === senderId) return refuse('self_payment', 'You cannot pay yourself.');
   const rail = payee.user ? 'florin' : railFor(to, receivedAsset);
   return checkCurrencies(payee, asset, receivedAsset)
-    .andThen(() => checkReference(rail, reference).orElse(({ message }) => invalidField('reference', message)))
+    .andThen(() =>
+      checkReference(rail, reference).orElse(({ message }) => invalidField('reference', message)),
+    )
     .map(checked => ({ payee, rail, asset, receivedAsset, reference: checked }));
 }
 
-function checkCurrencies({ to, user, accountCurrency }: Payee, asset: Asset, receivedAsset: Asset): Outcome {
+function checkCurrencies(
+  { to, user, accountCurrency }: Payee,
+  asset: Asset,
+  receivedAsset: Asset,
+): Outcome {
   const wrong = (detail: string) => refuse('invalid_recipient', detail, { field: 'currency' });
-  if (accountCurrency && accountCurrency !== asset) return wrong(`That account takes only ${accountCurrency}.`);
+  if (accountCurrency && accountCurrency !== asset)
+    return wrong(`That account takes only ${accountCurrency}.`);
   if (user || 'handle' in to) {
-    return asset === receivedAsset ? ok() : wrong('A Florin user gets the currency that you send. Exchange it first.');
+    return asset === receivedAsset
+      ? ok()
+      : wrong('A Florin user gets the currency that you send. Exchange it first.');
   }
-  if (ukAccountOf(to)) return asset === 'GBP' && receivedAsset === 'GBP' ? ok() : wrong('A UK bank account takes only GBP.');
-  return isFiat(asset) && isFiat(receivedAsset) ? ok() : wrong('A bank account cannot take crypto.');
+  if (ukAccountOf(to))
+    return asset === 'GBP' && receivedAsset === 'GBP'
+      ? ok()
+      : wrong('A UK bank account takes only GBP.');
+  return isFiat(asset) && isFiat(receivedAsset)
+    ? ok()
+    : wrong('A bank account cannot take crypto.');
 }
 
 export const feeKindOf = ({ rail }: Course): FeeKind => (rail === 'florin' ? 'inApp' : 'bank');
 
-export const converts = ({ asset, receivedAsset }: Pick<Course, 'asset' | 'receivedAsset'>) => asset !== receivedAsset;
+export const converts = ({ asset, receivedAsset }: Pick<Course, 'asset' | 'receivedAsset'>) =>
+  asset !== receivedAsset;
 
 export const directTerms = (course: Course, amount: bigint) =>
-  withinRailLimit({ ...course, amount, fee: feeFor(feeKindOf(course), amount, course.asset), receivedAmount: amount, rate: null });
+  withinRailLimit({
+    ...course,
+    amount,
+    fee: feeFor(feeKindOf(course), amount, course.asset),
+    receivedAmount: amount,
+    rate: null,
+  });
 
 export const convertedTerms = (course: Course, { fromAmount, fee, toAmount, rate }: Conversion) =>
   withinRailLimit({ ...course, amount: fromAmount, fee, receivedAmount: toAmount, rate });
@@ -65,5 +93,8 @@ export const convertedTerms = (course: Course, { fromAmount, fee, toAmount, rate
 function withinRailLimit(terms: Terms): Outcome<Terms> {
   const { largestPayment } = RAIL_LIMITS[terms.rail];
   if (largestPayment === undefined || terms.receivedAmount <= largestPayment) return ok(terms);
-  return refuse('limit_exceeded', `One payment to this account can be at most ${formatMoney(largestPayment, terms.receivedAsset)}.`);
+  return refuse(
+    'limit_exceeded',
+    `One payment to this account can be at most ${formatMoney(largestPayment, terms.receivedAsset)}.`,
+  );
 }

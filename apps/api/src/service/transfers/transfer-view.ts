@@ -3,9 +3,20 @@ import { toDecimal } from '@florin/money';
 import { secondsUntil } from '#lib/clock';
 import type { TransferRow } from './transfers.repository';
 
-type Figures = Pick<TransferRow, 'rail' | 'asset' | 'amount' | 'fee' | 'receivedAsset' | 'receivedAmount' | 'rate'>;
+type Figures = Pick<
+  TransferRow,
+  'rail' | 'asset' | 'amount' | 'fee' | 'receivedAsset' | 'receivedAmount' | 'rate'
+>;
 
-export const figuresOf = ({ rail, asset, amount, fee, receivedAsset, receivedAmount, rate }: Figures) => ({
+export const figuresOf = ({
+  rail,
+  asset,
+  amount,
+  fee,
+  receivedAsset,
+  receivedAmount,
+  rate,
+}: Figures) => ({
   rail,
   currency: asset,
   amount: toDecimal(amount, asset),
@@ -16,10 +27,15 @@ export const figuresOf = ({ rail, asset, amount, fee, receivedAsset, receivedAmo
   rate,
 });
 
-export const canUndo = (transfer: TransferRow) => transfer.status === 'pending' && !transfer.dispatchedAt;
+export const canUndo = (transfer: TransferRow) =>
+  transfer.status === 'pending' && !transfer.dispatchedAt;
 
 /** A payment as its sender sees it, which is never why it was flagged. */
-export const presentTransfer = (transfer: TransferRow, now: Date, messages: ReviewMessage[] = []): Transfer => ({
+export const presentTransfer = (
+  transfer: TransferRow,
+  now: Date,
+  messages: ReviewMessage[] = [],
+): Transfer => ({
   id: transfer.id,
   status: transfer.status,
   ...figuresOf(transfer),

@@ -3,16 +3,32 @@ import { sql, type Updateable } from 'kysely';
 
 export type TransferRow = Row<'transfers'>;
 
-export const insertTransfers = (tx: Db, transfers: readonly TransferRow[]) => insertAll(tx, 'transfers', transfers);
+export const insertTransfers = (tx: Db, transfers: readonly TransferRow[]) =>
+  insertAll(tx, 'transfers', transfers);
 
-export const findTransfer = (db: Db, id: string) => db.selectFrom('transfers').selectAll().where('id', '=', id).executeTakeFirst();
+export const findTransfer = (db: Db, id: string) =>
+  db.selectFrom('transfers').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** Whoever changes a payment locks its row first, so undo, dispatch and review cannot overlap. */
 export const lockTransfers = (tx: Db, ids: readonly string[]) =>
-  tx.selectFrom('transfers').selectAll().where('id', '=', sql<string>`any(${ids})`).orderBy('id').forNoKeyUpdate().execute();
+  tx
+    .selectFrom('transfers')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${ids})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 
-export const updateTransfers = (tx: Db, ids: readonly string[], changes: Updateable<Tables['transfers']>) =>
-  tx.updateTable('transfers').set(changes).where('id', '=', sql<string>`any(${ids})`).execute();
+export const updateTransfers = (
+  tx: Db,
+  ids: readonly string[],
+  changes: Updateable<Tables['transfers']>,
+) =>
+  tx
+    .updateTable('transfers')
+    .set(changes)
+    .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
 
 export interface Sent {
   senderId: string;
@@ -57,6 +73,15 @@ export const insertMessage = (tx: Db, message: Omit<Row<'transferMessages'>, 'id
   tx.insertInto('transferMessages').values(message).execute();
 
 export async function messagesOf(db: Db, transferId: string) {
-  const rows = await db.selectFrom('transferMessages').selectAll().where('transferId', '=', transferId).orderBy('id').execute();
-  return rows.map(({ author, text, createdAt }) => ({ from: author, text, at: createdAt.toISOString() }));
+  const rows = await db
+    .selectFrom('transferMessages')
+    .selectAll()
+    .where('transferId', '=', transferId)
+    .orderBy('id')
+    .execute();
+  return rows.map(({ author, text, createdAt }) => ({
+    from: author,
+    text,
+    at: createdAt.toISOString(),
+  }));
 }

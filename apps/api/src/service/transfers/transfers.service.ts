@@ -17,24 +17,48 @@ import { readInstruction } from './terms';
 type Sender = Pick<Caller, 'id' | 'handle' | 'legalName'>;
 
 /** Reads a request and screens its payee. It calls out, so it comes before any transaction. */
-export async function readOrder(context: Context, { id, handle, legalName }: Sender, request: TransferRequest): Promise<Outcome<Order>> {
-  const read = Result.combine([readAmount(request.amount, request.currency), readInstruction(context, request)]);
+export async function readOrder(
+  context: Context,
+  { id, handle, legalName }: Sender,
+  request: TransferRequest,
+): Promise<Outcome<Order>> {
+  const read = Result.combine([
+    readAmount(request.amount, request.currency),
+    readInstruction(context, request),
+  ]);
   if (read.isErr()) return err(read.error);
   const [amount, instruction] = read.value;
   const sender: Party = { id, handle, legalName: legalName ?? handle };
-  const screening = 'name' in instruction.to ? await screenName(context, instruction.to.name) : undefined;
-  return ok({ ...instruction, sender, amount, screening, quoteId: request.quoteId?.toLowerCase(), expected: request.expected });
+  const screening =
+    'name' in instruction.to ? await screenName(context, instruction.to.name) : undefined;
+  return ok({
+    ...instruction,
+    sender,
+    amount,
+    screening,
+    quoteId: request.quoteId?.toLowerCase(),
+    expected: request.expected,
+  });
 }
 
 /** Makes a payment, together with any others that arrive at the same moment. */
-export async function send(context: Context, sender: Sender, operation: Operation, request: TransferRequest): Promise<Outcome<Transfer>> {
+export async function send(
+  context: Context,
+  sender: Sender,
+  operation: Operation,
+  request: TransferRequest,
+): Promise<Outcome<Transfer>> {
   const order = await readOrder(context, sender, request);
   if (order.isErr()) return err(order.error);
   return countIfNobody(context, sender.id, await queue(context)({ operation, order: order.value }));
 }
 
 /** Makes one payment inside the caller's transaction, which has locked the sender. */
-export async function sendWithin(context: Context, tx: Db, order: Order): Promise<Outcome<Transfer>> {
+export async function sendWithin(
+  context: Context,
+  tx: Db,
+  order: Order,
+): Promise<Outcome<Transfer>> {
   const [planned] = (await planOrders(context, tx, [order])) as [Outcome<Plan>];
   if (planned.isErr()) return err(planned.error);
   const run = await PaymentRun.open(context, tx, [planned.value]);
@@ -50,17 +74,32 @@ interface Call {
 
 // A batch whose commit is in doubt runs again, and its keys then tell what was done.
 const queue = perContext(context =>
-  batcher({ maxSize: 250 }, (calls: Call[]) => inTransaction(context.db, tx => sendAll(context, tx, calls))),
+  batcher({ maxSize: 250 }, (calls: Call[]) =>
+    inTransaction(context.db, tx => sendAll(context, tx, calls)),
+  ),
 );
 
 async function sendAll(context: Context, tx: Db, calls: Call[]) {
-  const keys = await Keys.claim(tx, calls.map(call => call.operation));
-  const plans = await planOrders(context, tx, calls.map(call => call.order));
-  const run = await PaymentRun.open(context, tx, plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])));
+  const keys = await Keys.claim(
+    tx,
+    calls.map(call => call.operation),
+  );
+  const plans = await planOrders(
+    context,
+    tx,
+    calls.map(call => call.order),
+  );
+  const run = await PaymentRun.open(
+    context,
+    tx,
+    plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])),
+  );
   const outcomes = calls.map(
     ({ operation }, index) =>
       keys.earlierAnswer<Transfer>(operation) ??
-      (plans[index] as Outcome<Plan>).andThen(plan => run.pay(plan)).andTee(response => keys.spend({ ...operation, response })),
+      (plans[index] as Outcome<Plan>)
+        .andThen(plan => run.pay(plan))
+        .andTee(response => keys.spend({ ...operation, response })),
   );
   await run.save();
   await keys.save();

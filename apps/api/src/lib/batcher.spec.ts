@@ -1,0 +1,28 @@
+import { expect, it } from 'vitest';
+import { batcher } from './batcher';
+
+it('runs together what arrives together, within its size', async () => {
+  const batches = [];
+  const double = batcher({ maxSize: 2 }, async (items: number[]) => {
+    batches.push(items);
+    return items.map(item => item * 2);
+  });
+  expect(await Promise.all([1, 2, 3].map(double))).toEqual([2, 4, 6]);
+  expect(batches).toEqual([[1, 2], [3]]);
+});
+
+it('lets one bad item fail alone', async () => {
+  const check = batcher({ maxSize: 10 }, async (items: string[]) => {
+    if (items.includes('bad')) throw new Error('bad');
+    return items;
+  });
+  const results = await Promise.allSettled(['a', 'bad', 'b'].map(check));
+  expect(results.map(result => result.status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+});
+
+it('refuses at once when too many wait, and recovers', async () => {
+  const echo = batcher({ maxSize: 10, maxWaiting: 2 }, async (items: number[]) => items);
+  const results = await Promise.allSettled([1, 2, 3].map(echo));
+  expect(results[2]).toMatchObject({ reason: { refusal: { code: 'unavailable' } } });
+  expect(await echo(4)).toBe(4);
+});

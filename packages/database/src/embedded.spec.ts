@@ -1,0 +1,34 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { afterAll, expect, it, vi } from 'vitest';
+import { connect, migrate } from './index';
+
+const dataDir = fs.mkdtempSync(join(tmpdir(), 'florin-'));
+afterAll(() => fs.rmSync(dataDir, { recursive: true }));
+vi.setConfig({ testTimeout: 120_000 });
+
+it('syncs its log to disk before a commit returns', async () => {
+  const { db, close } = await connect({ dataDir });
+  await migrate(db);
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  await db.insertInto('prices').values({ asset: 'ETH', at: new Date(), gbp: '1' }).execute();
+  const synced = fsync.mock.calls.map(([file]) => fs.fstatSync(file).ino);
+  const log = join(dataDir, 'database', 'pg_wal');
+  expect(fs.readdirSync(log).some(name => synced.includes(fs.statSync(join(log, name)).ino))).toBe(
+    true,
+  );
+  await close();
+});
+
+it('admits one holder at a time, and opens again with its data and exact amounts', async () => {
+  const { db, close } = await connect({ dataDir });
+  await expect(connect({ dataDir })).rejects.toThrow('is in use');
+  expect(await migrate(db)).toEqual([]);
+  expect(await db.selectFrom('prices').select('asset').execute()).toEqual([{ asset: 'ETH' }]);
+  expect((await sql`select ${10n ** 30n + 1n}::numeric as amount`.execute(db)).rows).toEqual([
+    { amount: 10n ** 30n + 1n },
+  ]);
+  await close();
+});
