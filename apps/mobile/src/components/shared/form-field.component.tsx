@@ -6,17 +6,17 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './text-field.component';
 
-export type FormFieldProps<Values extends FieldValues> = TextFieldProps &
-  Pick<UseControllerProps<Values, FieldPath<Values>>, 'control' | 'name' | 'rules'>;
+export type FormFieldProps<Values extends FieldValues, Output = Values> = TextFieldProps &
+  Pick<UseControllerProps<Values, FieldPath<Values>, Output>, 'control' | 'name' | 'rules'>;
 
 /** A `TextField` held by react-hook-form. */
-export function FormField<Values extends FieldValues>({
+export function FormField<Values extends FieldValues, Output = Values>({
   control,
   name,
   rules,
   error,
   ...text
-}: FormFieldProps<Values>) {
+}: FormFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name, rules });
   return (
     <TextField
