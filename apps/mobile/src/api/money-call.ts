@@ -1,4 +1,5 @@
 import { operationsApi, type Endpoint } from '@florin/contract';
+import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { randomKey } from '@/platform/random';
 import { lasting } from '@/platform/storage';
@@ -65,6 +66,8 @@ export async function sendOnce<T>(
 ): Promise<T> {
   const slot = keySlot();
   if (await recallUnconfirmed()) throw new Refusal('unconfirmed');
+  // Sent now, it could only end unconfirmed.
+  if (!onlineManager.isOnline()) throw new Refusal('not_sent');
   const idempotencyKey = randomKey();
   await slot.write(idempotencyKey);
 

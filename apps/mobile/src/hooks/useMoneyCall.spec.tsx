@@ -11,6 +11,7 @@ import {
   openAs,
   openTab,
   see,
+  setConnected,
   signIn,
   signOut,
   stored,
@@ -133,6 +134,15 @@ it('offers a true "Try again" when the request is lost', async () => {
   await enterPin(payer.pin);
   await untilReceipt();
   expect(await balanceOf(payer)).toBe('60.00');
+});
+
+it('sends nothing if the connection drops before the PIN is in', async () => {
+  await tap('Send');
+  await tap('Pay');
+  setConnected(false);
+  await enterPin(payer.pin);
+  expect(await button('Try again')).toBeDisabled();
+  expect(payments()).toEqual([]);
 });
 
 describe('while the outcome is unknown', () => {

@@ -46,7 +46,7 @@ export function Gate({ needs, children }: { needs: Needs; children: ReactNode })
     <Screen>
       <EmptyState
         icon={ShieldCheck}
-        title={t('blocked.unverified')}
+        title={t('gate.first')}
         message={t(pending ? 'gate.pending' : 'gate.verify')}
         action={{
           label: t(pending ? 'gate.seeCheck' : 'verifyIdentity'),

@@ -42,12 +42,12 @@ export const common = {
     offline: 'You’re offline. Money can move again once you’re connected.',
     unverified: 'Verify your identity before you move money.',
     unconfirmed:
-      'Your last payment is unconfirmed. We’re checking whether it went through, and no new one starts until we know.',
+      'We’re checking whether your last payment went through. No new one starts until we know.',
   },
   unconfirmed: { title: 'Payment unconfirmed', done: 'Your payment went through' },
   gate: {
     first: 'Verify identity first',
-    verify: 'Verify your identity to use this. It takes about two minutes.',
+    verify: 'It takes about two minutes, and opens up payments, exchange and the rest.',
     pending: 'We’re checking your identity. This opens as soon as that’s done.',
     seeCheck: 'See your identity check',
     missingTitle: 'Nothing here',
