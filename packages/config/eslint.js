@@ -5,7 +5,16 @@ import typescript from 'typescript-eslint';
 import { importDirection } from './import-direction.js';
 
 export default typescript.config(
-  { ignores: ['**/dist/', '**/.expo/', '**/.florin/', '**/.turbo/', '**/test-results/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/dist-native/',
+      '**/.expo/',
+      '**/.florin/',
+      '**/.turbo/',
+      '**/test-results/',
+    ],
+  },
   js.configs.recommended,
   typescript.configs.strict,
   {

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { bankCommands } from '#commands/bank.commands';
 import { operatorCommands } from '#commands/operator.commands';

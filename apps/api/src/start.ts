@@ -4,6 +4,7 @@ import { runDueWork, startJobs } from '#jobs/runner';
 import { addressOf, readConfig, type Env } from '#lib/config';
 import { openContext } from '#lib/open-context';
 import { buildServer } from '#routes/http/server';
+import { checkBankSettings } from '#service/bank-accounts/bank-accounts.service';
 import { addDemoData } from '#service/sandbox/demo/demo.service';
 
 interface Options {
@@ -19,6 +20,7 @@ export async function start(env: Env, { webRoot, jobs = true, logTo }: Options =
   const config = readConfig(env);
   const { context, close } = await openContext(config, logTo);
   try {
+    checkBankSettings(context);
     if (config.sandbox?.demoData) await addDemoData(context, runDueWork);
     const app = await buildServer(context, webRoot);
     await app.listen({ host: config.host, port: config.port });

@@ -5,10 +5,10 @@ import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import type { Env } from '#lib/config';
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+const FROM_SOURCE = ['--import', 'tsx', fileURLToPath(new URL('../main.ts', import.meta.url))];
 
-const launch = (args: string[], env: Env) =>
-  spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+const launch = (args: string[], env: Env, program = FROM_SOURCE) =>
+  spawn(process.execPath, [...program, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
 
@@ -24,8 +24,8 @@ export async function runFlorin(args: string[], env: Env) {
 }
 
 /** Starts the API as a process of its own, which can be killed. */
-export async function spawnFlorin(env: Env) {
-  const child = launch(['serve', '--api-only'], env);
+export async function spawnFlorin(env: Env, program?: string[]) {
+  const child = launch(['serve', '--api-only'], env, program);
   const [errors, exited] = [text(child.stderr), once(child, 'exit')];
   const stop = async (signal: NodeJS.Signals = 'SIGTERM') => {
     child.kill(signal);

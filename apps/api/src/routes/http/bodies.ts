@@ -29,6 +29,8 @@ export function acceptJson(app: FastifyInstance) {
 /** Hands the body over as a stream, whatever type the sender gave it. */
 export function acceptFile(scope: FastifyInstance, limit: number) {
   scope.removeAllContentTypeParsers();
+  // A file refused part-way is read to its end, or its connection would hang.
+  scope.addHook('onSend', async request => void request.raw.unpipe().resume());
   scope.addContentTypeParser('*', async (request: FastifyRequest, payload: Readable) => {
     refuseIfDeclaredOver(request, limit);
     let bytes = 0;

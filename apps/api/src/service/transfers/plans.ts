@@ -70,7 +70,7 @@ export async function planOrders(
         )
       : ok(undefined);
     const course = (payees[index] as Outcome<Payee>).andThen(payee =>
-      courseOf(sender.id, order, payee),
+      courseOf(context, sender.id, order, payee),
     );
     return Result.combine([course, quote]).andThen(([course, quote]) =>
       termsOf(course, order.amount, quote, prices)

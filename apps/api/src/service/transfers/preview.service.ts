@@ -40,7 +40,7 @@ export async function preview(
     readPrices(context, db),
   ]);
   const priced = (await countIfNobody(context, senderId, payee as Outcome<Payee>))
-    .andThen(found => courseOf(senderId, instruction.value, found))
+    .andThen(found => courseOf(context, senderId, instruction.value, found))
     .andThen(course =>
       fixedAmount(course, request, balance).andThen(amount =>
         price(course, amount, request.amountIs === 'received', prices),

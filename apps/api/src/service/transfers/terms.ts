@@ -5,6 +5,7 @@ import { ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { requireAsset } from '#lib/features';
 import { invalidField, refuse, type Outcome } from '#lib/refusal';
+import { configuredRail } from '#partners/bank-rail/configured-rail';
 import { checkRecipient } from '#service/bank-accounts/modulus';
 import type { Conversion } from '#service/quotes/quotes.service';
 import type { Payee } from './payee';
@@ -38,6 +39,7 @@ export function readInstruction(
 }
 
 export function courseOf(
+  context: Context,
   senderId: string,
   { to, asset, receivedAsset, reference }: Instruction,
   payee: Payee,
@@ -45,6 +47,7 @@ export function courseOf(
   if (payee.user?.id === senderId) return refuse('self_payment', 'You cannot pay yourself.');
   const rail = payee.user ? 'florin' : railFor(to, receivedAsset);
   return checkCurrencies(payee, asset, receivedAsset)
+    .andThen(() => (payee.user ? ok() : checkRailCarries(context, receivedAsset)))
     .andThen(() =>
       checkReference(rail, reference).orElse(({ message }) => invalidField('reference', message)),
     )
@@ -72,6 +75,11 @@ function checkCurrencies(
     ? ok()
     : wrong('A bank account cannot take crypto.');
 }
+
+const checkRailCarries = (context: Context, asset: Asset): Outcome =>
+  configuredRail(context)?.carries(asset)
+    ? ok()
+    : refuse('feature_unavailable', `This service cannot send ${asset} to a bank.`);
 
 export const feeKindOf = ({ rail }: Course): FeeKind => (rail === 'florin' ? 'inApp' : 'bank');
 
