@@ -22,6 +22,9 @@ export type PartnerProduct = (typeof PARTNER_PRODUCTS)[number];
 export const LoanProduct = oneOf(['crypto_backed', ...PARTNER_PRODUCTS]);
 export type LoanProduct = Static<typeof LoanProduct>;
 
+export const LoanKind = oneOf(['crypto_backed', 'partner']);
+export type LoanKind = Static<typeof LoanKind>;
+
 export const LONGEST_TERM_MONTHS: Record<LoanProduct, number> = {
   crypto_backed: 60,
   loan: 120,
@@ -78,6 +81,7 @@ export const LoanApplication = Type.Object({
   collateralAmount: nullable(Amount),
   ltv: nullable(Ratio),
   liquidationPrice: nullable(CoinPrice),
+  price: nullable(CoinPrice),
   atRisk: Type.Boolean({ description: 'An open loan at or above the warning line' }),
   owed: nullable(Amount),
   interest: nullable({ ...Amount, description: 'Charged on a loan so far, or earned by a lender' }),
@@ -88,7 +92,14 @@ export const LoanApplication = Type.Object({
 });
 export type LoanApplication = Static<typeof LoanApplication>;
 
+export const LoanEnquiry = Type.Object({
+  ...LoanRequest.properties,
+  amount: Type.Optional({ ...Amount, description: 'Leave it out for the largest loan on offer' }),
+});
+export type LoanEnquiry = Static<typeof LoanEnquiry>;
+
 export const LoanPreview = Type.Object({
+  largest: Amount,
   ltv: nullable(Ratio),
   liquidationPrice: CoinPrice,
   price: CoinPrice,
@@ -100,6 +111,7 @@ export type LoanPreview = Static<typeof LoanPreview>;
 export const RepaymentRequest = Type.Object({
   amount: Type.Optional({ ...Amount, description: 'In GBP. Leave it out to repay everything' }),
   from: Type.Optional({ ...FiatCode, description: 'The wallet that pays: GBP unless given' }),
+  atMost: Type.Optional({ ...Amount, description: 'Refuses if the total has risen above this' }),
 });
 export type RepaymentRequest = Static<typeof RepaymentRequest>;
 
@@ -121,7 +133,7 @@ export const lendingApi = {
     path: '/loan-applications',
     feature: 'lending',
     summary: 'Loans and applications',
-    query: PageQuery({ kind: Type.Optional(oneOf(['crypto_backed', 'partner'])) }),
+    query: PageQuery({ kind: Type.Optional(LoanKind) }),
     response: Page(LoanApplication),
   }),
   get: endpoint({
@@ -137,7 +149,7 @@ export const lendingApi = {
     method: 'POST',
     path: '/loan-applications/preview',
     summary: 'The terms of a crypto-backed loan, without taking it',
-    body: LoanRequest,
+    body: LoanEnquiry,
     response: LoanPreview,
   }),
   apply: endpoint({

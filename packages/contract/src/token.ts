@@ -38,8 +38,8 @@ export const tokenApi = {
 };
 
 export const depositAddressesApi = {
-  assign: endpoint({
-    method: 'PUT',
+  get: endpoint({
+    method: 'GET',
     path: '/deposit-addresses/:asset',
     access: 'verified',
     feature: 'crypto',

@@ -1,1 +1,2 @@
-export { connectOperator, type Backing } from './operator';
+export { explain } from './explain';
+export { connectOperator, type Backing, type Operator } from './operator';

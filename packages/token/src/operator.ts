@@ -56,3 +56,5 @@ export async function connectOperator(
     },
   };
 }
+
+export type Operator = Awaited<ReturnType<typeof connectOperator>>;

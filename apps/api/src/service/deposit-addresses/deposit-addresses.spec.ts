@@ -1,0 +1,48 @@
+import { CRYPTO_ASSETS } from '@florin/money';
+import { expect, it } from 'vitest';
+import { useTestApi } from '#testing/test-api';
+import { isValidAddress } from './address-formats';
+import { deriveAddress } from './derivation';
+
+// The addresses expected under this key come from Emurgo's cardano-serialization-lib.
+const CARDANO_KEY =
+  'acct_xvk16l5l5j26sta7gg89jw4rstsd6qd9xugyztxutwkehdufxsucqmxz2dmpjw3exnqyquy2vttaurnrvl32lczy0hhypt5spwy56pt5mngu8yahh';
+
+const api = useTestApi({ DEPOSIT_KEY_ADA: CARDANO_KEY, LOG_LEVEL: 'silent' });
+const addressOf = async (customer, asset) =>
+  (await customer.get(`/deposit-addresses/${asset}`)).body;
+
+it('derives the first customer’s address from the operator’s key', async () => {
+  const ada = await api.customer({ balances: { ADA: '1' } });
+  expect((await addressOf(ada, 'ADA')).address).toBe(
+    'addr_test1vz7jfpye6l5074z2345dwersc0c798095n8r3y7rpfxk2hc3slpyh',
+  );
+  expect(deriveAddress({ chain: 'ADA', network: 'test' }, CARDANO_KEY, 70_000)).toBe(
+    'addr_test1vzrhv55g58s7whpyttf3pljm99gjfvnhc06ss4wyrn7ff0gdkpdyx',
+  );
+});
+
+it('gives each customer their own lasting test-network address for every asset', async () => {
+  const wish = { balances: { ADA: '1' } };
+  const [ada, bob] = [await api.customer(wish), await api.customer(wish)];
+  for (const asset of CRYPTO_ASSETS) {
+    const [first, second] = await Promise.all([addressOf(ada, asset), addressOf(ada, asset)]);
+    expect(first).toEqual({ ...second, network: 'test' });
+    expect(isValidAddress(first.chain, first.address, 'test')).toBe(true);
+    expect((await ada.wallet(asset)).depositAddress).toBe(first.address);
+    expect((await addressOf(bob, asset)).address).not.toBe(first.address);
+  }
+  expect((await addressOf(ada, 'FLN')).address).toBe((await addressOf(ada, 'ETH')).address);
+});
+
+it('needs no key from a sandbox’s operator, and gives nothing out under a bad one', async () => {
+  const ada = await api.customer({ balances: { ADA: '1' } });
+  Object.assign(api.context.config.env, { DEPOSIT_KEY_ADA: '', DEPOSIT_KEY_BTC: 'xpub-typo' });
+  expect((await addressOf(ada, 'ADA')).address).toMatch(/^addr_test1/);
+  expect((await addressOf(ada, 'BTC')).code).toBe('feature_unavailable');
+});
+
+it('has none for fiat, or for someone unverified', async () => {
+  expect((await addressOf(await api.customer(), 'GBP')).code).toBe('invalid_request');
+  expect((await addressOf(await api.newcomer(), 'ETH')).code).toBe('kyc_required');
+});

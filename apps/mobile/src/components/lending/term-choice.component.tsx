@@ -1,0 +1,38 @@
+import type { LoanProduct } from '@florin/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipChoice } from '@/components/shared/chip.component';
+import { Text } from '@/components/shared/text.component';
+import { i18n } from '@/locales';
+
+const USUAL_TERMS: Record<LoanProduct, number[]> = {
+  crypto_backed: [1, 3, 6, 12],
+  loan: [12, 24, 36, 60],
+  mortgage: [120, 180, 300, 420],
+  savings: [3, 6, 12, 24],
+  investment: [12, 24, 36, 60],
+};
+
+export const defaultTerm = (product: LoanProduct) => (product === 'mortgage' ? 300 : 12);
+
+export const showTerm = (months: number) =>
+  months % 12 === 0
+    ? i18n.t('years', { ns: 'lending', count: months / 12 })
+    : i18n.t('months', { ns: 'lending', count: months });
+
+interface Props {
+  product: LoanProduct;
+  months: number;
+  onChange: (months: number) => void;
+}
+
+export function TermChoice({ product, months, onChange }: Props) {
+  const { t } = useTranslation('lending');
+  const options = USUAL_TERMS[product].map(value => ({ value, label: showTerm(value) }));
+  return (
+    <View className="gap-1">
+      <Text variant="label">{t('facts.term')}</Text>
+      <ChipChoice label={t('facts.term')} options={options} value={months} onChange={onChange} />
+    </View>
+  );
+}
