@@ -9,10 +9,13 @@ export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;
 export class MalformedFile extends Error {}
 
 export const orMalformed = <T>(reading: Promise<T>): Promise<Outcome<T>> =>
-  reading.then(ok, (error: unknown) => {
-    if (error instanceof MalformedFile) return refuse('invalid_file', error.message);
-    throw error;
-  });
+  reading.then(
+    value => ok(value),
+    (error: unknown) => {
+      if (error instanceof MalformedFile) return refuse('invalid_file', error.message);
+      throw error;
+    },
+  );
 
 /** A file that an operator named on the command line. */
 export async function openImport(path: string) {

@@ -1,7 +1,29 @@
-import { bankAccountsApi, sanctionsApi } from '@florin/contract';
+import {
+  bankAccountsApi,
+  directDebitsApi,
+  sanctionsApi,
+  sandboxBankApi,
+  settlementApi,
+  standingOrdersApi,
+} from '@florin/contract';
 import { MAX_IMPORT_BYTES } from '#lib/import-file';
 import { listBankAccounts, openBankAccount } from '#service/bank-accounts/bank-accounts.service';
+import {
+  cancelDirectDebit,
+  collectDirectDebit,
+  listDirectDebits,
+  setUpDirectDebit,
+} from '#service/direct-debits/direct-debits.service';
 import { describeList, importSanctions } from '#service/sanctions/sanctions.service';
+import { payIn } from '#service/sandbox/incoming-payment.service';
+import { importStatement } from '#service/settlement/bank-statements.service';
+import { listExceptions, resolveException } from '#service/settlement/exceptions.service';
+import {
+  cancelStandingOrder,
+  createStandingOrder,
+  listStandingOrders,
+  previewStandingOrder,
+} from '#service/standing-orders/standing-orders.service';
 import { route, type Route } from './http/route';
 
 const LARGE = { bodyLimit: MAX_IMPORT_BYTES };
@@ -12,6 +34,42 @@ export const bankRoutes: Route[] = [
     openBankAccount(context, caller.id, body.currency),
   ),
 
+  route(standingOrdersApi.list, ({ context, caller, query }) =>
+    listStandingOrders(context, caller.id, query),
+  ),
+  route(standingOrdersApi.preview, ({ context, caller, body }) =>
+    previewStandingOrder(context, caller, body),
+  ),
+  route(standingOrdersApi.create, ({ context, caller, operation, body }) =>
+    createStandingOrder(context, caller, operation, body),
+  ),
+  route(standingOrdersApi.cancel, ({ context, caller, params }) =>
+    cancelStandingOrder(context, caller.id, params.id),
+  ),
+
+  route(directDebitsApi.list, ({ context, caller, query }) =>
+    listDirectDebits(context, caller.id, query),
+  ),
+  route(directDebitsApi.cancel, ({ context, caller, params }) =>
+    cancelDirectDebit(context, caller.id, params.id),
+  ),
+
+  route(
+    settlementApi.importStatement,
+    ({ context, body }) => importStatement(context, body),
+    LARGE,
+  ),
+  route(settlementApi.exceptions, ({ context, query }) => listExceptions(context, query)),
+  route(settlementApi.resolve, ({ context, caller, params, body }) =>
+    resolveException(context, caller, params.id, body),
+  ),
+
   route(sanctionsApi.get, ({ context }) => describeList(context)),
   route(sanctionsApi.import, ({ context, body }) => importSanctions(context, body), LARGE),
+
+  route(sandboxBankApi.payIn, ({ context, body }) => payIn(context, body)),
+  route(sandboxBankApi.setUpDirectDebit, ({ context, body }) => setUpDirectDebit(context, body)),
+  route(sandboxBankApi.collectDirectDebit, ({ context, params, body }) =>
+    collectDirectDebit(context, params.id, body),
+  ),
 ];

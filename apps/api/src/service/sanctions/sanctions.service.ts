@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { SanctionsList } from '@florin/contract';
-import type { ListedName, SanctionsMatch } from '@florin/database';
+import type { SanctionsMatch } from '@florin/database';
 import { perContext, type Context } from '#lib/context';
 import { orMalformed } from '#lib/import-file';
 import { FICTIONAL_LIST } from './fictional-list';
@@ -57,7 +57,7 @@ export async function describeList({ db }: Context): Promise<SanctionsList> {
 
 /** Replaces the list, or leaves it as it was if any part of the file is malformed. */
 export const importSanctions = async (context: Context, file: AsyncIterable<Uint8Array>) =>
-  (await orMalformed(readSanctionsFile(file))).asyncMap(async (names: ListedName[]) => {
+  (await orMalformed(readSanctionsFile(file))).asyncMap(async names => {
     await replaceList(context.db, {
       names,
       nameCount: names.length,

@@ -65,20 +65,23 @@ it.each([
   expect(await screenName(api.context, 'Edith Morvane')).toBeDefined();
 });
 
-it.each(['/admin/sanctions/import'])('refuses over 100 MB at %s before reading it', async path => {
-  const { token } = await api.reviewer();
-  const headers = {
-    authorization: `Bearer ${token}`,
-    'content-type': 'text/plain',
-    'content-length': MAX_IMPORT_BYTES + 1,
-  };
-  const call = request(api.address + path, { method: 'POST', headers });
-  const status = await new Promise(resolve =>
-    call.on('response', reply => resolve(reply.statusCode)).write('x'),
-  );
-  call.destroy();
-  expect(status).toBe(413);
-});
+it.each(['/admin/sanctions/import', '/admin/bank-statements'])(
+  'refuses over 100 MB at %s before reading it',
+  async path => {
+    const { token } = await api.reviewer();
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'content-type': 'text/plain',
+      'content-length': MAX_IMPORT_BYTES + 1,
+    };
+    const call = request(api.address + path, { method: 'POST', headers });
+    const status = await new Promise(resolve =>
+      call.on('response', reply => resolve(reply.statusCode)).write('x'),
+    );
+    call.destroy();
+    expect(status).toBe(413);
+  },
+);
 
 it('takes a list from reviewers only', async () =>
   expect((await (await api.customer()).post('/admin/sanctions/import', file(...ROWS))).status).toBe(

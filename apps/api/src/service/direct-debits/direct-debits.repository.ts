@@ -1,0 +1,53 @@
+import type { Db, Tables } from '@florin/database';
+import type { Insertable } from 'kysely';
+
+export const insertDebit = (tx: Db, debit: Insertable<Tables['directDebits']>) =>
+  tx.insertInto('directDebits').values(debit).returningAll().executeTakeFirstOrThrow();
+
+export const findDebits = (
+  db: Db,
+  owner: { userId: string; bankAccountId?: string },
+  limit: number,
+  before?: string,
+) =>
+  db
+    .selectFrom('directDebits')
+    .selectAll()
+    .where(eb => eb.and(owner))
+    .where(eb => (before ? eb('id', '<', before) : eb.lit(true)))
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+
+export const markCancelled = (db: Db, userId: string, id: string) =>
+  db
+    .updateTable('directDebits')
+    .set({ status: 'cancelled' })
+    .where(eb => eb.and({ id, userId }))
+    .returningAll()
+    .executeTakeFirst();
+
+export const lockDebit = (tx: Db, id: string) =>
+  tx
+    .selectFrom('directDebits')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+
+/** Undefined if that collection has been made before. */
+export const claimCollection = (tx: Db, directDebitId: string, collectionId: string) =>
+  tx
+    .insertInto('directDebitCollections')
+    .values({ directDebitId, collectionId })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('collectionId')
+    .executeTakeFirst();
+
+export const markCollected = (tx: Db, id: string, lastAmount: bigint, lastCollectedAt: Date) =>
+  tx
+    .updateTable('directDebits')
+    .set({ lastAmount, lastCollectedAt })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();

@@ -1,0 +1,123 @@
+import type { DirectDebit } from '@florin/contract';
+import type { Db, Row } from '@florin/database';
+import { formatMoney, toDecimal } from '@florin/money';
+import { err, ok } from 'neverthrow';
+import type { Context } from '#lib/context';
+import { newId } from '#lib/ids';
+import { readCursor, rowsFor, toPage } from '#lib/paging';
+import { notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
+import { inTransaction } from '#lib/transaction';
+import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
+import { post } from '#service/ledger/ledger.service';
+import { debit, into } from '#service/ledger/legs';
+import { notify, type News } from '#service/notifications/notifications.service';
+import {
+  claimCollection,
+  findDebits,
+  insertDebit,
+  lockDebit,
+  markCancelled,
+  markCollected,
+} from './direct-debits.repository';
+
+type Mandate = Row<'directDebits'>;
+
+export const listDirectDebits = (
+  { db }: Context,
+  userId: string,
+  { bankAccountId, limit, cursor }: { bankAccountId?: string; limit?: number; cursor?: string },
+) =>
+  readCursor(cursor, ['id']).asyncMap(async position => {
+    const rows = await findDebits(db, { userId, bankAccountId }, rowsFor(limit), position?.[0]);
+    return toPage(rows, limit, row => [row.id], present);
+  });
+
+export async function cancelDirectDebit({ db }: Context, userId: string, id: string) {
+  const mandate = await markCancelled(db, userId, id);
+  return mandate ? ok(present(mandate)) : notFound('direct debit');
+}
+
+export const setUpDirectDebit = (
+  context: Context,
+  {
+    bankAccountId,
+    originator,
+    reference,
+  }: Pick<Mandate, 'bankAccountId' | 'originator' | 'reference'>,
+) =>
+  inTransaction(context.db, async (tx): Promise<Outcome<DirectDebit>> => {
+    const account = await findAccount(tx, bankAccountId);
+    if (!account) return notFound('bank account');
+    const { userId, currency } = account;
+    const mandate = await insertDebit(tx, {
+      id: newId(),
+      userId,
+      bankAccountId,
+      currency,
+      originator,
+      reference,
+    });
+    await tell(context, tx, mandate, {
+      type: 'direct_debit_set_up',
+      title: `New direct debit to ${originator}`,
+      body: 'If you do not recognise it, cancel it from your bank account.',
+    });
+    return ok(present(mandate));
+  });
+
+/** A collection is free and never flagged. It locks the mandate, so none follows a cancellation. */
+export async function collectDirectDebit(
+  context: Context,
+  id: string,
+  { amount: asked, collectionId = newId() }: { amount: string; collectionId?: string },
+) {
+  let unpaid: Mandate | undefined;
+  const outcome = await inTransaction(context.db, async (tx): Promise<Outcome<DirectDebit>> => {
+    const mandate = await lockDebit(tx, id);
+    if (!mandate) return notFound('direct debit');
+    const { userId, currency: asset, originator, reference } = mandate;
+    const amount = readAmount(asked, asset);
+    if (amount.isErr()) return err(amount.error);
+    if (!(await claimCollection(tx, id, collectionId))) return ok(present(mandate));
+    if (mandate.status === 'cancelled')
+      return refuse('wrong_state', 'That direct debit has been cancelled.');
+
+    const money = { asset, amount: amount.value };
+    const line = { type: 'p2p_out', counterparty: originator, reference } as const;
+    const posted = await post(context, tx, [debit(userId, money, line), into('clearing', money)]);
+    unpaid = posted.isErr() ? mandate : undefined;
+    if (posted.isErr()) return err(posted.error);
+    await tell(context, tx, mandate, {
+      type: 'direct_debit_collected',
+      title: `${originator} collected ${formatMoney(money.amount, asset)}`,
+      body: `Direct debit ${reference}`,
+      subject: { kind: 'transaction', id: posted.value.transactionId },
+    });
+    return ok(present(await markCollected(tx, id, money.amount, context.clock.now())));
+  });
+  if (unpaid && outcome.isErr()) {
+    const title = `A direct debit to ${unpaid.originator} was not paid`;
+    await tell(context, context.db, unpaid, {
+      type: 'direct_debit_failed',
+      title,
+      body: outcome.error.detail,
+    });
+  }
+  return outcome;
+}
+
+const tell = (
+  context: Context,
+  tx: Db,
+  { userId, bankAccountId }: Mandate,
+  news: Omit<News, 'userId'>,
+) =>
+  notify(context, tx, [{ userId, subject: { kind: 'bank_account', id: bankAccountId }, ...news }]);
+
+const present = ({ lastAmount, lastCollectedAt, userId, ...mandate }: Mandate): DirectDebit => ({
+  ...mandate,
+  lastCollection:
+    lastAmount && lastCollectedAt
+      ? { amount: toDecimal(lastAmount, mandate.currency), at: lastCollectedAt.toISOString() }
+      : null,
+});

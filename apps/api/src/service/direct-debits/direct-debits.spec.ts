@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+import { succeed } from '#testing/client';
+import { useTestApi } from '#testing/test-api';
+
+const api = useTestApi();
+
+async function mandate(GBP: string) {
+  const ada = await api.customer({ balances: { GBP } });
+  const { id: bankAccountId } = await succeed(ada.post('/bank-accounts', { currency: 'GBP' }));
+  const { id } = await succeed(
+    api.sandbox.post('/sandbox/direct-debits', {
+      bankAccountId,
+      originator: 'Brightwell',
+      reference: 'BW-1',
+    }),
+  );
+  const collect = (amount: string, collectionId?: string) =>
+    api.sandbox.post(`/sandbox/direct-debits/${id}/collections`, { amount, collectionId });
+  return { ada, id, collect };
+}
+
+it('collects once for each id, free and never flagged', async () => {
+  const { ada, collect } = await mandate('15000');
+  await Promise.all([succeed(collect('12000', 'jan')), succeed(collect('12000', 'jan'))]);
+  expect(await ada.balance()).toBe('3000.00');
+  expect((await ada.get('/direct-debits')).body.items).toMatchObject([
+    { lastCollection: { amount: '12000.00' } },
+  ]);
+});
+
+it('refuses a collection that the balance cannot cover, and tells the customer', async () => {
+  const { ada, collect } = await mandate('10');
+  expect((await collect('10.01', 'jan')).body.code).toBe('insufficient_funds');
+  expect((await ada.notifications())[0].type).toBe('direct_debit_failed');
+  await succeed(collect('10', 'jan'));
+  expect(await ada.balance()).toBe('0.00');
+});
+
+it('refuses collections once its owner, and nobody else, has cancelled it', async () => {
+  const { ada, id, collect } = await mandate('10');
+  expect((await (await api.customer()).post(`/direct-debits/${id}/cancel`)).status).toBe(404);
+  expect((await ada.post(`/direct-debits/${id}/cancel`)).body.status).toBe('cancelled');
+  expect((await collect('1')).body.code).toBe('wrong_state');
+  expect(await ada.balance()).toBe('10.00');
+});

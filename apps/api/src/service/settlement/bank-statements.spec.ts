@@ -1,0 +1,250 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { configuredRail } from '#partners/bank-rail/configured-rail';
+import { house } from '#service/ledger/accounts';
+import { readBalance } from '#service/ledger/ledger.service';
+import { OPERATOR_IBAN, camt053, type Line } from '#testing/camt-053';
+import { succeed, type Customer } from '#testing/client';
+import { useTestApi } from '#testing/test-api';
+import { importStatement } from './bank-statements.service';
+import { dispatchPayments } from './dispatch.service';
+
+const api = useTestApi();
+const folder = mkdtempSync(join(tmpdir(), 'florin-outbox-'));
+let rita: Customer;
+beforeAll(async () => void (rita = await api.reviewer()));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const upload = (xml: string) =>
+  rita.post('/admin/bank-statements', xml, { 'content-type': 'application/xml' });
+const book = (...lines: Line[]) => succeed(upload(camt053(lines)));
+const openException = async (amount: string) =>
+  (await succeed(rita.get('/admin/bank-exceptions?limit=200'))).items.findLast(
+    (item: any) => item.amount === amount,
+  );
+const resolve = async (amount: string, decision: object) =>
+  rita.post(`/admin/bank-exceptions/${(await openException(amount)).id}/resolve`, {
+    note: 'Checked',
+    ...decision,
+  });
+
+async function accountHolder(currency = 'GBP') {
+  const ada = await api.customer();
+  return { ada, paidTo: await succeed(ada.post('/bank-accounts', { currency })) };
+}
+
+/** A live process on the same database, with its own outbox. */
+function liveProcess(outbox = join(folder, randomUUID())) {
+  const env = { BANK_OUTBOX_DIR: outbox, BANK_BIC: 'NWBKGB2L', BANK_IBANS: `GBP=${OPERATOR_IBAN}` };
+  const context = {
+    ...api.context,
+    config: { ...api.context.config, sandbox: undefined, env },
+  } as any;
+  const files = () =>
+    readdirSync(outbox).map(name => [name, readFileSync(join(outbox, name), 'utf8')]);
+  return { context, outbox, files };
+}
+
+/** Moves the clock without letting the sandbox's rail take anything. */
+const wait = (seconds: number) => (api.context.clock.offsetMs += seconds * 1000);
+
+async function duePayment(
+  to: object = { sortCode: '089999', accountNumber: '66374958' },
+  currency = 'GBP',
+) {
+  const ada = await api.customer({ balances: { [currency]: '1000' } });
+  const { id } = await succeed(ada.pay({ ...to, name: 'Zoë & Co' }, '200', { currency }));
+  wait(16);
+  const endToEndId = id.replaceAll('-', '');
+  return {
+    ada,
+    endToEndId,
+    debit: { amount: '200', mark: 'DBIT', endToEndId } as Line,
+    state: async () => [
+      (await succeed(ada.get(`/transfers/${id}`))).status,
+      await ada.balance(currency),
+    ],
+  };
+}
+
+async function sentPayment() {
+  const payment = await duePayment();
+  await dispatchPayments(liveProcess().context);
+  return payment;
+}
+
+describe('payment files', () => {
+  it('are written once, however many processes dispatch', async () => {
+    const { endToEndId, state } = await duePayment();
+    const { context, outbox, files } = liveProcess();
+    await Promise.all([dispatchPayments(context), dispatchPayments(liveProcess(outbox).context)]);
+    wait(120);
+    await dispatchPayments(context);
+
+    expect(files()).toEqual([
+      [expect.stringMatching(/^\w{32}\.xml$/), expect.stringContaining(endToEndId)],
+    ]);
+    expect(files()[0]![1]).toContain('<Nm>Zoe + Co</Nm>');
+    expect(await state()).toEqual(['pending', '799.00']);
+  });
+
+  it('keep their ids and bytes when a crash follows the write', async () => {
+    await duePayment();
+    const crashing = liveProcess();
+    const rail = configuredRail(crashing.context)!;
+    const { submit } = rail;
+    rail.submit = batch => submit(batch).then(() => Promise.reject(new Error('crash')));
+    await expect(dispatchPayments(crashing.context)).rejects.toThrow('crash');
+
+    wait(61);
+    const restarted = liveProcess();
+    await dispatchPayments(restarted.context);
+    expect(restarted.files()).toEqual(crashing.files());
+  });
+
+  it('wait out an outbox that cannot be written', async () => {
+    const { endToEndId } = await duePayment();
+    const { context, outbox, files } = liveProcess();
+    writeFileSync(outbox, '');
+    await expect(dispatchPayments(context)).rejects.toThrow();
+    rmSync(outbox);
+    wait(61);
+    await dispatchPayments(context);
+    expect(files()[0]![1]).toContain(endToEndId);
+  });
+
+  it('leave out, and refund, a currency that the operator has no account in', async () => {
+    const { state } = await duePayment({ iban: 'DE89370400440532013000' }, 'EUR');
+    await dispatchPayments(liveProcess().context);
+    expect(await state()).toEqual(['failed', '1000.00']);
+  });
+});
+
+describe('a statement', () => {
+  it('credits each booked entry once, across overlapping and simultaneous imports', async () => {
+    const { ada, paidTo } = await accountHolder();
+    const [first, second] = ['A', 'B'].map(mark => ({
+      amount: '10',
+      paidTo,
+      payer: 'Jo',
+      bankReference: mark + ada.handle,
+    }));
+
+    expect(await book(first!, { ...second!, status: 'PDNG' })).toMatchObject({ credited: 1 });
+    const reports = await Promise.all([book(first!, second!), book(second!, first!, second!)]);
+
+    expect(reports[0].credited + reports[1].credited).toBe(1);
+    expect(await ada.balance()).toBe('20.00');
+    expect((await ada.notifications())[0]).toMatchObject({
+      title: 'You received £10.00',
+      body: 'Jo',
+    });
+  });
+
+  it('books nothing when any part is malformed', async () => {
+    const { ada, paidTo } = await accountHolder();
+    const { body } = await upload(
+      camt053([...Array(600).fill({ amount: '1', paidTo }), { amount: 'x' }]),
+    );
+    expect(body).toMatchObject({
+      code: 'invalid_file',
+      detail: expect.stringMatching(/^Line 604/),
+    });
+    expect(await ada.balance()).toBe('0.00');
+  });
+
+  it("is refused on a live service if the account is not the operator's", async () => {
+    const xml = camt053([], { iban: 'DE89370400440532013000' });
+    const outcome = await importStatement(liveProcess().context, Readable.from([Buffer.from(xml)]));
+    expect(outcome._unsafeUnwrapErr().detail).toMatch(/not one of the operator's/);
+  });
+
+  it('settles a payment, then returns what came back and the fee', async () => {
+    const { debit, endToEndId, state } = await sentPayment();
+    expect(await book(debit)).toMatchObject({ settled: 1 });
+    expect(await state()).toEqual(['completed', '799.00']);
+
+    const comesBack = { amount: '195', endToEndId, returnReason: 'AC01' };
+    expect(await book(debit, comesBack)).toMatchObject({ alreadyBooked: 1, returned: 1 });
+    expect(await book({ ...comesBack, bookedOn: '2027-01-08' })).toMatchObject({ unmatched: 1 });
+    expect(await state()).toEqual(['failed', '995.00']);
+  });
+
+  it('takes a return that is listed before its debit', async () => {
+    const { debit, endToEndId, state } = await sentPayment();
+    const report = await book({ amount: '200', endToEndId, returnReason: 'RR04' }, debit);
+    expect(report).toMatchObject({ returned: 1, settled: 1, unmatched: 0 });
+    expect(await state()).toEqual(['failed', '1000.00']);
+  });
+
+  it('moves no money for entries that disagree with their payment', async () => {
+    const { debit, endToEndId, state } = await sentPayment();
+    const report = await book(
+      { ...debit, amount: '199' },
+      { amount: '201', endToEndId, returnReason: 'AC01' },
+      { amount: '200', endToEndId },
+      { ...debit, endToEndId: 'other' },
+    );
+    expect(report.unmatched).toBe(4);
+    expect(await state()).toEqual(['pending', '799.00']);
+    expect(await book(debit, { ...debit, bookedOn: '2027-01-07' })).toMatchObject({
+      settled: 1,
+      unmatched: 1,
+    });
+  });
+
+  it("takes a late payment off the reviewers' queue, and reports one paid after its refund", async () => {
+    const [late, refunded] = [await sentPayment(), await sentPayment()];
+    await api.advance(30 * 86_400);
+    const queue = async () => (await succeed(rita.get('/admin/bank-exceptions?limit=200'))).items;
+    const caseOf = async ({ endToEndId }: any) =>
+      (await queue()).find((item: any) => item.endToEndId === endToEndId);
+    expect(await caseOf(late)).toMatchObject({ kind: 'unsettled' });
+    await succeed(
+      rita.post(`/admin/bank-exceptions/${(await caseOf(refunded)).id}/resolve`, {
+        action: 'refund',
+        note: 'Lost',
+      }),
+    );
+
+    await book(late.debit, refunded.debit);
+
+    expect(await caseOf(late)).toBeUndefined();
+    expect((await caseOf(refunded)).why).toMatch(/after its sender was refunded/);
+  });
+});
+
+describe('money that matches nobody', () => {
+  it('reaches a customer only when a reviewer, who is not that customer, says so', async () => {
+    const { ada, paidTo } = await accountHolder('EUR');
+    await book({ amount: '31', paidTo });
+    expect((await openException('31.00')).why).toMatch(/which is a EUR account/);
+
+    const credit = (handle: string) => resolve('31.00', { action: 'credit_customer', handle });
+    expect((await resolve('31.00', { action: 'refund' })).body.code).toBe('invalid_request');
+    expect((await credit('nobody_here')).body.code).toBe('recipient_not_found');
+    expect((await credit(rita.handle)).body.code).toBe('forbidden');
+    expect((await credit(`@${ada.handle}`)).body.resolution).toMatchObject({
+      by: `@${rita.handle}`,
+    });
+    expect(await ada.balance()).toBe('31.00');
+  });
+
+  it('can fund conversions', async () => {
+    await book({ amount: '5000', currency: 'SGD' });
+    await succeed(resolve('5000.00', { action: 'fund_conversions' }));
+    expect(await readBalance(api.context.db, house('liquidity', 'SGD'))).toBe(500_000n);
+  });
+
+  it.each(['open', 'resolved'])('is listed page by page while %s', async status => {
+    const page = (query: string) =>
+      succeed(rita.get(`/admin/bank-exceptions?status=${status}&${query}`));
+    const first = await page('limit=1');
+    const rest = await page(`cursor=${first.nextCursor}`);
+    expect([...first.items, ...rest.items]).toEqual((await page('')).items);
+  });
+});

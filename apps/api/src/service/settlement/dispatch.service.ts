@@ -1,0 +1,88 @@
+import { DAY_MS, MINUTE_MS, after } from '#lib/clock';
+import type { Context } from '#lib/context';
+import { newId } from '#lib/ids';
+import { inTransaction } from '#lib/transaction';
+import type { BankRail } from '#partners/bank-rail/bank-rail';
+import { configuredRail } from '#partners/bank-rail/configured-rail';
+import { bookRefusal, bookReturn, bookSettlement } from './outcomes';
+import { toRailId } from './rail-ids';
+import {
+  claimDueTransfers,
+  findBatchPayments,
+  findToEnquire,
+  insertBatch,
+  leaseBatch,
+  lockPayment,
+  markSubmitted,
+  updatePayments,
+} from './rail-payments.repository';
+import { explainReturn } from './return-reasons';
+
+const BATCH_SIZE = 500;
+const RETRY_AFTER_MS = MINUTE_MS;
+const OVERDUE_AFTER_MS = 3 * DAY_MS;
+
+/** Sends the bank payments whose undo window has closed, and follows those already sent. */
+export async function dispatchPayments(context: Context) {
+  const rail = configuredRail(context);
+  while (await commitBatch(context, rail));
+  while (rail && (await submitBatch(context, rail)));
+  while (rail && (await enquire(context, rail)));
+}
+
+/** Fixes a batch's id and contents before the rail sees any of it. Says whether more may wait. */
+const commitBatch = (context: Context, rail?: BankRail) =>
+  inTransaction(context.db, async tx => {
+    const now = context.clock.now();
+    const due = await claimDueTransfers(tx, now, BATCH_SIZE);
+    const carried = due.filter(({ receivedAsset }) => rail?.carries(receivedAsset));
+    for (const transfer of due.filter(transfer => !carried.includes(transfer))) {
+      await bookRefusal(
+        context,
+        tx,
+        transfer,
+        `Florin cannot send ${transfer.receivedAsset} to a bank just now.`,
+      );
+    }
+    if (carried.length > 0) await insertBatch(tx, newId(), now, carried);
+    return due.length === BATCH_SIZE;
+  });
+
+async function submitBatch({ db, clock }: Context, rail: BankRail) {
+  const now = clock.now();
+  const batch = await leaseBatch(db, now, after(now, RETRY_AFTER_MS));
+  if (!batch) return false;
+  const payments = (await findBatchPayments(db, batch.id)).map(payment => ({
+    endToEndId: toRailId(payment.id),
+    rail: payment.rail,
+    payee: payment.payee,
+    payerName: payment.payerName,
+    amount: payment.receivedAmount,
+    currency: payment.receivedAsset,
+    reference: payment.reference,
+  }));
+  await rail.submit({ id: toRailId(batch.id), createdAt: batch.createdAt, payments });
+  await inTransaction(db, tx =>
+    markSubmitted(tx, batch.id, rail.enquire ? now : null, OVERDUE_AFTER_MS),
+  );
+  return true;
+}
+
+async function enquire(context: Context, rail: BankRail) {
+  if (!rail.enquire) return false;
+  const now = context.clock.now();
+  const waiting = await findToEnquire(context.db, now, BATCH_SIZE);
+  for (const { id, payee, dispatchAt } of waiting) {
+    const { outcome, askAgainAt = null } = await rail.enquire(payee, dispatchAt, now);
+    await inTransaction(context.db, async tx => {
+      const payment = await lockPayment(tx, id);
+      if (!payment?.enquireAt || payment.enquireAt > now) return;
+      await updatePayments(tx, [id], { enquireAt: askAgainAt });
+      if (!outcome || payment.status === 'failed') return;
+      if (outcome.kind === 'settled') await bookSettlement(context, tx, payment);
+      else if (outcome.kind === 'returned') await bookReturn(context, tx, payment, outcome.reason);
+      else await bookRefusal(context, tx, payment, explainReturn(outcome.reason));
+    });
+  }
+  return waiting.length === BATCH_SIZE;
+}

@@ -1,0 +1,126 @@
+import type { NewStandingOrder, StandingOrder } from '@florin/contract';
+import type { Row } from '@florin/database';
+import { toDecimal } from '@florin/money';
+import { err, ok } from 'neverthrow';
+import { inLondon, londonDay } from '#lib/clock';
+import type { Context } from '#lib/context';
+import { once, type Operation } from '#lib/idempotency';
+import { newId } from '#lib/ids';
+import { readCursor, rowsFor, toPage } from '#lib/paging';
+import { invalidField, notFound, refuse, type Outcome } from '#lib/refusal';
+import type { Caller } from '#service/auth/sessions.service';
+import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
+import { countIfNobody } from '#service/transfers/look-ups';
+import { planOrders, type Plan } from '#service/transfers/plans';
+import { readOrder } from '#service/transfers/transfers.service';
+import {
+  countActiveOrders,
+  findOrders,
+  insertOrder,
+  updateOrder,
+} from './standing-orders.repository';
+
+const MAX_ACTIVE_ORDERS = 100;
+const MAX_YEARS_AHEAD = 5;
+
+type Draft = Omit<Row<'standingOrders'>, 'status' | 'lastProblem'>;
+
+/** Checks all that a payment would, except for funds, which matter only on the day. */
+async function draft(
+  context: Context,
+  caller: Caller,
+  request: NewStandingOrder,
+): Promise<Outcome<Draft>> {
+  const { db, clock } = context;
+  const account = await findAccount(db, request.bankAccountId);
+  if (account?.userId !== caller.id) return notFound('bank account');
+  const { currency } = account;
+  const { to, amount, reference, frequency, nextDate = londonDay(clock.now()) } = request;
+  const order = await readOrder(context, caller, { to, amount, currency, reference });
+  if (order.isErr()) return err(order.error);
+  const [plan] = (await planOrders(context, db, [order.value])) as [Outcome<Plan>];
+  const payee = order.value.to;
+
+  return (await countIfNobody(context, caller.id, plan)).map(({ terms }) => ({
+    id: newId(),
+    userId: caller.id,
+    bankAccountId: account.id,
+    payee,
+    payeeName: 'handle' in payee ? `@${payee.handle}` : payee.name,
+    currency,
+    amount: terms.amount,
+    fee: terms.fee,
+    reference: terms.reference,
+    frequency,
+    firstDate: nextDate,
+    nextDate,
+  }));
+}
+
+function checkFirstDate({ clock }: Context, { firstDate }: Draft): Outcome {
+  const latest = inLondon(clock.now()).plus({ years: MAX_YEARS_AHEAD }).toJSDate();
+  if (firstDate < londonDay(clock.now()))
+    return invalidField('nextDate', 'The first payment cannot be in the past.');
+  return firstDate > londonDay(latest)
+    ? invalidField('nextDate', `The first payment must be within ${MAX_YEARS_AHEAD} years.`)
+    : ok();
+}
+
+export const previewStandingOrder = async (
+  context: Context,
+  caller: Caller,
+  request: NewStandingOrder,
+) =>
+  (await draft(context, caller, request))
+    .andThrough(order => checkFirstDate(context, order))
+    .map(order => present({ ...order, status: 'active', lastProblem: null }));
+
+export async function createStandingOrder(
+  context: Context,
+  caller: Caller,
+  operation: Operation,
+  request: NewStandingOrder,
+) {
+  const drafted = await draft(context, caller, request);
+  // Refused only under the key, so that a repeat on a later day still gets its first answer.
+  return once(context, operation, async (tx): Promise<Outcome<StandingOrder>> => {
+    const order = drafted.andThrough(order => checkFirstDate(context, order));
+    if (order.isErr()) return err(order.error);
+    if ((await countActiveOrders(tx, caller.id)) >= MAX_ACTIVE_ORDERS) {
+      return refuse(
+        'limit_exceeded',
+        `You can have ${MAX_ACTIVE_ORDERS} standing orders. Cancel one first.`,
+      );
+    }
+    return ok(present(await insertOrder(tx, order.value)));
+  });
+}
+
+export const listStandingOrders = (
+  { db }: Context,
+  userId: string,
+  { bankAccountId, limit, cursor }: { bankAccountId?: string; limit?: number; cursor?: string },
+) =>
+  readCursor(cursor, ['id']).asyncMap(async position => {
+    const rows = await findOrders(db, { userId, bankAccountId }, rowsFor(limit), position?.[0]);
+    return toPage(rows, limit, row => [row.id], present);
+  });
+
+export async function cancelStandingOrder({ db }: Context, userId: string, id: string) {
+  const order = await updateOrder(db, { id, userId }, { status: 'cancelled' });
+  return order ? ok(present(order)) : notFound('standing order');
+}
+
+const present = ({
+  userId,
+  firstDate,
+  payee,
+  payeeName,
+  ...order
+}: Row<'standingOrders'>): StandingOrder => ({
+  ...order,
+  to: payee,
+  payee: payeeName,
+  amount: toDecimal(order.amount, order.currency),
+  fee: toDecimal(order.fee, order.currency),
+});
