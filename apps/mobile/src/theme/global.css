@@ -1,3 +1,10 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/* Manrope would draw "->" as an arrow and "<3" as a heart. People's text shows as they typed it. */
+@media screen {
+  * {
+    font-variant-ligatures: none !important;
+  }
+}
