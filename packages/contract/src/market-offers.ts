@@ -138,6 +138,8 @@ export type OpenedOffer = Static<typeof OpenedOffer>;
 export const REPORT_REASONS = ['wrong_terms', 'broken_link', 'misleading', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+export type PageRequest = Pick<OfferQuery, 'limit' | 'cursor'>;
+
 const SomeOffers = Type.Object({ ...Page(MarketOffer).properties, notices });
 const ofOneOffer = { access: 'uk', params: ById } as const;
 

@@ -30,12 +30,12 @@ export const NOTICES = {
 };
 
 export interface Operator {
-  legalName: string;
+  name: string;
   address: string;
 }
 
 export const creditBrokerNotice = (operator: Operator) =>
-  `For loans and mortgages listed here, Florin is a credit broker, not the lender. Florin is run by ${operator.legalName}, ${operator.address}.`;
+  `For loans and mortgages listed here, Florin is a credit broker, not the lender. Florin is run by ${operator.name}, ${operator.address}.`;
 
 export const PROTECTION = {
   savings: `Eligible deposits are protected by the FSCS up to ${limit} for each person and banking licence.`,

@@ -1,18 +1,11 @@
-import type { MarketOffer, MarketPartner, OfferFields } from '@florin/contract';
+import { marketplaceApi, type MarketOffer } from '@florin/contract';
+import type { Row } from '@florin/database';
 import { limitsOf, type Limits } from './criteria';
 import { penceOf } from './figures';
 import { pricingOf, type Pricing } from './pricing';
 
-export type Partner = Omit<MarketPartner, 'publishedOffers'>;
-
-export interface StoredOffer {
-  id: string;
-  partnerId: string;
-  revision: number;
-  /** Customers never see an offer that has not once been published. */
-  wasPublished: boolean;
-  fields: OfferFields;
-}
+export type Partner = Row<'marketPartners'>;
+export type StoredOffer = Row<'marketOffers'>;
 
 /** An offer made ready to be filtered and ranked many times. */
 export interface Listing extends StoredOffer {
@@ -28,6 +21,18 @@ export const searchable = (text: string) =>
     .replace(/[\p{M}'’]/gu, '')
     .replace(/[_-]/g, ' ')
     .toLowerCase();
+
+/** A test of `searchable` text for every word of a search. */
+export function searchFor(q = '') {
+  const wanted = searchable(q).split(/\s+/).filter(Boolean);
+  return (words: string) => wanted.every(word => words.includes(word));
+}
+
+/** A fictional partner has no site, so the API serves its pages. */
+export const linkOf = ({ id, fields }: StoredOffer, partner: Partner, publicUrl: string) =>
+  partner.fictional
+    ? publicUrl + marketplaceApi.landingPage.path.replace(':id', id)
+    : (fields.url ?? '');
 
 export function toListing(offer: StoredOffer): Listing {
   const { title, partner, summary, category, kind, upfrontFee, monthlyFee } = offer.fields;

@@ -18,6 +18,7 @@ const listed = (commissions: number[] = []) =>
       id: fields.code,
       partnerId: fields.partner,
       revision: 1,
+      updatedAt: new Date(0),
       wasPublished: true,
       fields: { ...fields, commission: amountText(commissions[at] ?? 0) },
     }),

@@ -1,12 +1,13 @@
 import { OFFER_CATEGORIES, type OfferQuery, type OfferSort } from '@florin/contract';
 import { missesNothing, takesAmountAndTerm, type Applicant } from './criteria';
-import { searchable, type Listing } from './listing';
+import { searchFor, type Listing } from './listing';
 import type { Plan } from './pricing';
 
 /** Where an offer stands: by category, since their pounds differ in kind, then score, then code. */
-export type Place = [category: number, score: number, code: string];
+export type Place = readonly [category: number, score: number, code: string];
 
 const INVESTMENT_MONTHS = 12;
+const RATE_STEPS = 1000;
 
 /** What to illustrate. An investment's cost is for a year, so it needs no term. */
 export function planFor({ fields }: Listing, { amount, months }: Applicant): Plan | undefined {
@@ -14,11 +15,12 @@ export function planFor({ fields }: Listing, { amount, months }: Applicant): Pla
   return amount && term ? { amount, months: term } : undefined;
 }
 
+/** Always a whole number, so that it is exact in a cursor. */
 function scoreOf(listing: Listing, sort: OfferSort, applicant: Applicant) {
   if (sort === 'checked') return -Date.parse(listing.fields.termsCheckedOn ?? '');
   const { rateScore, poundsScore, monthlyScore = poundsScore } = listing.pricing;
   const plan = planFor(listing, applicant);
-  if (sort === 'rate' || !plan) return rateScore(applicant.amount);
+  if (sort === 'rate' || !plan) return Math.round(rateScore(applicant.amount) * RATE_STEPS);
   return sort === 'monthly' ? monthlyScore(plan) : poundsScore(plan);
 }
 
@@ -26,15 +28,15 @@ const byPlace = (a: Place, b: Place) =>
   a[0] - b[0] || a[1] - b[1] || (a[2] < b[2] ? -1 : a[2] > b[2] ? 1 : 0);
 
 function filterOf(query: OfferQuery, applicant: Applicant) {
-  const { category, kind, fixedMonths, noFees, noBonus, meetsCriteria, q = '' } = query;
-  const wanted = searchable(q).split(/\s+/).filter(Boolean);
+  const { category, kind, fixedMonths, noFees, noBonus, meetsCriteria, q } = query;
+  const matches = searchFor(q);
   return ({ fields, limits, words, chargesFees }: Listing) =>
     (!category || fields.category === category) &&
     (!kind || fields.kind === kind) &&
     (!fixedMonths || fields.fixedMonths === fixedMonths) &&
     !(noFees && chargesFees) &&
     !(noBonus && fields.bonusMonths) &&
-    wanted.every(word => words.includes(word)) &&
+    matches(words) &&
     (!meetsCriteria || !takesAmountAndTerm(limits, applicant) || missesNothing(limits, applicant));
 }
 

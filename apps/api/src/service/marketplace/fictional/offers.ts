@@ -1,5 +1,6 @@
 import type { OfferCategory, OfferFields, OfferKind } from '@florin/contract';
 import { aprcOf, rateText, repayLoan, repayMortgage } from '@florin/offers';
+import { inLondon } from '#lib/clock';
 import { amountText, mortgageTermsOf, statedExample } from '#service/marketplace/figures';
 import { FICTIONAL_PARTNERS } from './partners';
 
@@ -94,12 +95,15 @@ export function withWorkedExample(fields: OfferFields): OfferFields {
 }
 
 /** The sandbox's offers. Every firm and figure is invented. */
-export const fictionalOffers = (termsCheckedOn: string): OfferFields[] =>
+export const fictionalOffers = (today: string): OfferFields[] =>
   CATALOGUE.flatMap(([category, rows, usualTerms]) =>
     rows.map(([brand, kind, title, summary, terms], index) => {
       const { name, domains } = FICTIONAL_PARTNERS[brand];
       const code = `${category}-${String(index + 1).padStart(2, '0')}`;
       const url = `https://${domains[0]}/${code}`;
+      const termsCheckedOn = inLondon(today)
+        .minus({ days: index * 2 })
+        .toFormat('yyyy-MM-dd');
       const listing = { code, partner: name, title, category, kind, summary, url, termsCheckedOn };
       return withWorkedExample({ ...listing, status: 'published', ...usualTerms, ...terms });
     }),

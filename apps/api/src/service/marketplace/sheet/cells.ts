@@ -3,6 +3,7 @@ import { readTypedAmount, toDecimal } from '@florin/money';
 import { rateText } from '@florin/offers';
 import { DateTime } from 'luxon';
 import { err, ok, type Result } from 'neverthrow';
+import { MAX_OFFER_PENCE } from '#service/marketplace/figures';
 
 /** A cell's value, nothing for an empty cell, or what is wrong with it. */
 type Reading = Result<string | number | boolean | undefined, string>;
@@ -12,8 +13,6 @@ export interface CellStyle {
   decimalComma: boolean;
 }
 
-/** Keeps the sums within the whole numbers that a double holds exactly. */
-export const MAX_OFFER_PENCE = 100_000_000_00;
 const MAX_RATE = 2000;
 
 /** Case, spaces and punctuation never tell one name from another. */

@@ -10,8 +10,9 @@ import {
   type OfferFields,
 } from '@florin/contract';
 import { CsvError, parse } from 'csv-parse';
-import { err, ok, type Result } from 'neverthrow';
+import { ok } from 'neverthrow';
 import { BYTE_ORDER_MARK, csvLines, unguardText } from '#lib/csv';
+import { refuse, type Outcome } from '#lib/refusal';
 import { squash, type CellStyle } from './cells';
 
 export interface SheetRow {
@@ -27,11 +28,6 @@ export interface Sheet {
   style: CellStyle;
 }
 
-export interface SheetFault {
-  code: 'invalid_file' | 'too_large';
-  detail: string;
-}
-
 interface Header {
   delimiter: string;
   row: number;
@@ -41,6 +37,7 @@ interface Header {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 64 * 1024;
+const ROWS_A_CHUNK = 200;
 const HEADER_WITHIN_ROWS = 50;
 const MAX_ROWS_WITH_EMPTY = 5 * MAX_SHEET_ROWS;
 const TOTALS_ROW = /^\s*(grand |sub-?)?totals?:?\s*$/i;
@@ -48,7 +45,7 @@ const TOTALS_ROW = /^\s*(grand |sub-?)?totals?:?\s*$/i;
 const FIELD_BY_HEADING = new Map(OFFER_FIELDS.map(field => [squash(field), field]));
 const fieldOfHeading = (name: string) => FIELD_BY_HEADING.get(squash(name.replace(/\(.*\)/, '')));
 
-const invalid = (detail: string) => err<never, SheetFault>({ code: 'invalid_file', detail });
+const invalid = (detail: string) => refuse('invalid_file', detail);
 const filled = (cell: string | undefined) => Boolean(cell?.trim());
 
 /** Other calls are served between chunks, so a large sheet holds nobody up. */
@@ -90,7 +87,7 @@ async function findHeader(bytes: Buffer) {
   return best;
 }
 
-export async function readSheet(bytes: Buffer): Promise<Result<Sheet, SheetFault>> {
+export async function readSheet(bytes: Buffer): Promise<Outcome<Sheet>> {
   const header = await findHeader(bytes);
   if (!header) {
     return invalid(
@@ -110,7 +107,7 @@ export async function readSheet(bytes: Buffer): Promise<Result<Sheet, SheetFault
   }));
 }
 
-async function readRows(bytes: Buffer, header: Header): Promise<Result<SheetRow[], SheetFault>> {
+async function readRows(bytes: Buffer, header: Header): Promise<Outcome<SheetRow[]>> {
   const rows: SheetRow[] = [];
   let row = 0;
   try {
@@ -122,7 +119,7 @@ async function readRows(bytes: Buffer, header: Header): Promise<Result<SheetRow[
       }
       if (rows.length > MAX_SHEET_ROWS || row > MAX_ROWS_WITH_EMPTY) {
         const detail = `A sheet holds at most ${MAX_SHEET_ROWS.toLocaleString('en-GB')} rows.`;
-        return err({ code: 'too_large', detail });
+        return refuse('too_large', detail);
       }
     }
   } catch (error) {
@@ -153,9 +150,10 @@ const FIGURE_FIELDS = OFFER_FIELDS.filter(field => ['pounds', 'rate'].includes(t
 const hasDecimalComma = ({ cells }: SheetRow) =>
   FIGURE_FIELDS.some(field => /,\d\d?(?!\d)/.test(cells[field] ?? ''));
 
-export const writeSheet = (offers: readonly OfferFields[]) =>
-  BYTE_ORDER_MARK +
-  csvLines([
-    OFFER_FIELDS,
-    ...offers.map(offer => OFFER_FIELDS.map(field => cellText(offer[field]))),
-  ]);
+export function* writeSheet(offers: readonly OfferFields[]) {
+  yield BYTE_ORDER_MARK + csvLines([OFFER_FIELDS]);
+  for (let start = 0; start < offers.length; start += ROWS_A_CHUNK) {
+    const chunk = offers.slice(start, start + ROWS_A_CHUNK);
+    yield csvLines(chunk.map(offer => OFFER_FIELDS.map(field => cellText(offer[field]))));
+  }
+}

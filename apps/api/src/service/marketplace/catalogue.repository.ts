@@ -1,0 +1,56 @@
+import { rowsOf, type Db, type Row } from '@florin/database';
+import { sql } from 'kysely';
+
+export async function currentRevision(db: Db) {
+  return (await db.selectFrom('marketCatalogue').selectAll().executeTakeFirstOrThrow()).revision;
+}
+
+/** Also makes this transaction the catalogue's only writer until it ends. */
+export async function raiseRevision(tx: Db) {
+  const raised = tx
+    .updateTable('marketCatalogue')
+    .set(eb => ({ revision: eb('revision', '+', 1) }));
+  return (await raised.returning('revision').executeTakeFirstOrThrow()).revision;
+}
+
+export const findOffersChangedSince = (db: Db, revision: number) =>
+  db.selectFrom('marketOffers').selectAll().where('revision', '>', revision).execute();
+
+export const findPartners = (db: Db) =>
+  db
+    .selectFrom('marketPartners')
+    .selectAll()
+    .orderBy(sql`lower(name)`)
+    .execute();
+
+export const putPartner = (tx: Db, partner: Row<'marketPartners'>) =>
+  tx
+    .insertInto('marketPartners')
+    .values(partner)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(partner))
+    .execute();
+
+export const putOffers = (tx: Db, offers: readonly Row<'marketOffers'>[]) =>
+  sql`
+    insert into market_offers select * from ${rowsOf('marketOffers', offers)}
+    on conflict (id) do update set
+      partner_id = excluded.partner_id, fields = excluded.fields,
+      was_published = excluded.was_published, revision = excluded.revision,
+      updated_at = excluded.updated_at`.execute(tx);
+
+export const findChanges = (
+  db: Db,
+  offerId: string,
+  count: number,
+  before = Number.MAX_SAFE_INTEGER,
+) =>
+  db
+    .selectFrom('marketOfferChanges as change')
+    .leftJoin('users', 'users.id', 'change.reviewerId')
+    .selectAll('change')
+    .select('users.handle')
+    .where('change.offerId', '=', offerId)
+    .where('change.id', '<', before)
+    .orderBy('change.id', 'desc')
+    .limit(count)
+    .execute();

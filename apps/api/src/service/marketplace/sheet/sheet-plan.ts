@@ -1,0 +1,72 @@
+import { setImmediate } from 'node:timers/promises';
+import type { FieldProblem, ImportResult, OfferFields, SheetProblem } from '@florin/contract';
+import type { Catalogue } from '#service/marketplace/catalogue-cache';
+import { editorOf, type Edit } from '#service/marketplace/offer-edit';
+import { tidyText } from './cells';
+import { readOfferCells } from './offer-cells';
+import type { Sheet } from './sheet';
+
+const MAX_LISTED = 500;
+const ROWS_BETWEEN_PAUSES = 200;
+const MAX_ECHOED = 1000;
+
+/** What a sheet would do to a catalogue. A preview and the import itself both rest on this. */
+export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: string) {
+  const editor = editorOf(catalogue, today);
+  const rowOfCode = new Map<string, number>();
+  const items: OfferFields[] = [];
+  const edits: (Edit & { row: number })[] = [];
+  const problems: SheetProblem[] = [];
+  let [problemCount, unchanged] = [0, 0];
+
+  for (const [index, { row, cells, stray }] of sheet.rows.entries()) {
+    if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+    const refuse = (found: (FieldProblem | { field: null; message: string })[]) => {
+      problemCount += found.length;
+      for (const { field, message } of found.slice(0, MAX_LISTED - problems.length)) {
+        const value = ((field ? cells[field] : stray) ?? '').slice(0, MAX_ECHOED);
+        problems.push({ row, column: field, value, message });
+      }
+    };
+
+    if (stray) {
+      const message =
+        'This row has more cells than the header. Put quotes around any value with a comma in it.';
+      refuse([{ field: null, message }]);
+      continue;
+    }
+    const before = editor.withCode(tidyText(cells.code ?? '').toUpperCase());
+    const read = readOfferCells(cells, before?.fields, sheet.style);
+    if (read.isErr()) {
+      refuse(read.error);
+      continue;
+    }
+
+    const decision = editor.decide(read.value, before);
+    const earlier = rowOfCode.get(read.value.code);
+    rowOfCode.set(read.value.code, earlier ?? row);
+    items.push(decision.fields);
+    if (earlier) refuse([{ field: 'code', message: `Row ${earlier} has the same code.` }]);
+    else if (decision.problems.length > 0) refuse(decision.problems);
+    else if (decision.edit) edits.push({ ...decision.edit, row });
+    else unchanged += 1;
+  }
+
+  const created = edits.filter(edit => !edit.before).length;
+  const preview: Omit<ImportResult, 'saved'> = {
+    items,
+    problems,
+    problemCount,
+    ignoredColumns: sheet.ignoredColumns,
+    created,
+    updated: edits.length - created,
+    unchanged,
+    changes: edits.slice(0, MAX_LISTED).map(({ row, before, after, changes }) => ({
+      row,
+      title: after.fields.title,
+      created: !before,
+      changes,
+    })),
+  };
+  return { preview, edits };
+}
