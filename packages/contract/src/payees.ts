@@ -1,1 +1,68 @@
-export {};
+import { Type, type Static } from '@sinclair/typebox';
+import { endpoint } from './endpoint';
+import { Amount, AssetCode, ById, Id, nullable, oneOf } from './shapes';
+import { To } from './transfers';
+
+const OfPayee = Type.Object({ to: To });
+
+export const PayeeCheck = Type.Object({
+  to: To,
+  /** `florin` is a verified user. The rest are another bank's answer about `to.name`. */
+  result: oneOf(['florin', 'match', 'close_match', 'no_match', 'unavailable']),
+  name: Type.String({ description: "A Florin user's shortened name, or else the name as given" }),
+  accountName: nullable(Type.String({ description: "The bank's own spelling of a close match" })),
+});
+export type PayeeCheck = Static<typeof PayeeCheck>;
+
+export const Payee = Type.Object({
+  savedId: nullable(Id),
+  to: To,
+  name: Type.String(),
+  lastReference: Type.String(),
+});
+export type Payee = Static<typeof Payee>;
+
+export const payeesApi = {
+  resolve: endpoint({
+    method: 'POST',
+    path: '/recipients/resolve',
+    summary: 'Find a handle, bank details or a payment link in some text. Looks nobody up',
+    body: Type.Object({ text: Type.String() }),
+    response: Type.Object({
+      to: To,
+      amount: Type.Optional(Amount),
+      currency: Type.Optional(AssetCode),
+      reference: Type.Optional(Type.String()),
+    }),
+  }),
+  check: endpoint({
+    method: 'POST',
+    path: '/recipients/check',
+    access: 'verified',
+    summary: 'Confirm who a payment would reach',
+    body: OfPayee,
+    response: PayeeCheck,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/payees',
+    access: 'verified',
+    summary: 'Saved payees by name, then the others paid lately, newest first',
+    response: Type.Object({ items: Type.Array(Payee), nextCursor: Type.Null() }),
+  }),
+  save: endpoint({
+    method: 'POST',
+    path: '/payees',
+    access: 'verified',
+    summary: 'Save a payee, or update the name of a saved one',
+    body: OfPayee,
+    response: Type.Object({ id: Id }),
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/payees/:id',
+    access: 'verified',
+    summary: 'Remove a saved payee',
+    params: ById,
+  }),
+};
