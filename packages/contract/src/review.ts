@@ -13,7 +13,7 @@ import {
   nullable,
   oneOf,
 } from './shapes';
-import { Rail, ReviewMessage, To } from './transfers';
+import { ReviewMessage, To } from './transfers';
 import { TransactionStatus } from './wallets';
 
 export const MAX_NOTE_LENGTH = 2000;
@@ -115,7 +115,6 @@ export const TransferCase = Type.Object({
   ...Case,
   status: TransactionStatus,
   country: nullable(Type.String()),
-  rail: Rail,
   to: To,
   reference: Type.String(),
   fee: Amount,
@@ -126,14 +125,14 @@ export const TransferCase = Type.Object({
     Type.Object({
       gbpValue: Amount,
       count: Type.Integer(),
-      largest: Type.Array(Type.Object({ ...Payment, status: TransactionStatus })),
+      largest: Type.Array(Type.Object(Payment)),
     }),
   ),
   messages: Type.Array(ReviewMessage),
 });
 export type TransferCase = Static<typeof TransferCase>;
 
-export const FAILURE_REASONS = ['unclear', 'expired', 'selfie', 'details', 'unconfirmed'] as const;
+export const FAILURE_REASONS = ['unconfirmed', 'unclear', 'expired', 'selfie', 'details'] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
 const Verdict = Type.Object({

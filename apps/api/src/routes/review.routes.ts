@@ -1,6 +1,6 @@
 import { reviewApi } from '@florin/contract';
-import { readCheckCase, viewPhoto } from '#service/review/cases.service';
-import { decide } from '#service/review/decisions.service';
+import { readCheckCase, readTransferCase, viewPhoto } from '#service/review/cases.service';
+import { ask, decide } from '#service/review/decisions.service';
 import { readLog } from '#service/review/log.service';
 import {
   countWaiting,
@@ -28,11 +28,17 @@ export const reviewRoutes = [
       body,
     })),
   ),
+  route(reviewApi.transfer, ({ context, caller, params }) =>
+    readTransferCase(context, caller.id, params.id),
+  ),
   route(reviewApi.approve, ({ context, caller, params: { id }, body: { note } }) =>
     decide(context, { id, reviewerId: caller.id, approve: true, note }),
   ),
   route(reviewApi.reject, ({ context, caller, params: { id }, body: { note, reason } }) =>
     decide(context, { id, reviewerId: caller.id, approve: false, note, reason }),
+  ),
+  route(reviewApi.ask, ({ context, caller, params: { id }, body }) =>
+    ask(context, { id, reviewerId: caller.id }, body.text),
   ),
   route(reviewApi.log, ({ context, caller, query }) => readLog(context, caller.id, query)),
 ];

@@ -74,7 +74,7 @@ export const findCounted = (
     .where('createdAt', '>', after(createdAt, -DAY_MS))
     .where('createdAt', '<=', createdAt)
     .where('runningGbp', '<=', runningGbp)
-    .where(where => where('failedAt', 'is', null).or('failedAt', '>', createdAt))
+    .where(where => where('failedAt', 'is', null).or('failedAt', '>=', createdAt))
     .orderBy('gbpValue', 'desc')
     .orderBy('runningGbp')
     .limit(count)

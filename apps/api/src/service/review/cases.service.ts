@@ -1,14 +1,25 @@
-import type { CheckCase } from '@florin/contract';
+import type { CheckCase, TransferCase } from '@florin/contract';
+import type { Db } from '@florin/database';
+import { toDecimal } from '@florin/money';
 import { err } from 'neverthrow';
 import { DAY_MS, inLondon } from '#lib/clock';
 import type { Context } from '#lib/context';
 import type { Outcome } from '#lib/refusal';
 import { inTransaction } from '#lib/transaction';
 import { readPhoto, type PhotoKind } from '#service/kyc/photos';
+import { messagesOf } from '#service/transfers/transfers.repository';
 import { openCase } from './access';
-import { findCheck, findCheckHistory } from './cases.repository';
+import {
+  findCheck,
+  findCheckHistory,
+  findCounted,
+  findTransfer,
+  type TransferRow,
+} from './cases.repository';
 import { decisionOn, record } from './log.service';
-import { summariseCheck } from './summaries';
+import { summariseCheck, summarisePayment, summariseTransfer } from './summaries';
+
+const MAX_COUNTED_SHOWN = 50;
 
 export async function readCheckCase(
   context: Context,
@@ -31,6 +42,43 @@ export async function readCheckCase(
       screeningMatch: check.screeningMatch,
     };
   });
+}
+
+export async function readTransferCase(
+  context: Context,
+  reviewerId: string,
+  id: string,
+): Promise<Outcome<TransferCase>> {
+  const { db, clock } = context;
+  return (await openCase(db, reviewerId, id, 'transfer')).asyncMap(async () => {
+    const transfer = await findTransfer(db, id);
+    return {
+      ...summariseTransfer(transfer, clock.now()),
+      ...(await background(context, transfer)),
+      status: transfer.status,
+      country: transfer.country,
+      to: transfer.payee,
+      reference: transfer.reference,
+      fee: toDecimal(transfer.fee, transfer.asset),
+      recipientGets: toDecimal(transfer.receivedAmount, transfer.receivedAsset),
+      recipientCurrency: transfer.receivedAsset,
+      screeningMatch: transfer.flagReasons.find(reason => reason.rule === 'sanctions') ?? null,
+      dailyTotal: await dailyTotalOf(db, transfer),
+      messages: await messagesOf(db, id),
+    };
+  });
+}
+
+/** The total as it stood when the payment was sent, whatever has been refunded since. */
+async function dailyTotalOf(db: Db, transfer: TransferRow) {
+  const reason = transfer.flagReasons.find(reason => reason.rule === 'daily_total');
+  if (!reason) return null;
+  const counted = await findCounted(db, transfer, MAX_COUNTED_SHOWN);
+  return {
+    gbpValue: reason.totalGbp,
+    count: counted[0]?.count ?? 0,
+    largest: counted.map(summarisePayment),
+  };
 }
 
 async function background(

@@ -5,7 +5,8 @@ import type { Context } from '#lib/context';
 import { refuse, type Outcome, type Refusal } from '#lib/refusal';
 import { inTransaction } from '#lib/transaction';
 import { decideCheck } from '#service/kyc/kyc.service';
-import { openCase } from './access';
+import { askSender, decideTransfer } from '#service/transfers/lifecycle.service';
+import { openCase, type OpenCase } from './access';
 import { decisionOn, record } from './log.service';
 
 /** Fixed sentences, so that no slip of a reviewer's can tell a customer of a screening match. */
@@ -17,27 +18,44 @@ const TOLD: Record<FailureReason, string | undefined> = {
   unconfirmed: undefined,
 };
 
-interface Decision extends Verdict {
+interface Which {
   id: string;
   reviewerId: string;
+}
+
+interface Decision extends Which, Verdict {
   approve: boolean;
 }
 
-export const decide = (
+export const decide = (context: Context, { note, reason = 'unconfirmed', ...decision }: Decision) =>
+  act(
+    context,
+    decision,
+    { action: decision.approve ? 'approved' : 'rejected', note },
+    (tx, { caseKind }) =>
+      caseKind === 'kyc'
+        ? decideCheck(context, tx, { ...decision, reason: TOLD[reason] })
+        : decideTransfer(context, tx, decision),
+  );
+
+export const ask = (context: Context, which: Which, text: string) =>
+  act(context, which, { action: 'asked', note: text }, tx =>
+    askSender(context, tx, { ...which, text: text.trim() }),
+  );
+
+/** Does something to a case and logs it, both or neither. */
+const act = (
   context: Context,
-  { id, reviewerId, approve, note, reason = 'unconfirmed' }: Decision,
+  { id, reviewerId }: Which,
+  { action, note }: { action: LogEntry['action']; note?: string },
+  work: (tx: Db, opened: OpenCase) => Promise<Outcome<unknown>>,
 ) =>
   inTransaction(context.db, async (tx): Promise<Outcome<LogEntry>> => {
-    const opened = await openCase(tx, reviewerId, id, 'kyc');
+    const opened = await openCase(tx, reviewerId, id);
     if (opened.isErr()) return err(opened.error);
-    const decided = await decideCheck(context, tx, {
-      id,
-      reviewerId,
-      approve,
-      reason: TOLD[reason],
-    });
-    if (decided.isErr()) return explain(tx, id, decided.error);
-    return ok(await record(context, tx, opened.value, approve ? 'approved' : 'rejected', note));
+    const done = await work(tx, opened.value);
+    if (done.isErr()) return explain(tx, id, done.error);
+    return ok(await record(context, tx, opened.value, action, note));
   });
 
 /** The loser of a race waited on the winner's lock, so the winning entry is there to be read. */
