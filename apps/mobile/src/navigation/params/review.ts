@@ -1,1 +1,7 @@
-export type ReviewParams = Record<never, never>;
+export type ReviewParams = {
+  ReviewCheck: { id: string };
+  ReviewTransfer: { id: string };
+  ReviewSender: { userId: string };
+  ReviewLog: { caseId?: string } | undefined;
+  ReviewBooks: undefined;
+};
