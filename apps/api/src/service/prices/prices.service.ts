@@ -1,11 +1,12 @@
 import type { Db } from '@florin/database';
 import { PRICE_DECIMALS, isFiat, type Asset, type Priced } from '@florin/money';
+import type Big from 'big.js';
 import { ok } from 'neverthrow';
 import { HOUR_MS, MINUTE_MS } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { refuse, type Outcome } from '#lib/refusal';
 import { simulatedPrice } from '#partners/prices/simulated-prices';
-import { findPricesAt, upsertPrice } from './prices.repository';
+import { findPricesAt, upsertPrices } from './prices.repository';
 
 const FRESH_FOR_MS = { fiat: HOUR_MS, crypto: 5 * MINUTE_MS };
 const PRICE = new RegExp(`^(?=.*[1-9])\\d{1,12}(\\.\\d{1,${PRICE_DECIMALS}})?$`);
@@ -20,26 +21,28 @@ export interface PriceBoard {
   fresh(asset: Asset): Outcome<Priced>;
 }
 
-/** The operator's prices. The sandbox simulates any that it has not been given. */
+/** The price that the operator fed. The sandbox simulates any that it has not been given. */
+export function priceAt({ config }: Context, asset: Asset, at: Date, fed?: string | null) {
+  const gbp = isPegged(asset) ? '1' : (fed ?? (config.sandbox && simulatedPrice(asset, at)));
+  return gbp ? { asset, gbp } : undefined;
+}
+
 export async function readPrices(
-  { clock, config }: Context,
+  context: Context,
   db: Db,
-  at = clock.now(),
+  at = context.clock.now(),
 ): Promise<PriceBoard> {
   const fed = new Map((await findPricesAt(db, at)).map(price => [price.asset, price]));
 
-  function last(asset: Asset) {
-    const gbp = isPegged(asset)
-      ? '1'
-      : (fed.get(asset)?.gbp ?? (config.sandbox && simulatedPrice(asset, at)));
-    return gbp ? { asset, gbp } : undefined;
-  }
+  const last = (asset: Asset) => priceAt(context, asset, at, fed.get(asset)?.gbp);
 
   function fresh(asset: Asset) {
     const price = last(asset);
     const age = at.getTime() - (fed.get(asset)?.at.getTime() ?? 0);
     const current =
-      config.sandbox || isPegged(asset) || age <= FRESH_FOR_MS[isFiat(asset) ? 'fiat' : 'crypto'];
+      context.config.sandbox ||
+      isPegged(asset) ||
+      age <= FRESH_FOR_MS[isFiat(asset) ? 'fiat' : 'crypto'];
     return price && current
       ? ok(price)
       : refuse('price_unavailable', `We have no up-to-date price for ${asset}. Try again later.`);
@@ -61,4 +64,8 @@ export function checkPrice({ asset, gbp }: Priced): Outcome {
 }
 
 export const recordPrice = ({ db, clock }: Context, price: Priced) =>
-  checkPrice(price).asyncMap(() => upsertPrice(db, { ...price, at: clock.now() }));
+  checkPrice(price).asyncMap(() => upsertPrices(db, [{ ...price, at: clock.now() }]));
+
+/** How far a price has moved, in per cent to two decimals. */
+export const percentChange = (before?: Big, now?: Big) =>
+  before?.gt(0) && now ? now.div(before).minus(1).times(100).round(2).toFixed(2) : null;

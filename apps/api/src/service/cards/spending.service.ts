@@ -1,0 +1,76 @@
+import type { CardSpend } from '@florin/contract';
+import type { Db } from '@florin/database';
+import { formatMoney } from '@florin/money';
+import { err, ok } from 'neverthrow';
+import type { Context } from '#lib/context';
+import { once, type Operation } from '#lib/idempotency';
+import { notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
+import { conversionLegs } from '#service/exchange/exchange.service';
+import { post } from '#service/ledger/ledger.service';
+import { debit, into, type Leg, type Line, type Money } from '#service/ledger/legs';
+import { notify } from '#service/notifications/notifications.service';
+import { readPrices } from '#service/prices/prices.service';
+import { priceConversion } from '#service/quotes/quotes.service';
+import { lockCard, type CardRow } from './cards.repository';
+
+/** Answers the issuer, who asks whether a purchase may go ahead. The holder hears either way. */
+export async function spendWithCard(context: Context, operation: Operation, spend: CardSpend) {
+  const { userId } = operation;
+  const amount = readAmount(spend.amount, spend.currency);
+  if (amount.isErr()) return err(amount.error);
+  const price = { asset: spend.currency, amount: amount.value };
+  const merchant = spend.merchant.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  const what = `${formatMoney(price.amount, price.asset)} at ${merchant}`;
+
+  const outcome = await once(context, operation, async tx => {
+    const card = await lockCard(tx, userId);
+    if (!card) return notFound('card');
+    const paid = await pay(context, tx, card, price, merchant);
+    if (paid.isErr()) return refuse('card_declined', `Declined. ${paid.error.detail}`);
+    const { transactionId } = paid.value;
+    await notify(context, tx, [
+      {
+        userId,
+        type: 'card_spend',
+        title: `You spent ${what}`,
+        body: `Paid by card from your ${card.linkedAsset} wallet.`,
+        subject: { kind: 'transaction', id: transactionId },
+      },
+    ]);
+    return ok({ id: transactionId, status: 'completed', transactionId });
+  });
+
+  if (outcome.isErr() && outcome.error.code === 'card_declined') {
+    await notify(context, context.db, [
+      { userId, type: 'card_declined', title: what, body: outcome.error.detail },
+    ]);
+  }
+  return outcome;
+}
+
+async function pay(context: Context, tx: Db, card: CardRow, price: Money, merchant: string) {
+  if (card.status !== 'active') {
+    const state = card.status === 'frozen' ? 'is frozen' : 'has not been issued yet';
+    return refuse('wrong_state', `Your card ${state}.`);
+  }
+  const line: Line = { type: 'card_spend', counterparty: merchant };
+  const funding = await fundingLegs(context, tx, card, price, line);
+  if (funding.isErr()) return err(funding.error);
+  return post(context, tx, [...funding.value, into('clearing', price)]);
+}
+
+/** Free from a wallet in the shop's currency, and at the exchange fee from any other. */
+async function fundingLegs(
+  context: Context,
+  tx: Db,
+  { userId, linkedAsset }: CardRow,
+  price: Money,
+  line: Line,
+): Promise<Outcome<Leg[]>> {
+  if (linkedAsset === price.asset) return ok([debit(userId, price, line)]);
+  const wanted = { fromAsset: linkedAsset, toAsset: price.asset, toAmount: price.amount };
+  const reference = `${formatMoney(price.amount, price.asset)} by card`;
+  return priceConversion(await readPrices(context, tx), 'exchange', wanted).map(conversion =>
+    conversionLegs(userId, conversion, { ...line, reference }),
+  );
+}
