@@ -5,6 +5,7 @@ import { Amount, ById, Day, Id, Instant, Page, PageQuery, nullable, oneOf } from
 
 export const MAX_COMPARED_OFFERS = 3;
 export const MAX_SAVED_OFFERS = 200;
+export const MAX_REPORT_LENGTH = 1000;
 
 const Rate = Type.String({ description: 'Per cent: "6.9"' });
 const pounds = (description: string) => Type.Optional(Type.String({ ...Amount, description }));
@@ -212,7 +213,7 @@ export const marketplaceApi = {
     summary: 'Tell the operator that something is wrong with an offer',
     body: Type.Object({
       reason: oneOf(REPORT_REASONS),
-      note: Type.Optional(Type.String({ maxLength: 1000 })),
+      note: Type.Optional(Type.String({ maxLength: MAX_REPORT_LENGTH })),
     }),
   }),
   landingPage: endpoint({

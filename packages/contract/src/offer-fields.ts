@@ -18,6 +18,9 @@ export const OFFER_STATUSES = ['draft', 'published', 'paused', 'ended'] as const
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
 export const MAX_OFFER_MONTHS = 480;
+export const MAX_SAVING_MONTHS = 120;
+/** Keeps the sums within the whole numbers that a double holds exactly. */
+export const MAX_OFFER_PENCE = 100_000_000_00;
 
 const rate = (description: string) => Type.Optional(Type.String({ title: 'Rate', description }));
 const pounds = (description: string) => Type.Optional(Type.String({ ...Amount, description }));

@@ -1,5 +1,6 @@
 import {
   MAX_COMPARED_OFFERS,
+  MAX_OFFER_PENCE,
   type Circumstances,
   type MarketOffer,
   type OfferQuery,
@@ -15,7 +16,6 @@ import { findUser } from '#service/auth/users.repository';
 import { readCatalogue } from './catalogue-cache';
 import type { Applicant } from './criteria';
 import { findOpened, findSavedIds, insertView } from './engagement.repository';
-import { MAX_OFFER_PENCE } from './figures';
 import { linkOf, type Listing } from './listing';
 import { chartOf, noticesFor, viewOffer } from './offer-view';
 import { rank } from './ranking';

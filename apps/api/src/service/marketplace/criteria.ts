@@ -1,8 +1,12 @@
-import type { Criterion, MarketOffer, OfferFields } from '@florin/contract';
+import {
+  MAX_SAVING_MONTHS,
+  type Criterion,
+  type MarketOffer,
+  type OfferFields,
+} from '@florin/contract';
 import { roundPounds, type Pence, type Percent } from '@florin/offers';
 import { penceIfGiven, percentOf } from './figures';
 
-const LONGEST_SAVING_MONTHS = 120;
 const DAYS_A_MONTH = 365 / 12;
 
 /** What Florin knows of a customer, and what they typed. */
@@ -33,7 +37,7 @@ export const limitsOf = (fields: OfferFields): Limits => ({
   amount: { least: penceIfGiven(fields.minAmount), most: penceIfGiven(fields.maxAmount) },
   term:
     fields.category === 'savings'
-      ? { least: monthsLockedAway(fields), most: LONGEST_SAVING_MONTHS }
+      ? { least: monthsLockedAway(fields), most: MAX_SAVING_MONTHS }
       : { least: fields.minMonths, most: fields.maxMonths },
   age: { least: fields.minAge, most: fields.maxAge },
   minIncome: penceIfGiven(fields.minIncome),

@@ -2,9 +2,6 @@ import { TIER_FIELDS, type OfferFields } from '@florin/contract';
 import { toDecimal, toMinor } from '@florin/money';
 import type { MortgageTerms, Pence, Percent, Tier } from '@florin/offers';
 
-/** Keeps the sums within the whole numbers that a double holds exactly. */
-export const MAX_OFFER_PENCE = 100_000_000_00;
-
 /** An offer's decimal strings as the sums take them. A figure that is left out is zero. */
 export const penceOf = (decimal = '0'): Pence => Number(toMinor(decimal, 'GBP'));
 export const percentOf = (decimal = '0'): Percent => Number(decimal);

@@ -1,9 +1,8 @@
-import { schemaOfField, typeOfField, type OfferField } from '@florin/contract';
+import { MAX_OFFER_PENCE, schemaOfField, typeOfField, type OfferField } from '@florin/contract';
 import { readTypedAmount, toDecimal } from '@florin/money';
 import { rateText } from '@florin/offers';
 import { DateTime } from 'luxon';
 import { err, ok, type Result } from 'neverthrow';
-import { MAX_OFFER_PENCE } from '#service/marketplace/figures';
 
 /** A cell's value, nothing for an empty cell, or what is wrong with it. */
 type Reading = Result<string | number | boolean | undefined, string>;

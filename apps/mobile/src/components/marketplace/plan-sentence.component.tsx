@@ -1,0 +1,46 @@
+import type { OfferCategory } from '@florin/contract';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/shared/icon.component';
+import { Text } from '@/components/shared/text.component';
+import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
+import { showPounds, showTerm } from './offer-words';
+
+/** "Save £8,000 for 2 years": what the figures on screen are for, and the way to change it. */
+export function PlanSentence({
+  category,
+  onPress,
+}: {
+  category: OfferCategory;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation('marketplace');
+  const { plan, balance } = useCircumstances(category);
+  const accent = (words: string) => (
+    <Text variant="heading" tone="link">
+      {words}
+    </Text>
+  );
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={t('plan.change')}
+      onPress={onPress}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
+    >
+      <View className="flex-1">
+        <Text variant="heading">
+          {t(`plan.${category}`)} {accent(showPounds(plan.amount))} {t(`plan.joiner.${category}`)}{' '}
+          {accent(showTerm(plan.termMonths))}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t(plan.amount === balance ? 'plan.fromBalance' : 'plan.hint')}
+        </Text>
+      </View>
+      <View className="h-9 w-9 items-center justify-center rounded-full bg-chip">
+        <Icon icon={Pencil} size={16} />
+      </View>
+    </Pressable>
+  );
+}

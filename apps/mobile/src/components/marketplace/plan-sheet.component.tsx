@@ -1,0 +1,101 @@
+import type { OfferCategory } from '@florin/contract';
+import { toMinor } from '@florin/money';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountField } from '@/components/shared/amount-field.component';
+import { Button } from '@/components/shared/button.component';
+import { ChipChoice } from '@/components/shared/chip.component';
+import { Sheet } from '@/components/shared/sheet.component';
+import { TextField } from '@/components/shared/text-field.component';
+import { Text } from '@/components/shared/text.component';
+import { ASKED } from '@/hooks/marketplace/useCircumstances';
+import { usePlanForm } from '@/hooks/marketplace/usePlanForm';
+import { showPounds, showTerm } from './offer-words';
+
+export function PlanSheet({ category, onClose }: { category: OfferCategory; onClose: () => void }) {
+  const { t } = useTranslation('marketplace');
+  const form = usePlanForm(category);
+  const { amounts, errors, balance } = form;
+  const { terms, about } = ASKED[category];
+  function apply() {
+    form.apply();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      title={t('plan.title')}
+      onClose={onClose}
+      footer={<Button label={t('plan.apply')} disabled={!form.isValid} onPress={apply} />}
+    >
+      <View className="gap-4 pt-2">
+        <View>
+          <AmountField
+            selectTextOnFocus
+            label={t(`plan.amount.${category}`)}
+            amount={amounts.amount}
+            error={errors.amount}
+          />
+          {!!balance && amounts.amount.decimal !== balance && (
+            <Button
+              compact
+              variant="link"
+              label={t('plan.useBalance', { amount: showPounds(balance) })}
+              onPress={() => amounts.amount.set(toMinor(balance, 'GBP'))}
+            />
+          )}
+        </View>
+        {terms.length > 0 && (
+          <View className="gap-1">
+            <TextField
+              selectTextOnFocus
+              label={t('plan.termMonths')}
+              inputMode="numeric"
+              value={form.term}
+              onChangeText={form.setTerm}
+              error={errors.term}
+            />
+            <ChipChoice
+              label={t('plan.term')}
+              value={form.termMonths}
+              onChange={months => form.setTerm(String(months))}
+              options={terms.map(value => ({ value, label: showTerm(value) }))}
+            />
+          </View>
+        )}
+        {about.length > 0 && (
+          <View className="border-t border-rule pt-4">
+            <Text variant="strong">{t('plan.aboutYou')}</Text>
+            <Text variant="small" tone="muted">
+              {t('plan.private')}
+            </Text>
+          </View>
+        )}
+        {about.map(name =>
+          name === 'homeowner' ? (
+            <View key={name} className="gap-1">
+              <Text variant="label">{t('plan.homeowner')}</Text>
+              <ChipChoice
+                label={t('plan.homeowner')}
+                value={form.homeowner}
+                onChange={form.setHomeowner}
+                options={[
+                  { value: true, label: t('plan.yes') },
+                  { value: false, label: t('plan.no') },
+                ]}
+              />
+            </View>
+          ) : (
+            <AmountField
+              key={name}
+              label={t(`plan.${name}`)}
+              amount={amounts[name]}
+              error={errors[name]}
+            />
+          ),
+        )}
+      </View>
+    </Sheet>
+  );
+}
