@@ -27,7 +27,12 @@ export function PaymentCode({ link, ask }: { link: string; ask: Ask }) {
         )}
       </View>
       <CopyRow label={t('receive.handle')} value={`@${handle}`} />
-      <CopyRow label={t('receive.link')} value={link} />
+      <View className="gap-1 py-3">
+        <Text variant="label">{t('receive.link')}</Text>
+        <Text selectable variant="caption" tone="muted">
+          {link}
+        </Text>
+      </View>
     </>
   );
 }

@@ -73,7 +73,8 @@ export function RecipientStep({ entry }: { entry: RecipientEntry }) {
           // A pasted message keeps its lines, which tell a name from what follows it.
           multiline
           blurOnSubmit
-          style={ONE_LINE.test(text) && { minHeight: 48, height: 48 }}
+          numberOfLines={ONE_LINE.test(text) ? 1 : 3}
+          style={{ minHeight: 48 }}
           autoFocus={!text}
           autoCapitalize="none"
           autoComplete="off"

@@ -2,8 +2,9 @@ import { describeRecipient } from '@florin/banking';
 import { UNDO_SECONDS, type PayeeCheck } from '@florin/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Button, IconButton } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { FactRow } from '@/components/shared/fact-row.component';
@@ -17,9 +18,10 @@ import type { Draft } from '@/hooks/send/useDraft';
 import type { Preview } from '@/hooks/send/usePreview';
 import { useSend } from '@/hooks/send/useSend';
 import { showMoney } from '@/locales/numbers';
+import { CurrencyChoice } from './conversion-choice.component';
 import { NameDoubt } from './name-doubt.component';
 import { SavePayeeButton } from './save-payee-button.component';
-import { CurrencyChoice, TermsRows } from './terms.component';
+import { TermsRows } from './terms.component';
 
 interface Props {
   draft: Draft;
@@ -31,6 +33,7 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
   const { t } = useTranslation(['send', 'common']);
   const { preview, rail, ...sending } = useSend(draft, payee);
   const { terms, error } = preview;
+  const referenceField = useRef<TextInput>(null);
   const { minor, asset } = draft.amount;
   const amount = terms ? showMoney(terms.amount, terms.currency) : minor && showMoney(minor, asset);
 
@@ -44,7 +47,10 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
           call={sending.call}
           label={t('review.confirm')}
           disabled={!sending.canConfirm}
-          onPress={sending.confirm}
+          // The field may be out of sight, so a dead button would explain nothing.
+          onPress={() =>
+            sending.referenceError ? referenceField.current?.focus() : sending.confirm()
+          }
         />
       )}
     </>
@@ -81,7 +87,7 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
         <NameDoubt payee={payee} />
         <Cautions draft={draft} preview={preview} onChangeAmount={onChangeAmount} />
       </View>
-      <CurrencyChoice draft={draft} />
+      {draft.canConvert && <CurrencyChoice draft={draft} />}
       <FactRow label={t('review.account')} value={describeRecipient(payee.to)} />
       {terms || error ? <TermsRows preview={preview} /> : <SkeletonRows count={2} />}
       <FactRow
@@ -92,6 +98,7 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
         }
       />
       <TextField
+        ref={referenceField}
         className="pt-4"
         label={t('review.reference')}
         placeholder={t('review.optional')}

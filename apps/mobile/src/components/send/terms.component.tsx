@@ -1,10 +1,8 @@
 import type { TransferPreview } from '@florin/contract';
-import { FIAT_ASSETS, toMinor } from '@florin/money';
+import { toMinor } from '@florin/money';
 import { View } from 'react-native';
-import { ChipChoice } from '@/components/shared/chip.component';
 import { FactRow } from '@/components/shared/fact-row.component';
 import { Text } from '@/components/shared/text.component';
-import type { Draft } from '@/hooks/send/useDraft';
 import type { Preview } from '@/hooks/send/usePreview';
 import { i18n } from '@/locales';
 import { showMoney, showNumber } from '@/locales/numbers';
@@ -65,21 +63,5 @@ export function TermsRows({ preview }: { preview: Preview }) {
       {!!rate && <FactRow label={t('terms.rate')} tone={tone} {...rate} />}
       {terms && figuresOf(terms).map(row => <FactRow key={row.label} tone={tone} {...row} />)}
     </>
-  );
-}
-
-/** The currency that a payee abroad gets. */
-export function CurrencyChoice({ draft }: { draft: Draft }) {
-  if (!draft.canConvert) return null;
-  return (
-    <View className="pt-3">
-      <Text variant="label">{t('terms.receiveIn')}</Text>
-      <ChipChoice
-        label={t('terms.receiveIn')}
-        options={FIAT_ASSETS.map(value => ({ value, label: value }))}
-        value={draft.recipientCurrency}
-        onChange={draft.setRecipientCurrency}
-      />
-    </View>
   );
 }

@@ -60,7 +60,7 @@ export function useSend(draft: Draft, payee: PayeeCheck) {
     refreshed,
     referenceLimit: RAIL_LIMITS[rail].referenceLength,
     referenceError: reference.isErr() ? reference.error.message : undefined,
-    canConfirm: terms !== undefined && reference.isOk(),
+    canConfirm: terms !== undefined,
     confirm,
   };
 }

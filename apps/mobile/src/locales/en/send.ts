@@ -1,10 +1,11 @@
 export const send = {
   amount: {
     from: 'Pay from',
-    wallet: '{{balance}} available',
+    to: 'Send to',
+    arrivesIn: 'They get {{currency}}',
     everything: 'Send everything',
     choose: 'Choose who to pay',
-    change: 'Change',
+    change: 'Send to {{name}}. Change',
     short: 'Insufficient funds: that is {{missing}} more than you have.',
     fixed: 'The amount that stays fixed',
     sent: 'You send',
@@ -13,7 +14,7 @@ export const send = {
   recipient: {
     title: 'Who’s it for?',
     label: 'Recipient',
-    placeholder: '@handle, bank details or a link',
+    placeholder: '@handle or bank details',
     hint: 'Type a handle, a sort code and account number, or an IBAN. Or paste a link or a whole message.',
     paste: 'Paste',
     pasteFailed: 'The clipboard could not be read. Paste into the field yourself.',
@@ -26,7 +27,7 @@ export const send = {
     useName: 'Use “{{name}}”',
   },
   check: {
-    florin: 'Verified by Florin',
+    florin: 'Name verified by Florin',
     match: 'Name matches the account',
     close_match: {
       title: 'The name is close, but not the same',
@@ -133,7 +134,7 @@ export const send = {
     crypto: 'Crypto',
     code: 'QR code of your payment link',
     anyAmount: 'Scan to pay @{{handle}}',
-    thisAmount: 'Scan to pay @{{handle}} {{amount}}',
+    thisAmount: 'Scan to pay {{amount}} to @{{handle}}',
     handle: 'Handle',
     link: 'Payment link',
     share: 'Share link',

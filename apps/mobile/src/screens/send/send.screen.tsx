@@ -30,7 +30,7 @@ export const PayAgainScreen = ({ route }: ScreenProps<'PayAgain'>) => (
 function Flow({ asset, link, prefill }: { asset?: Asset; link?: string; prefill?: Prefill }) {
   const { homeCurrency } = useUser();
   const draft = useDraft(asset ?? homeCurrency);
-  const { step, go } = useSteps(link || prefill ? 'recipient' : 'amount');
+  const { step, go } = useSteps(link || prefill ? 'recipient' : 'amount', draft.hasAmount);
   const recipient = useRecipient((payee, wish) =>
     go(draft.choosePayee(payee, wish) ? 'review' : 'amount'),
   );
