@@ -4,4 +4,5 @@ export type TradeParams = {
   Exchange: { from?: Asset } | undefined;
   BuyWithCard: { asset?: Asset } | undefined;
   Card: undefined;
+  SandboxPurchase: undefined;
 };

@@ -1,0 +1,97 @@
+import type { Quote } from '@florin/contract';
+import { isFiat, type FeeKind } from '@florin/money';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Callout } from '@/components/shared/callout.component';
+import { FactRow } from '@/components/shared/fact-row.component';
+import { Icon } from '@/components/shared/icon.component';
+import { MoneyAction } from '@/components/shared/money-action.component';
+import { RiskWarning } from '@/components/shared/risk-warning.component';
+import { Screen } from '@/components/shared/screen.component';
+import { Text } from '@/components/shared/text.component';
+import { useCountdown } from '@/hooks/useCountdown';
+import type { MoneyCallState } from '@/hooks/useMoneyCall';
+import { showMoney, showNumber } from '@/locales/numbers';
+import { feePercent } from './fee-percent';
+
+interface Props {
+  /** The title's words before what the user gets. */
+  lead: string;
+  quote: Quote;
+  feeKind: FeeKind;
+  quoting: MoneyCallState & { mutate(): void };
+  payment: MoneyCallState;
+  onConfirm: () => void;
+  onBack: () => void;
+  children?: ReactNode;
+}
+
+export function QuoteReview(props: Props) {
+  const { lead, quote, feeKind, quoting, payment, onConfirm, onBack, children } = props;
+  const { fromAsset, toAsset } = quote;
+  const { t } = useTranslation(['trade', 'common']);
+  const secondsLeft = useCountdown(quote.secondsLeft, quote.id);
+  const refusal = payment.error?.code;
+  const expired = !payment.isPending && (secondsLeft === 0 || refusal === 'quote_expired');
+  const proceeds = showMoney(quote.toAmount, toAsset);
+
+  const footer = expired ? (
+    <>
+      {/* A decline or a lost reply is still worth reading once the quote has run out. */}
+      {payment.error && refusal !== 'quote_expired' && (
+        <Callout tone="error" message={payment.error.message} />
+      )}
+      <Callout tone="warning" message={t('quote.expired')} />
+      <MoneyAction call={quoting} label={t('quote.refresh')} onPress={() => quoting.mutate()} />
+    </>
+  ) : (
+    <>
+      <View role="timer" className="flex-row items-center justify-center gap-1.5 py-1">
+        <Icon icon={Timer} size={16} tone="muted" />
+        <Text tabular variant="small" tone="muted">
+          {t('quote.holds', { count: secondsLeft })}
+        </Text>
+      </View>
+      <MoneyAction call={payment} label={t('quote.confirm')} onPress={onConfirm} />
+    </>
+  );
+
+  return (
+    <Screen
+      onBack={onBack}
+      footer={footer}
+      title={
+        <>
+          {`${lead}\n`}
+          <Text variant="title" tone="link">
+            {proceeds}
+          </Text>
+        </>
+      }
+    >
+      {!isFiat(toAsset) && <RiskWarning kind="crypto" />}
+      <FactRow label={t('quote.rate')} value={t('quote.rateValue', rateOf(quote))} />
+      <FactRow label={t('common:amount')} value={showMoney(quote.fromAmount, fromAsset)} />
+      <FactRow
+        label={t('quote.fee', { percent: feePercent(feeKind) })}
+        value={showMoney(quote.fee, fromAsset)}
+      />
+      <FactRow label={t('quote.total')} value={showMoney(quote.total, fromAsset)} />
+      <FactRow label={t('quote.proceeds')} value={proceeds} />
+      {children}
+    </Screen>
+  );
+}
+
+/** People know a coin by its price, so a rate from fiat to crypto is turned round. */
+function rateOf({ fromAsset, toAsset, rate }: Quote) {
+  return isFiat(fromAsset) && !isFiat(toAsset)
+    ? {
+        from: toAsset,
+        to: fromAsset,
+        rate: showNumber(1 / Number(rate), { maximumSignificantDigits: 7 }),
+      }
+    : { from: fromAsset, to: toAsset, rate: showNumber(rate) };
+}
