@@ -8,6 +8,7 @@ async function fillLoan(app: Phone, amount: string) {
 }
 
 async function fillApplication(app: Phone, product: string, amount: string) {
+  await app.tap(/^Product/);
   await app.page.getByRole('radio', { name: product }).click();
   await app.field('Amount').fill(amount);
   await app.field('Yearly income').fill('40,000');

@@ -48,7 +48,7 @@ export const lending = {
     wallet: 'Collateral wallet',
     collateral: 'Collateral to lock',
     amount: 'Amount to borrow',
-    upTo: 'Up to {{amount}}, which is {{maximum}}% of its worth',
+    upTo: 'Up to {{amount}}: {{maximum}}% of the collateral’s worth',
     risk: 'If {{asset}} falls to the liquidation price, your collateral is sold to repay the loan.',
     submit: 'Borrow',
     confirm: 'Borrow {{amount}}',
@@ -56,7 +56,7 @@ export const lending = {
   apply: {
     title: 'Apply',
     product: 'Product',
-    aboutBorrowing: 'Our lending partner decides. No money moves in Florin.',
+    aboutBorrowing: 'Your answers go to our lending partner, who decides.',
     aboutPool:
       'The money leaves your GBP wallet now and, once approved, is lent to other customers. You get it back at the end of the term with your share of their interest, or later if it is still lent out.',
     amount: 'Amount',

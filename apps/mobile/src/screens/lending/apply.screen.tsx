@@ -11,10 +11,10 @@ import { View } from 'react-native';
 import { LoansLink } from '@/components/lending/loans-link.component';
 import { TermChoice, defaultTerm } from '@/components/lending/term-choice.component';
 import { AmountField } from '@/components/shared/amount-field.component';
-import { ChipChoice } from '@/components/shared/chip.component';
 import { MoneyAction } from '@/components/shared/money-action.component';
 import { RiskWarning } from '@/components/shared/risk-warning.component';
 import { Screen } from '@/components/shared/screen.component';
+import { Select } from '@/components/shared/select.component';
 import { TextField } from '@/components/shared/text-field.component';
 import { Text } from '@/components/shared/text.component';
 import { useAmount } from '@/hooks/useAmount';
@@ -65,9 +65,8 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
       {lends && <RiskWarning kind="peer-to-peer" />}
       <LoansLink kind="partner" onPress={() => navigation.navigate('Applications')} />
       <View className="gap-4">
-        <View className="gap-1">
-          <ChipChoice
-            wrap
+        <View className="gap-2">
+          <Select
             label={t('apply.product')}
             options={PARTNER_PRODUCTS.map(value => ({ value, label: t(`products.${value}`) }))}
             value={product}
