@@ -96,7 +96,7 @@ test('spends FLN with the card, but not while it is frozen', async ({ api, app }
   await app.shot('card-request');
   await app.tap('Request card');
   await app.enterPin(ada.pin);
-  await app.see(/•••• \d{4}/);
+  await app.see(/••••\s+\d{4}/);
 
   const freeze = app.page.getByRole('switch', { name: 'Freeze card' });
   async function pay() {

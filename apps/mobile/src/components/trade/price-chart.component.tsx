@@ -59,7 +59,10 @@ function PriceLine({ history }: { history: PriceHistory }) {
   const read = held === null ? undefined : points[held];
   const period = t(`chart.${range}`);
   const moved = Number(change);
-  const percent = showNumber(moved, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  const percent = showNumber(Math.abs(moved), {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
   const showPrice = ({ price }: typeof first) =>
     showNumber(price, {
       style: 'currency',
@@ -80,7 +83,10 @@ function PriceLine({ history }: { history: PriceHistory }) {
         >
           {read
             ? showDateTime(read.at)
-            : t('chart.over', { change: `${moved > 0 ? '+' : ''}${percent}%`, period })}
+            : t('chart.over', {
+                change: `${moved > 0 ? '+' : moved < 0 ? '−' : ''}${percent}%`,
+                period,
+              })}
         </Text>
       </View>
       <LineChart

@@ -65,7 +65,7 @@ export const trade = {
       'Spend from any of your wallets, crypto too. It’s free in the wallet’s own currency, and {{percent}} when we convert.',
     request: 'Request card',
     requestSummary: 'Request a card that spends from {{asset}}',
-    number: '•••• •••• •••• {{last4}}',
+    number: '••••   ••••   {{last4}}',
     noNumber: '••••',
     endsIn: 'Card ending in {{last4}}',
     status: { requested: 'Requested', active: 'Active', frozen: 'Frozen' },

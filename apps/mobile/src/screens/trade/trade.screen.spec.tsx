@@ -25,7 +25,11 @@ async function open(name: 'Exchange' | 'BuyWithCard' | 'Card', wish = {}) {
 const receipt = () => waitFor(() => expect(navigator.getCurrentRoute()?.name).toBe('Receipt'));
 const choose = async (name: RegExp) => fireEvent.press(await screen.findByRole('radio', { name }));
 
-afterEach(() => jest.restoreAllMocks());
+const [wallClock, monotonicClock] = [Date.now, performance.now];
+afterEach(() => {
+  Date.now = wallClock;
+  performance.now = monotonicClock;
+});
 
 describe('Exchange', () => {
   it('offers the most that fits with the fee, and exchanges it', async () => {
@@ -44,12 +48,12 @@ describe('Exchange', () => {
   it("counts down by elapsed time, not by the phone's clock, then asks for a refresh", async () => {
     const ada = await open('Exchange');
     await type('Amount', '10');
-    const [wall, elapsed] = [Date.now, performance.now.bind(performance)];
-    jest.spyOn(Date, 'now').mockImplementation(() => wall() + 3_600_000);
     await tap('Get quote');
-    await see(/This rate holds for (30|2\d) seconds/);
+    await button('Confirm');
+    Date.now = () => wallClock() + 3_600_000;
+    await see(/This rate holds for 2\d seconds/);
 
-    jest.spyOn(performance, 'now').mockImplementation(() => elapsed() + 31_000);
+    performance.now = () => monotonicClock.call(performance) + 31_000;
     await see(/That quote has expired/);
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
     await tap('Refresh quote');
@@ -106,7 +110,7 @@ describe('Card', () => {
     await tap('Request card');
     await enterPin(ada.pin);
     await see('Active');
-    await see(`•••• •••• •••• ${(await card()).last4}`);
+    await screen.findByLabelText(`Card ending in ${(await card()).last4}`);
 
     await tap('Spends from: British pound');
     await choose(/Florin token/);
