@@ -37,6 +37,7 @@ test('sets up a standing order, which pays until it is cancelled', async ({ api,
   await app.field('Reference (optional)').fill('Flat 2');
   await app.tap('Review');
   await app.see('£4.25');
+  await app.see('Checked name');
   await app.shot('order-review');
   await app.tap('Set up standing order');
   await app.enterPin(ada.pin);

@@ -8,6 +8,7 @@ type Script = { afterMs: number; outcome: RailNews['outcome'] }[];
 const SETTLES: Script = [{ afterMs: 0, outcome: { kind: 'settled' } }];
 const SLOW: Script = [{ afterMs: 2 * HOUR_MS, outcome: { kind: 'settled' } }];
 const CLOSED: Script = [{ afterMs: 0, outcome: { kind: 'refused', reason: 'AC04' } }];
+const NO_SUCH_ACCOUNT: Script = [{ afterMs: 0, outcome: { kind: 'refused', reason: 'AC01' } }];
 const RETURNS: Script = [
   ...SETTLES,
   { afterMs: HOUR_MS, outcome: { kind: 'returned', reason: 'MS02' } },
@@ -32,6 +33,10 @@ function lookUp(payee: Payee) {
   return 'iban' in payee ? PAYEES[payee.iban] : undefined;
 }
 
+/** A customer's account never reaches the rail, so one at the sandbox's own bank was mistyped. */
+const isAtFlorin = (payee: Payee) =>
+  'iban' in payee ? payee.iban.slice(4, 8) === 'FLRN' : payee.sortCode === '990001';
+
 function compareNames(typed: string, onAccount: string): NameCheck {
   const given = nameWords(typed);
   const held = nameWords(onAccount);
@@ -55,7 +60,7 @@ export const sandboxRail: BankRail = {
   async submit() {},
 
   async enquire(payee, sentAt, now) {
-    const script = lookUp(payee)?.script ?? SETTLES;
+    const script = lookUp(payee)?.script ?? (isAtFlorin(payee) ? NO_SUCH_ACCOUNT : SETTLES);
     const elapsed = now.getTime() - sentAt.getTime();
     const next = script.find(({ afterMs }) => afterMs > elapsed);
     return {

@@ -4,21 +4,6 @@ import type { Insertable } from 'kysely';
 export const insertDebit = (tx: Db, debit: Insertable<Tables['directDebits']>) =>
   tx.insertInto('directDebits').values(debit).returningAll().executeTakeFirstOrThrow();
 
-export const findDebits = (
-  db: Db,
-  owner: { userId: string; bankAccountId?: string },
-  limit: number,
-  before?: string,
-) =>
-  db
-    .selectFrom('directDebits')
-    .selectAll()
-    .where(eb => eb.and(owner))
-    .where(eb => (before ? eb('id', '<', before) : eb.lit(true)))
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();
-
 export const markCancelled = (db: Db, userId: string, id: string) =>
   db
     .updateTable('directDebits')

@@ -4,16 +4,18 @@ import { formatMoney, toDecimal } from '@florin/money';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
-import { readCursor, rowsFor, toPage } from '#lib/paging';
 import { notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
 import { inTransaction } from '#lib/transaction';
+import {
+  pageOfArrangements,
+  type AccountQuery,
+} from '#service/bank-accounts/arrangements.repository';
 import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
 import { post } from '#service/ledger/ledger.service';
 import { debit, into } from '#service/ledger/legs';
 import { notify, type News } from '#service/notifications/notifications.service';
 import {
   claimCollection,
-  findDebits,
   insertDebit,
   lockDebit,
   markCancelled,
@@ -22,15 +24,8 @@ import {
 
 type Mandate = Row<'directDebits'>;
 
-export const listDirectDebits = (
-  { db }: Context,
-  userId: string,
-  { bankAccountId, limit, cursor }: { bankAccountId?: string; limit?: number; cursor?: string },
-) =>
-  readCursor(cursor, ['id']).asyncMap(async position => {
-    const rows = await findDebits(db, { userId, bankAccountId }, rowsFor(limit), position?.[0]);
-    return toPage(rows, limit, row => [row.id], present);
-  });
+export const listDirectDebits = ({ db }: Context, userId: string, query: AccountQuery) =>
+  pageOfArrangements(db, 'directDebits', userId, query, present);
 
 export async function cancelDirectDebit({ db }: Context, userId: string, id: string) {
   const mandate = await markCancelled(db, userId, id);

@@ -52,6 +52,12 @@ describe('the sandbox rail', () => {
     expect(await ada.balance()).toBe('1000.00');
   });
 
+  it('refuses a Florin account number that nobody has', async () => {
+    const { transfer } = await pay({ ...payee(1), sortCode: '990001' });
+    await api.advance(16);
+    expect((await transfer()).failureReason).toBe('The bank could not find that account.');
+  });
+
   it('returns a converted payment in the currency that came back, with the fee', async () => {
     const to = { iban: 'FR1420041010050500013M02606', name: 'Camille Roux' };
     const { ada, transfer, recipientGets } = await pay(to, { recipientCurrency: 'EUR' });

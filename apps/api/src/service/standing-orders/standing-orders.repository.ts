@@ -8,21 +8,6 @@ export const insertOrder = (tx: Db, order: Omit<Row<'standingOrders'>, 'status' 
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const findOrders = (
-  db: Db,
-  owner: { userId: string; bankAccountId?: string },
-  limit: number,
-  before?: string,
-) =>
-  db
-    .selectFrom('standingOrders')
-    .selectAll()
-    .where(eb => eb.and(owner))
-    .where(eb => (before ? eb('id', '<', before) : eb.lit(true)))
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();
-
 export async function countActiveOrders(db: Db, userId: string) {
   const { count } = await db
     .selectFrom('standingOrders')

@@ -6,19 +6,17 @@ import { inLondon, londonDay } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { once, type Operation } from '#lib/idempotency';
 import { newId } from '#lib/ids';
-import { readCursor, rowsFor, toPage } from '#lib/paging';
 import { invalidField, notFound, refuse, type Outcome } from '#lib/refusal';
 import type { Caller } from '#service/auth/sessions.service';
+import {
+  pageOfArrangements,
+  type AccountQuery,
+} from '#service/bank-accounts/arrangements.repository';
 import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
 import { countIfNobody } from '#service/transfers/look-ups';
 import { planOrders, type Plan } from '#service/transfers/plans';
 import { readOrder } from '#service/transfers/transfers.service';
-import {
-  countActiveOrders,
-  findOrders,
-  insertOrder,
-  updateOrder,
-} from './standing-orders.repository';
+import { countActiveOrders, insertOrder, updateOrder } from './standing-orders.repository';
 
 const MAX_ACTIVE_ORDERS = 100;
 const MAX_YEARS_AHEAD = 5;
@@ -96,15 +94,8 @@ export async function createStandingOrder(
   });
 }
 
-export const listStandingOrders = (
-  { db }: Context,
-  userId: string,
-  { bankAccountId, limit, cursor }: { bankAccountId?: string; limit?: number; cursor?: string },
-) =>
-  readCursor(cursor, ['id']).asyncMap(async position => {
-    const rows = await findOrders(db, { userId, bankAccountId }, rowsFor(limit), position?.[0]);
-    return toPage(rows, limit, row => [row.id], present);
-  });
+export const listStandingOrders = ({ db }: Context, userId: string, query: AccountQuery) =>
+  pageOfArrangements(db, 'standingOrders', userId, query, present);
 
 export async function cancelStandingOrder({ db }: Context, userId: string, id: string) {
   const order = await updateOrder(db, { id, userId }, { status: 'cancelled' });

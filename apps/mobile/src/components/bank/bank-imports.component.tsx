@@ -8,6 +8,7 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { Callout } from '@/components/shared/callout.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { useOnline } from '@/hooks/useOnline';
+import { useService } from '@/hooks/useService';
 import { useTask } from '@/hooks/useTask';
 import { showDate } from '@/locales/dates';
 import { showNumber } from '@/locales/numbers';
@@ -17,6 +18,7 @@ import { pickFile } from '@/platform/files';
 export function BankImports() {
   const { t } = useTranslation('bank');
   const online = useOnline();
+  const { isSandbox } = useService();
   const list = useApi(sanctionsApi.get).data;
   const statement = useApiMutation(settlementApi.importStatement, { onError: 'inline' });
   const sanctions = useApiMutation(sanctionsApi.import, { onError: 'inline' });
@@ -34,7 +36,7 @@ export function BankImports() {
         names: showNumber(list.names),
         date: showDate(list.importedAt),
       })
-    : list && t('imports.sanctionsNone');
+    : list && t(isSandbox ? 'imports.sanctionsFictional' : 'imports.sanctionsNone');
 
   return (
     <View className="gap-3 pb-3">

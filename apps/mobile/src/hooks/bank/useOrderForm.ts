@@ -1,7 +1,7 @@
 import { checkReference, normaliseRecipient, railFor, readRecipient } from '@florin/banking';
 import type { Frequency, NewStandingOrder } from '@florin/contract';
 import { readTypedAmount, toDecimal, type FiatAsset } from '@florin/money';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import { useForm, type FieldErrors, type ResolverResult } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { readTypedDate } from '@/locales/dates';
 import { LOCALE } from '@/locales/numbers';
@@ -20,7 +20,7 @@ type Fields = typeof BLANK;
 export function useOrderForm(bankAccountId: string, currency: FiatAsset) {
   const { t } = useTranslation('bank');
 
-  function resolver(fields: Fields) {
+  function resolver(fields: Fields): ResolverResult<Fields, NewStandingOrder> {
     const errors: FieldErrors<Fields> = {};
     const fault =
       (field: keyof Fields) =>

@@ -23,13 +23,15 @@ export const bank = {
     next: '{{frequency}} · next {{date}}',
     missed: 'The last payment wasn’t made',
     cancel: 'Cancel standing order',
-    cancelBody: 'No more payments go to {{payee}}. Those already sent aren’t affected.',
+    cancelBody:
+      'If you cancel, no more payments go to {{payee}}. Those already sent aren’t affected.',
     done: 'Standing order cancelled',
   },
   order: {
     to: 'To',
     toHint: 'A @handle, a sort code and account number, or an IBAN',
     name: 'Name on the account',
+    checked: 'Checked name',
     amount: 'Amount',
     fee: 'Fee each time',
     free: 'Free',
@@ -58,7 +60,7 @@ export const bank = {
     never: 'Nothing collected yet',
     cancel: 'Cancel direct debit',
     cancelBody:
-      '{{originator}} won’t be able to collect again. This doesn’t end your contract with them.',
+      'If you cancel, {{originator}} won’t be able to collect again. This doesn’t end your contract with them.',
     done: 'Direct debit cancelled',
   },
   exceptions: {
@@ -107,6 +109,7 @@ export const bank = {
     sanctions: 'Import the sanctions list',
     sanctionsInUse: '{{names}} names, imported {{date}}',
     sanctionsNone: 'None yet, so no name is screened',
+    sanctionsFictional: 'A fictional list is in use',
     sanctionsDone: 'The list now has {{names}} names',
     busy: 'Importing…',
     refused: 'Nothing was imported',

@@ -3,6 +3,7 @@ import { FREQUENCIES, standingOrdersApi } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation } from '@/api/useApiMutation';
+import { CheckedPayee } from '@/components/bank/checked-payee.component';
 import { OrderFacts } from '@/components/bank/order-facts.component';
 import { ChipChoice } from '@/components/shared/chip.component';
 import { FormField } from '@/components/shared/form-field.component';
@@ -57,6 +58,7 @@ export function NewStandingOrderScreen({ navigation, route }: ScreenProps<'NewSt
           />
         }
       >
+        <CheckedPayee to={body.to} />
         <OrderFacts order={terms} />
         <Text variant="small" tone="muted" className="pt-4">
           {t('order.shortFunds')}
