@@ -1,6 +1,6 @@
 import type { BankDetails } from '@florin/banking';
 import type { Rail } from '@florin/contract';
-import type { FiatAsset } from '@florin/money';
+import type { Asset, FiatAsset } from '@florin/money';
 
 export type Payee = BankDetails & { name: string };
 
@@ -33,7 +33,7 @@ export interface RailNews {
 
 export interface BankRail {
   /** Whether the operator has an account to pay this currency from. */
-  carries(currency: FiatAsset): boolean;
+  carries(currency: Asset): boolean;
   /** Whether an IBAN or UK account number, as a statement gives it, is the operator's. */
   holds(account: string): boolean;
   checkName(payee: Payee): Promise<NameCheck>;
