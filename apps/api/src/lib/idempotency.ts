@@ -39,8 +39,15 @@ export class Keys {
   ) {}
 
   static async claim(tx: Db, keys: readonly Key[]) {
+    await lockUsers(
+      tx,
+      keys.map(({ userId }) => userId),
+    );
+    return Keys.ofLockedUsers(tx, keys);
+  }
+
+  static async ofLockedUsers(tx: Db, keys: readonly Key[]) {
     const userIds = keys.map(({ userId }) => userId);
-    await lockUsers(tx, userIds);
     const { rows } = await sql<Row<'operations'>>`
       select operations.* from unnest(${userIds}::uuid[], ${keys.map(({ key }) => key)}::text[]) as wanted (user_id, key),
       lateral (
@@ -71,8 +78,12 @@ export class Keys {
         );
   }
 
-  spend(row: Row<'operations'>) {
-    this.known.set(row.userId + row.key, row);
+  spend(
+    { userId, key, route, requestHash }: Omit<Row<'operations'>, 'response'>,
+    response: unknown,
+  ) {
+    const row = { userId, key, route, requestHash, response };
+    this.known.set(userId + key, row);
     this.fresh.push(row);
   }
 
@@ -92,7 +103,7 @@ export const once = <T>(
     const earlier = keys.earlierAnswer<T>(operation);
     if (earlier) return earlier;
     const outcome = await work(tx);
-    if (outcome.isOk()) keys.spend({ ...operation, response: outcome.value });
+    if (outcome.isOk()) keys.spend(operation, outcome.value);
     await keys.save();
     return outcome;
   });
@@ -104,7 +115,7 @@ export const abandon = ({ db }: Context, key: Key) =>
     const earlier = keys.find(key);
     if (earlier?.route)
       return { outcome: 'done' as const, route: earlier.route, result: earlier.response };
-    if (!earlier) keys.spend({ ...key, route: null, requestHash: null, response: null });
+    if (!earlier) keys.spend({ ...key, route: null, requestHash: null }, null);
     await keys.save();
     return { outcome: 'abandoned' as const };
   });

@@ -45,10 +45,10 @@ async function inSavepoint<T>(tx: Db, work: (tx: Db) => Promise<T>) {
   }
 }
 
-/** A deadlock, or two transactions that each opened the same new ledger account. */
+/** A deadlock, a new account that two opened at once, or a balance spent since it was read. */
 function lostRace(error: unknown) {
-  const { code, constraint } = error as { code?: string; constraint?: string };
-  return code === DEADLOCK || constraint === 'accounts_identity';
+  const { code, constraint = '' } = error as { code?: string; constraint?: string };
+  return code === DEADLOCK || ['accounts_identity', 'accounts_not_overdrawn'].includes(constraint);
 }
 
 /** Reads that must agree with each other, such as a statement or the audit. */
@@ -67,4 +67,12 @@ export async function lockUsers(tx: Db, userIds: readonly string[]) {
     select count(pg_advisory_xact_lock(turn)) from (
       select distinct uuid_hash_extended(id, 0) as turn from unnest(${userIds}::uuid[]) as id order by 1
     ) as turns`.execute(tx);
+}
+
+/** Takes the turns that are free without waiting, and names the users whose turn was not. */
+export async function lockFreeUsers(tx: Db, userIds: readonly string[]) {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${userIds}::uuid[]) as id
+    where not pg_try_advisory_xact_lock(uuid_hash_extended(id, 0))`.execute(tx);
+  return new Set(rows.map(row => row.id));
 }

@@ -1,11 +1,12 @@
-import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { MAX_KEY_LENGTH } from '@florin/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '#lib/context';
 import { ROUTES } from '#routes/index';
 import { watchers } from '#service/notifications/watchers';
 import { MAX_JSON_BYTES, acceptJson } from './bodies';
+import { secureHeaders } from './headers';
+import { limitLoad } from './load-limit';
+import { serveMetrics } from './metrics';
 import { mount } from './mount';
 import { NO_SUCH_PAGE, UNREADABLE, sendError, sendProblem } from './problem';
 import { rateLimiter } from './rate-limit';
@@ -19,6 +20,7 @@ export async function buildServer(context: Context, webRoot?: string): Promise<F
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    return503OnClosing: false,
     requestTimeout: 120_000,
     trustProxy: config.trustedProxies,
     routerOptions: { maxParamLength: MAX_KEY_LENGTH * 4 },
@@ -28,9 +30,11 @@ export async function buildServer(context: Context, webRoot?: string): Promise<F
   app.setValidatorCompiler(validatorCompiler());
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, NO_SUCH_PAGE));
-  app.addHook('preClose', async () => watchers(context).close());
+  finishOnClose(app, context);
   acceptJson(app);
   await secureHeaders(app, config.publicUrl);
+  limitLoad(app, config.maxCallsAtOnce);
+  if (config.metricsKey) await serveMetrics(app, context, config.metricsKey);
   await serveReference(app);
   if (webRoot) await serveWebApp(app, webRoot);
 
@@ -42,27 +46,11 @@ export async function buildServer(context: Context, webRoot?: string): Promise<F
   return app;
 }
 
-async function secureHeaders(app: FastifyInstance, publicUrl: string) {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // Over plain http, upgrading would blank the app anywhere but on localhost.
-        upgradeInsecureRequests: publicUrl.startsWith('https:') ? [] : null,
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-      },
-    },
-  });
-  // Calls carry a bearer token and no cookie, so another origin gains nothing by being let in.
-  await app.register(cors, {
-    methods: '*',
-    exposedHeaders: ['Retry-After', 'Content-Disposition'],
-    maxAge: 600,
-  });
-  app.addHook('onRequest', (request, reply, done) => {
-    if (request.routeOptions.config.endpoint) reply.header('cache-control', 'no-store');
-    done();
+/** Calls under way are finished. Each connection is closed as it falls idle, not left to time out. */
+function finishOnClose(app: FastifyInstance, context: Context) {
+  app.addHook('preClose', async () => {
+    watchers(context).close();
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(sweep));
   });
 }

@@ -1,16 +1,14 @@
 import type { Db } from '@florin/database';
 import { formatMoney, toDecimal } from '@florin/money';
 import { ok } from 'neverthrow';
-import { later } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { refuse, type Outcome } from '#lib/refusal';
 import { keyOf, type AccountRef } from './accounts';
 import {
   insertAccounts,
-  insertEntries,
-  lockAccounts,
-  updateBalances,
+  applyEntries,
+  readAccounts,
   type Account,
   type NewEntry,
 } from './ledger.repository';
@@ -25,44 +23,61 @@ export interface Posted {
 }
 
 /**
- * Some accounts, locked for one transaction. Postings are decided in memory, each seeing those
- * before it, and `save` writes them all. Nothing else writes a balance.
+ * Some accounts, for one transaction. Postings are decided in memory, each seeing those before it,
+ * and `save` writes them all. Nothing else writes a balance.
  */
 export class Books {
   private readonly entries: NewEntry[] = [];
-  private readonly touched = new Set<Account>();
+  /** How far each account has moved, by its id. */
+  private readonly changes = new Map<string, bigint>();
 
   private constructor(
     private readonly tx: Db,
     private readonly accounts: Map<string, Account>,
-    private readonly unopened: Set<Account>,
-    /** Never before an account's last entry, so entries stay in order whatever a host's clock says. */
+    private readonly unopened: Account[],
     readonly now: Date,
   ) {}
 
-  static async open({ clock, config }: Context, tx: Db, named: readonly AccountRef[]) {
-    const refs = named.some(ref => ref.kind === 'issuance')
-      ? [...named, ...RESERVE_ACCOUNTS]
-      : named;
-    const locked = await lockAccounts(tx, refs);
-    const accounts = new Map(locked.map(account => [keyOf(account), account]));
-    const unopened = new Set<Account>();
-    for (const ref of refs) {
-      if (accounts.has(keyOf(ref))) continue;
+  /** Locks the accounts now, so their balances are exact until the transaction ends. */
+  static open(context: Context, tx: Db, refs: readonly AccountRef[]) {
+    const issues = refs.some(ref => ref.kind === 'issuance');
+    return Books.read(context, tx, issues ? [...refs, ...RESERVE_ACCOUNTS] : refs, true);
+  }
+
+  /**
+   * Locks nothing until `save`. It is for spending from the wallets of users whose turn the caller
+   * holds: others can then only add to them, and the database refuses an overdraft regardless.
+   */
+  static openUnlocked(context: Context, tx: Db, refs: readonly AccountRef[]) {
+    return Books.read(context, tx, refs, false);
+  }
+
+  private static async read(
+    { clock, config }: Context,
+    tx: Db,
+    refs: readonly AccountRef[],
+    lock: boolean,
+  ) {
+    const distinct = new Map(refs.map(ref => [keyOf(ref), ref]));
+    const found = await readAccounts(tx, [...distinct.values()], lock);
+    const accounts = new Map(found.map(account => [keyOf(account), account]));
+    const unopened: Account[] = [];
+    for (const [key, ref] of distinct) {
+      if (accounts.has(key)) continue;
       // The sandbox's operator has endless funds. A live one converts only what it has put in.
       const mayGoNegative = ['clearing', 'issuance', config.sandbox && 'liquidity'].includes(
         ref.kind,
       );
-      const account = { ...ref, id: newId(), balance: 0n, mayGoNegative, postedAt: null };
-      accounts.set(keyOf(ref), account);
-      unopened.add(account);
+      const account = { ...ref, id: newId(), balance: 0n, mayGoNegative };
+      accounts.set(key, account);
+      unopened.push(account);
     }
-    const now = locked.reduce((time, account) => later(time, account.postedAt), clock.now());
-    return new Books(tx, accounts, unopened, now);
+    return new Books(tx, accounts, unopened, clock.now());
   }
 
   balanceOf(ref: AccountRef) {
-    return this.accountOf(ref).balance;
+    const { id, balance } = this.accountOf(ref);
+    return balance + (this.changes.get(id) ?? 0n);
   }
 
   /** Applies all the legs or, if an account would go below zero, none. Legs of zero are dropped. */
@@ -74,7 +89,7 @@ export class Books {
     const balances = new Map<Account, bigint>();
     for (const leg of legs) {
       const account = this.accountOf(leg.account);
-      const balance = (balances.get(account) ?? account.balance) + leg.change;
+      const balance = (balances.get(account) ?? this.balanceOf(account)) + leg.change;
       if (balance < 0n && !account.mayGoNegative) return shortfall(leg, -balance);
       balances.set(account, balance);
     }
@@ -85,24 +100,24 @@ export class Books {
   }
 
   async save() {
-    const touched = [...this.touched];
-    const opened = touched.filter(account => this.unopened.has(account));
-    await insertAccounts(this.tx, opened);
-    await insertEntries(this.tx, this.entries);
-    await updateBalances(this.tx, touched, this.now);
+    if (this.entries.length === 0) return;
+    await insertAccounts(
+      this.tx,
+      this.unopened.filter(({ id }) => this.changes.has(id)),
+    );
+    await applyEntries(this.tx, this.changes, this.entries, this.now);
   }
 
   private enter(postingId: string, { account: ref, change, line }: Leg) {
     const account = this.accountOf(ref);
-    account.balance += change;
+    const moved = (this.changes.get(account.id) ?? 0n) + change;
     const entry: NewEntry = {
       id: newId(),
       postingId,
       accountId: account.id,
       asset: account.asset,
       change,
-      balanceAfter: account.balance,
-      createdAt: this.now,
+      balanceAfter: moved,
       userId: line && account.ownerId,
       type: line?.type,
       fee: line?.fee ?? 0n,
@@ -111,7 +126,7 @@ export class Books {
       rate: line?.rate,
       transferId: line?.transferId,
     };
-    this.touched.add(account);
+    this.changes.set(account.id, moved);
     this.entries.push(entry);
     return entry;
   }

@@ -1,37 +1,64 @@
-import { insertAll, type Db, type Row, type Tables } from '@florin/database';
+import { insertAll, rowsOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
 import type { AccountRef } from './accounts';
 
-export type Account = Omit<Row<'accounts'>, 'depositAddress'>;
-export type NewEntry = Insertable<Tables['entries']>;
+export type Account = Pick<
+  Row<'accounts'>,
+  'id' | 'ownerId' | 'kind' | 'asset' | 'balance' | 'mayGoNegative'
+>;
 
-/** Locks in the order of their ids, so that two transactions never wait on each other. */
-export async function lockAccounts(tx: Db, refs: readonly AccountRef[]) {
+/** Its `balanceAfter` counts from its account's balance before the batch, which is added later. */
+export type NewEntry = Omit<Insertable<Tables['entries']>, 'createdAt'>;
+
+/** Always in the order of their ids, so that two transactions never wait on each other. */
+const LOCK = sql`order by id for no key update`;
+
+export async function readAccounts(tx: Db, refs: readonly AccountRef[], lock: boolean) {
   const { rows } = await sql<Account>`
-    select id, owner_id, kind, asset, balance, may_go_negative, posted_at from accounts
+    select id, owner_id, kind, asset, balance, may_go_negative from accounts
     where (owner_id, kind, asset) in (
       select * from unnest(
-        ${refs.map(ref => ref.ownerId)}::uuid[], ${refs.map(ref => ref.kind)}::text[], ${refs.map(ref => ref.asset)}::text[]
+        ${refs.map(ref => ref.ownerId)}::uuid[],
+        ${refs.map(ref => ref.kind)}::text[],
+        ${refs.map(ref => ref.asset)}::text[]
       )
-    )
-    order by id for no key update`.execute(tx);
+    ) ${lock ? LOCK : sql``}`.execute(tx);
   return rows;
 }
 
 export const insertAccounts = (tx: Db, accounts: readonly Insertable<Tables['accounts']>[]) =>
   insertAll(tx, 'accounts', accounts);
 
-export const insertEntries = (tx: Db, entries: readonly NewEntry[]) =>
-  insertAll(tx, 'entries', entries);
-
-export async function updateBalances(tx: Db, accounts: readonly Account[], postedAt: Date) {
-  if (accounts.length === 0) return;
+/**
+ * Locks the accounts, moves their balances and writes the entries in one statement, so the locks
+ * are held for as little time as can be. Entries are never dated before an account's last, which
+ * keeps them in order whatever a host's clock says.
+ */
+export async function applyEntries(
+  tx: Db,
+  changes: Map<string, bigint>,
+  entries: readonly NewEntry[],
+  now: Date,
+) {
+  const ids = [...changes.keys()];
   await sql`
-    update accounts set balance = changed.balance, posted_at = ${postedAt}
-    from unnest(
-      ${accounts.map(account => account.id)}::uuid[], ${accounts.map(account => account.balance)}::numeric[]
-    ) as changed (id, balance)
-    where accounts.id = changed.id`.execute(tx);
+    with locked as (select posted_at from accounts where id = any(${ids}) ${LOCK}),
+    moment as (select greatest(${now}, max(posted_at)) as at from locked),
+    moved as (
+      update accounts set balance = balance + net.change, posted_at = moment.at
+      from unnest(${ids}::uuid[], ${[...changes.values()]}::numeric[]) as net (id, change), moment
+      where accounts.id = net.id
+      returning accounts.id, balance - net.change as opening, posted_at
+    )
+    insert into entries (
+      id, posting_id, account_id, asset, change, balance_after, created_at,
+      user_id, type, fee, counterparty, reference, rate, transfer_id
+    )
+    select new.id, posting_id, account_id, asset, change, opening + balance_after, posted_at,
+      user_id, type, fee, counterparty, reference, rate, transfer_id
+    from ${rowsOf('entries', entries)} with ordinality as new
+    left join moved on moved.id = account_id
+    order by ordinality`.execute(tx);
 }
 
 export const findAccounts = (db: Db, ownerId: string, kind: AccountRef['kind']) =>

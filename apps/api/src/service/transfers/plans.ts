@@ -1,6 +1,6 @@
 import type { TransferRequest } from '@florin/contract';
 import type { Db, SanctionsMatch } from '@florin/database';
-import { Result, ok } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { refuse, type Outcome } from '#lib/refusal';
@@ -11,7 +11,7 @@ import { checkQuote, priceConversion } from '#service/quotes/quotes.service';
 import { gbpValueOf } from './flagging';
 import { findPayees, type Payee } from './payee';
 import {
-  convertedTerms,
+  termsOf,
   converts,
   courseOf,
   directTerms,
@@ -22,8 +22,9 @@ import {
 import { figuresOf } from './transfer-view';
 
 /** A payment that has been read and screened, and waits its turn. */
-export interface Order extends Instruction, Pick<TransferRequest, 'quoteId' | 'expected'> {
+export interface Order extends Pick<TransferRequest, 'quoteId' | 'expected'> {
   sender: Party;
+  instruction: Instruction;
   amount: bigint;
   screening?: SanctionsMatch;
 }
@@ -50,13 +51,15 @@ export async function planOrders(
 ): Promise<Outcome<Plan>[]> {
   const payees = await findPayees(
     tx,
-    orders.map(order => order.to),
+    orders.map(order => order.instruction.to),
   );
   const quotes = await findQuotes(
     tx,
     orders.flatMap(order => order.quoteId ?? []),
   );
-  const needsPrices = orders.some(order => order.asset !== 'GBP' || converts(order));
+  const needsPrices = orders.some(
+    ({ instruction }) => instruction.asset !== 'GBP' || converts(instruction),
+  );
   const prices = needsPrices ? await readPrices(context, tx) : undefined;
 
   return orders.map((order, index) => {
@@ -69,18 +72,22 @@ export async function planOrders(
           context.clock.now(),
         )
       : ok(undefined);
-    const course = (payees[index] as Outcome<Payee>).andThen(payee =>
-      courseOf(context, sender.id, order, payee),
-    );
-    return Result.combine([course, quote]).andThen(([course, quote]) =>
-      termsOf(course, order.amount, quote, prices)
-        .andThrough(terms => checkExpected(terms, order.expected))
-        .map(terms => ({ id: newId(), order, terms, quote, gbpValue: gbpValueOf(terms, prices) })),
-    );
+    if (quote.isErr()) return err(quote.error);
+    return (payees[index] as Outcome<Payee>)
+      .andThen(payee => courseOf(context, sender.id, order.instruction, payee))
+      .andThen(course => priceOrder(course, order.amount, quote.value, prices))
+      .andThrough(terms => checkExpected(terms, order.expected))
+      .map(terms => ({
+        id: newId(),
+        order,
+        terms,
+        quote: quote.value,
+        gbpValue: gbpValueOf(terms, prices),
+      }));
   });
 }
 
-function termsOf(
+function priceOrder(
   course: Course,
   amount: bigint,
   quote?: Quote,
@@ -90,11 +97,11 @@ function termsOf(
   if (quote) {
     const matches =
       quote.fromAsset === fromAsset && quote.toAsset === toAsset && quote.fromAmount === amount;
-    return matches ? convertedTerms(course, quote) : TERMS_CHANGED;
+    return matches ? termsOf(course, quote) : TERMS_CHANGED;
   }
   return converts(course) && prices
     ? priceConversion(prices, 'bank', { fromAsset, toAsset, fromAmount: amount }).andThen(
-        conversion => convertedTerms(course, conversion),
+        conversion => termsOf(course, conversion),
       )
     : directTerms(course, amount);
 }

@@ -9,8 +9,9 @@ import {
   type Money,
 } from '#service/ledger/legs';
 import type { Party } from '#service/auth/users.repository';
+import { house, wallet } from '#service/ledger/accounts';
 import { labelOf } from './payee';
-import { converts } from './terms';
+import { converts, type Terms } from './terms';
 import type { TransferRow } from './transfers.repository';
 
 /** Every way in which a payment moves money. */
@@ -37,27 +38,27 @@ const received = (payment: Payment): Money => ({
   amount: payment.receivedAmount,
 });
 
-const lineOf = ({ id, payee, payeeName, reference }: Payment) => ({
+const lineOf = (
+  { id, payee, payeeName, reference, fee, rate }: Payment,
+  type: Line['type'],
+): Line => ({
+  type,
   transferId: id,
   counterparty: payee.handle ? `${payeeName} (@${payee.handle})` : payeeName,
   reference,
+  fee: type === 'p2p_out' ? fee : 0n,
+  rate: type === 'p2p_out' ? rate : null,
 });
 
-const refundLine = (payment: Payment): Line => ({ ...lineOf(payment), type: 'deposit' });
-
 export const fromSender = (payment: Payment) =>
-  debit(payment.senderId, sent(payment), {
-    ...lineOf(payment),
-    type: 'p2p_out',
-    fee: payment.fee,
-    rate: payment.rate,
-  });
+  debit(payment.senderId, sent(payment), lineOf(payment, 'p2p_out'));
 
 export const toRecipient = (payment: Payment, sender: Party, recipientId: string) =>
   credit(recipientId, sent(payment), {
-    ...lineOf(payment),
     type: 'p2p_in',
+    transferId: payment.id,
     counterparty: labelOf(sender),
+    reference: payment.reference,
   });
 
 /** Sets both sides of a conversion aside, so that neither settling nor refunding can fall short. */
@@ -65,6 +66,16 @@ export const hold = (payment: Payment): Leg[] => [
   into('held', total(payment)),
   ...(converts(payment)
     ? [outOf('liquidity', received(payment)), into('held', received(payment))]
+    : []),
+];
+
+/** Every account that making a payment may touch, whether it goes at once or is held. */
+export const accountsOf = (senderId: string, terms: Terms) => [
+  wallet(senderId, terms.asset),
+  house('held', terms.asset),
+  ...(terms.payee.user ? [wallet(terms.payee.user.id, terms.asset)] : []),
+  ...(converts(terms)
+    ? [house('liquidity', terms.receivedAsset), house('held', terms.receivedAsset)]
     : []),
 ];
 
@@ -84,7 +95,7 @@ export const settlement = (payment: Payment) => [
 
 export const refund = (payment: Payment) => [
   ...release(payment),
-  credit(payment.senderId, total(payment), refundLine(payment)),
+  credit(payment.senderId, total(payment), lineOf(payment, 'deposit')),
 ];
 
 /** What the bank sent back, in the currency that it came back in, and our fee. */
@@ -96,6 +107,6 @@ export function bankReturn(payment: Payment, cameBack: bigint) {
   return [
     outOf('clearing', returned),
     outOf('fees', fee(payment)),
-    ...refunds.map(money => credit(payment.senderId, money, refundLine(payment))),
+    ...refunds.map(money => credit(payment.senderId, money, lineOf(payment, 'deposit'))),
   ];
 }

@@ -13,7 +13,7 @@ import { gbpValueOf } from './flagging';
 import { countIfNobody } from './look-ups';
 import { findPayees, type Payee } from './payee';
 import {
-  convertedTerms,
+  termsOf,
   converts,
   courseOf,
   directTerms,
@@ -91,7 +91,7 @@ function price(
     prices,
     'bank',
     isReceived ? { ...pair, toAmount: amount } : { ...pair, fromAmount: amount },
-  ).andThen(conversion => convertedTerms(course, conversion).map(terms => ({ terms, conversion })));
+  ).andThen(conversion => termsOf(course, conversion).map(terms => ({ terms, conversion })));
 }
 
 function checkFunds(senderId: string, terms: Terms, balance: bigint): Outcome {

@@ -87,22 +87,38 @@ export const converts = ({ asset, receivedAsset }: Pick<Course, 'asset' | 'recei
   asset !== receivedAsset;
 
 export const directTerms = (course: Course, amount: bigint) =>
-  withinRailLimit({
-    ...course,
-    amount,
+  termsOf(course, {
+    fromAmount: amount,
     fee: feeFor(feeKindOf(course), amount, course.asset),
-    receivedAmount: amount,
+    toAmount: amount,
     rate: null,
   });
 
-export const convertedTerms = (course: Course, { fromAmount, fee, toAmount, rate }: Conversion) =>
-  withinRailLimit({ ...course, amount: fromAmount, fee, receivedAmount: toAmount, rate });
-
-function withinRailLimit(terms: Terms): Outcome<Terms> {
-  const { largestPayment } = RAIL_LIMITS[terms.rail];
-  if (largestPayment === undefined || terms.receivedAmount <= largestPayment) return ok(terms);
-  return refuse(
-    'limit_exceeded',
-    `One payment to this account can be at most ${formatMoney(largestPayment, terms.receivedAsset)}.`,
-  );
+export function termsOf(
+  { payee, rail, asset, receivedAsset, reference }: Course,
+  {
+    fromAmount,
+    fee,
+    toAmount,
+    rate,
+  }: Pick<Conversion, 'fromAmount' | 'fee' | 'toAmount'> & Pick<Terms, 'rate'>,
+): Outcome<Terms> {
+  const { largestPayment = toAmount } = RAIL_LIMITS[rail];
+  if (toAmount > largestPayment) {
+    return refuse(
+      'limit_exceeded',
+      `One payment to this account can be at most ${formatMoney(largestPayment, receivedAsset)}.`,
+    );
+  }
+  return ok({
+    payee,
+    rail,
+    asset,
+    receivedAsset,
+    reference,
+    amount: fromAmount,
+    fee,
+    receivedAmount: toAmount,
+    rate,
+  });
 }

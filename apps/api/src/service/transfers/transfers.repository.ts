@@ -85,3 +85,12 @@ export async function messagesOf(db: Db, transferId: string) {
     at: createdAt.toISOString(),
   }));
 }
+
+export async function countWithStatus(db: Db, status: 'pending' | 'flagged') {
+  const { count } = await db
+    .selectFrom('transfers')
+    .select(sql<number>`count(*)`.as('count'))
+    .where('status', '=', status)
+    .executeTakeFirstOrThrow();
+  return count;
+}

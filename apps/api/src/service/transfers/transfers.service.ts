@@ -1,18 +1,18 @@
 import type { Transfer, TransferRequest } from '@florin/contract';
 import type { Db } from '@florin/database';
-import { Result, err, ok } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import { batcher } from '#lib/batcher';
 import { perContext, type Context } from '#lib/context';
 import { Keys, type Operation } from '#lib/idempotency';
 import { readAmount, type Outcome } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
+import { inTransaction, lockFreeUsers, lockUsers } from '#lib/transaction';
 import type { Caller } from '#service/auth/sessions.service';
-import type { Party } from '#service/auth/users.repository';
 import { screenName } from '#service/sanctions/sanctions.service';
 import { countIfNobody } from './look-ups';
 import { PaymentRun } from './payment-run';
 import { planOrders, type Order, type Plan } from './plans';
 import { readInstruction } from './terms';
+import { countWithStatus } from './transfers.repository';
 
 type Sender = Pick<Caller, 'id' | 'handle' | 'legalName'>;
 
@@ -22,20 +22,16 @@ export async function readOrder(
   { id, handle, legalName }: Sender,
   request: TransferRequest,
 ): Promise<Outcome<Order>> {
-  const read = Result.combine([
-    readAmount(request.amount, request.currency),
-    readInstruction(context, request),
-  ]);
-  if (read.isErr()) return err(read.error);
-  const [amount, instruction] = read.value;
-  const sender: Party = { id, handle, legalName: legalName ?? handle };
-  const screening =
-    'name' in instruction.to ? await screenName(context, instruction.to.name) : undefined;
+  const amount = readAmount(request.amount, request.currency);
+  if (amount.isErr()) return err(amount.error);
+  const instruction = readInstruction(context, request);
+  if (instruction.isErr()) return err(instruction.error);
+  const { to } = instruction.value;
   return ok({
-    ...instruction,
-    sender,
-    amount,
-    screening,
+    sender: { id, handle, legalName: legalName ?? handle },
+    instruction: instruction.value,
+    amount: amount.value,
+    screening: 'name' in to ? await screenName(context, to.name) : undefined,
     quoteId: request.quoteId?.toLowerCase(),
     expected: request.expected,
   });
@@ -50,7 +46,10 @@ export async function send(
 ): Promise<Outcome<Transfer>> {
   const order = await readOrder(context, sender, request);
   if (order.isErr()) return err(order.error);
-  return countIfNobody(context, sender.id, await queue(context)({ operation, order: order.value }));
+  const call = { operation, order: order.value };
+  const { ifFree, inTurn } = queues(context);
+  const outcome = (await ifFree(call)) ?? (await ifFree(call)) ?? (await inTurn(call));
+  return countIfNobody(context, sender.id, outcome);
 }
 
 /** Makes one payment inside the caller's transaction, which has locked the sender. */
@@ -67,20 +66,46 @@ export async function sendWithin(
   return paid;
 }
 
+export const countOpenPayments = async ({ db }: Context) => ({
+  pending: await countWithStatus(db, 'pending'),
+  flagged: await countWithStatus(db, 'flagged'),
+});
+
 interface Call {
   operation: Operation;
   order: Order;
 }
 
-// A batch whose commit is in doubt runs again, and its keys then tell what was done.
-const queue = perContext(context =>
-  batcher({ maxSize: 250 }, (calls: Call[]) =>
-    inTransaction(context.db, tx => sendAll(context, tx, calls)),
+/**
+ * A batch leaves out any sender who is busy in another, rather than keep the rest waiting; one who
+ * stays busy joins the queue that waits. A batch whose commit is in doubt runs again, and its keys
+ * then tell what was done.
+ */
+const queues = perContext(context => ({
+  ifFree: batcher({ maxSize: 250, concurrency: 2 }, (calls: Call[]) =>
+    inTransaction(context.db, async tx => {
+      const busy = await lockFreeUsers(tx, calls.map(senderOf));
+      const outcomes = await sendAll(
+        context,
+        tx,
+        calls.filter(call => !busy.has(senderOf(call))),
+      );
+      return calls.map(call => (busy.has(senderOf(call)) ? undefined : outcomes.shift()));
+    }),
   ),
-);
+  inTurn: batcher({ maxSize: 250 }, (calls: Call[]) =>
+    inTransaction(context.db, async tx => {
+      await lockUsers(tx, calls.map(senderOf));
+      return sendAll(context, tx, calls);
+    }),
+  ),
+}));
+
+const senderOf = (call: Call) => call.operation.userId;
 
 async function sendAll(context: Context, tx: Db, calls: Call[]) {
-  const keys = await Keys.claim(
+  if (calls.length === 0) return [];
+  const keys = await Keys.ofLockedUsers(
     tx,
     calls.map(call => call.operation),
   );
@@ -99,9 +124,9 @@ async function sendAll(context: Context, tx: Db, calls: Call[]) {
       keys.earlierAnswer<Transfer>(operation) ??
       (plans[index] as Outcome<Plan>)
         .andThen(plan => run.pay(plan))
-        .andTee(response => keys.spend({ ...operation, response })),
+        .andTee(response => keys.spend(operation, response)),
   );
-  await run.save();
   await keys.save();
+  await run.save();
   return outcomes;
 }
