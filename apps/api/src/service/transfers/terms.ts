@@ -77,7 +77,7 @@ function checkCurrencies(
 }
 
 const checkRailCarries = (context: Context, asset: Asset): Outcome =>
-  configuredRail(context)?.carries(asset)
+  isFiat(asset) && configuredRail(context)?.carries(asset)
     ? ok()
     : refuse('feature_unavailable', `This service cannot send ${asset} to a bank.`);
 
