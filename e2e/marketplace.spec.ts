@@ -22,6 +22,10 @@ test('a customer in France has no Marketplace, even by a link', async ({ api, ap
   await expect(app.page.getByRole('tab', { name: 'Activity' })).toBeVisible();
   await expect(app.text('Marketplace')).toHaveCount(0);
 
+  await app.open(french, 'marketplace');
+  await expect(app.page.getByRole('tab', { name: 'Activity' })).toBeVisible();
+  await expect(app.text('Marketplace')).toHaveCount(0);
+
   await app.open(french, `offers/${offer.id}`);
   await app.see('Nothing here');
   await expect(app.text(offer.title)).toHaveCount(0);
@@ -125,7 +129,7 @@ test('each category carries its warning, and the list stays readable offline', a
   await choose(app, 'Mortgages');
   await expect(cards(app).first()).toContainText(/APRC representative.*home may be repossessed/);
   await app.shot('market-mortgages');
-  await choose(app, 'Investments');
+  await choose(app, 'Investing');
   await expect(cards(app).first()).toContainText(/Cost a year.*fall as well as rise/);
   await app.shot('market-investments');
   await choose(app, 'Savings');

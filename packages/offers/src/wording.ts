@@ -24,7 +24,7 @@ export const WARNINGS = {
 };
 
 export const NOTICES = {
-  not_whole_market: 'These offers are not the whole market, and this is not financial advice.',
+  not_whole_market: 'This is not the whole market, and it is not advice.',
   illustration:
     'Figures are illustrations, before tax, and assume that variable rates stay as they are. The partner decides whether to accept you, and on what terms.',
 };

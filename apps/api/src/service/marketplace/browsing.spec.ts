@@ -118,6 +118,7 @@ describe('what a customer is told', () => {
   it('warns once the amount with its interest passes the FSCS limit', async () => {
     const step = async (amount: string) =>
       (await search(`q=step+up+saver&amount=${amount}&termMonths=12`))[0];
+    expect((await search('kind=regular&amount=200000&termMonths=12'))[0].warnings).toEqual([]);
     expect((await step('114722.75')).warnings).toEqual([]);
     expect(await step('114722.76')).toMatchObject({
       illustration: { finalBalance: '120000.01' },

@@ -1,5 +1,6 @@
 import {
   PublicTerms,
+  type Illustration,
   type MarketNotice,
   type MarketOffer,
   type OfferDetail,
@@ -89,7 +90,7 @@ export function viewOffer(listing: Listing, setting: Setting): MarketOffer {
     representativeExample: exampleOf(fields, amount, plan),
     illustration,
     criteria: checkCriteria(limits, applicant),
-    warnings: warningsOf(fields, (applicant.amount ?? 0) + penceOf(illustration?.interest)),
+    warnings: warningsOf(fields, applicant, illustration),
     saved,
   };
 }
@@ -111,7 +112,10 @@ function protectionOf({ category, protection }: OfferFields) {
   return PROTECTION[protection === 'fscs' ? category : 'unprotected'];
 }
 
-function warningsOf(fields: OfferFields, amountWithInterest: number) {
+function warningsOf(fields: OfferFields, { amount = 0 }: Applicant, figures: Illustration | null) {
+  const { maxMonthlyDeposit, fixedMonths = 0 } = fields;
+  const room = maxMonthlyDeposit ? penceOf(maxMonthlyDeposit) * fixedMonths : Infinity;
+  const amountWithInterest = Math.min(amount, room) + penceOf(figures?.interest);
   const insured = fields.category === 'savings' && fields.protection === 'fscs';
   const aboveLimit = insured && amountWithInterest > FSCS_DEPOSIT_LIMIT;
   const kind = aboveLimit ? 'above_fscs_limit' : fields.warning;

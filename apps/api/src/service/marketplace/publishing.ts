@@ -116,7 +116,10 @@ function bannedProducts(fields: OfferFields) {
 
 function dateProblems({ startsOn, endsOn, termsCheckedOn, status }: OfferFields, today: string) {
   if (termsCheckedOn && termsCheckedOn > today) {
-    return problem('termsCheckedOn', `${termsCheckedOn} is in the future.`);
+    return problem(
+      'termsCheckedOn',
+      `${termsCheckedOn} is in the future. Dates are read with the day first.`,
+    );
   }
   if (!endsOn) return [];
   if (startsOn && endsOn < startsOn) return problem('endsOn', 'The offer ends before it starts.');

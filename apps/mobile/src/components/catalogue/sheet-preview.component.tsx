@@ -50,8 +50,16 @@ export function SheetPreview({ preview, onFix }: Props) {
             <ListRow
               key={index}
               tone="negative"
-              title={t(problem.column ? 'sheet.place' : 'sheet.row', { row: problem.row, column: problem.column ?? '' })}
-              subtitle={problem.message}
+              title={t(problem.column ? 'sheet.place' : 'sheet.row', {
+                row: problem.row,
+                column: problem.column ?? '',
+              })}
+              subtitle={[
+                problem.value && t('sheet.holds', { value: problem.value }),
+                problem.message,
+              ]
+                .filter(Boolean)
+                .join('\n')}
               trailing={problem.column && <Badge label={t('sheet.fix')} tone="link" />}
               onPress={problem.column ? () => onFix(problem) : undefined}
             />

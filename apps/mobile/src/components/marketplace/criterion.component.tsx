@@ -17,7 +17,7 @@ export function CriterionLine({ outcome, text }: Pick<Criterion, 'outcome' | 'te
   return (
     <View className="flex-1 flex-row gap-1.5">
       <Icon icon={icon} tone={tone} size={16} />
-      <Text variant="caption" tone={tone} className="flex-1">
+      <Text variant="caption" tone={outcome === 'missed' ? tone : 'muted'} className="flex-1">
         {text}
       </Text>
     </View>

@@ -1,15 +1,17 @@
 import type { MarketOffer } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/shared/avatar.component';
 import { Badge } from '@/components/shared/badge.component';
+import { Icon } from '@/components/shared/icon.component';
 import { Text } from '@/components/shared/text.component';
 import { catchesOf, headlineOf, leadOf, perMonth } from './offer-words';
 import { PartnerLine } from './partner-line.component';
 import { SaveButton } from './save-button.component';
-import { RepresentativeExample, Warnings } from './small-print.component';
+import { RepresentativeExample } from './small-print.component';
 
 /** `children` go in a row at its foot. */
 export function OfferCard({ offer, children }: { offer: MarketOffer; children?: ReactNode }) {
@@ -62,7 +64,14 @@ export function OfferCard({ offer, children }: { offer: MarketOffer; children?: 
           )}
         </View>
         <RepresentativeExample offer={offer} />
-        <Warnings warnings={offer.warnings} />
+        {offer.warnings.map(({ kind, text }) => (
+          <View key={kind} className="flex-row gap-2">
+            <Icon icon={TriangleAlert} tone="warning" size={18} />
+            <Text variant="small" className="flex-1">
+              {text}
+            </Text>
+          </View>
+        ))}
       </Pressable>
       <SaveButton offer={offer} className="absolute -right-2.5 top-3.5" />
       <View className={`flex-row items-center gap-3 ${children ? 'min-h-11 py-1' : 'h-4'}`}>

@@ -83,7 +83,8 @@ export function figuresOf(illustration: Illustration | null): Fact[] {
   return [
     ...FIGURES.flatMap(name => {
       const amount = illustration[name];
-      return amount && amount !== '0.00'
+      const saysNothingNew = amount === '0.00' || amount === illustration.earnings;
+      return amount && !saysNothingNew
         ? [{ label: t(`figures.${name}`), value: money(amount) }]
         : [];
     }),

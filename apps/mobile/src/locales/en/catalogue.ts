@@ -103,6 +103,7 @@ export const catalogue = {
     problemsHelp: 'Nothing is saved until every one is fixed, here or in the file.',
     place: 'Row {{row}}, {{column}}',
     row: 'Row {{row}}',
+    holds: '“{{value}}”',
     fix: 'Fix',
     checkAgain: 'Check again',
     fixed_one: '{{count}} cell was fixed here. Your file itself is unchanged.',

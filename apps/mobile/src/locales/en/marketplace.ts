@@ -5,7 +5,7 @@ export const marketplace = {
     savings: 'Savings',
     loan: 'Loans',
     mortgage: 'Mortgages',
-    investment: 'Investments',
+    investment: 'Investing',
     insurance: 'Insurance',
   },
   months_one: '{{count}} month',
@@ -58,7 +58,7 @@ export const marketplace = {
     any: 'Any',
     noFees: 'No upfront or monthly fee',
     noBonus: 'No bonus that ends',
-    meetsCriteria: 'Hide criteria I miss',
+    meetsCriteria: 'Only if I could meet the criteria',
     clear: 'Clear filters',
   },
   sorts: {

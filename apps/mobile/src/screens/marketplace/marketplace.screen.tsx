@@ -1,4 +1,4 @@
-import { OFFER_CATEGORIES, marketplaceApi, type OfferList } from '@florin/contract';
+import { marketplaceApi, type OfferList } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiPages } from '@/api/useApi';
+import { CategoryTabs } from '@/components/marketplace/category-tabs.component';
 import { CompareTick, CompareTray } from '@/components/marketplace/compare-controls.component';
 import { CriterionLine } from '@/components/marketplace/criterion.component';
 import { Filters, showSort } from '@/components/marketplace/filters.component';
@@ -18,7 +19,6 @@ import { PlanSheet } from '@/components/marketplace/plan-sheet.component';
 import { Notices } from '@/components/marketplace/small-print.component';
 import { Button, IconButton } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
-import { ChipChoice } from '@/components/shared/chip.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -26,7 +26,7 @@ import { TextField } from '@/components/shared/text-field.component';
 import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
 import { useDebounced } from '@/hooks/useDebounced';
-import { chooseCategory, clearFilters, useMarket } from '@/state/market.state';
+import { clearFilters, useMarket } from '@/state/market.state';
 
 const PAGE_SIZE = 20;
 
@@ -46,12 +46,6 @@ export function MarketplaceScreen() {
 
   const header = (
     <View>
-      <ChipChoice
-        label={t('category')}
-        value={category}
-        onChange={chooseCategory}
-        options={OFFER_CATEGORIES.map(value => ({ value, label: t(`categories.${value}`) }))}
-      />
       <PlanSentence category={category} onPress={() => setPlanning(true)} />
       <Filters category={category} />
       <View className="flex-row items-center justify-between gap-3">
@@ -113,11 +107,12 @@ export function MarketplaceScreen() {
         </>
       }
     >
+      <CategoryTabs />
       {search !== undefined && (
         <TextField
           hideLabel
           autoFocus
-          className="pb-2"
+          className="pt-3"
           label={t('search.open')}
           placeholder={t('search.placeholder')}
           inputMode="search"
@@ -127,6 +122,7 @@ export function MarketplaceScreen() {
         />
       )}
       <PagedList
+        key={category}
         query={offers}
         header={header}
         empty={empty}

@@ -35,7 +35,13 @@ export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: strin
       refuse([{ field: null, message }]);
       continue;
     }
-    const before = editor.withCode(tidyText(cells.code ?? '').toUpperCase());
+    const code = tidyText(cells.code ?? '').toUpperCase();
+    if (code === '') {
+      const message = 'This row has no code. Give it one, or remove it if it holds units or notes.';
+      refuse([{ field: 'code', message }]);
+      continue;
+    }
+    const before = editor.withCode(code);
     const read = readOfferCells(cells, before?.fields, sheet.style);
     if (read.isErr()) {
       refuse(read.error);
@@ -43,8 +49,8 @@ export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: strin
     }
 
     const decision = editor.decide(read.value, before);
-    const earlier = rowOfCode.get(read.value.code);
-    rowOfCode.set(read.value.code, earlier ?? row);
+    const earlier = rowOfCode.get(code);
+    rowOfCode.set(code, earlier ?? row);
     items.push(decision.fields);
     if (earlier) refuse([{ field: 'code', message: `Row ${earlier} has the same code.` }]);
     else if (decision.problems.length > 0) refuse(decision.problems);

@@ -110,6 +110,7 @@ it.each([
   ['code,apr\nLOAN-02,5.9', 2, 'exampleMonthly', /does not follow/],
   ['code,apr\nLOAN-02,6,9', 2, null, /more cells than the header/],
   ['code,apr\nLOAN-02,6.9\nloan-02,6.9', 3, 'code', /Row 2 has the same code/],
+  ['code,apr\n,%\nLOAN-02,6.9', 2, 'code', /units/],
   ['code,partner\nLOAN-02,Nobody', 2, 'partner', /no partner called “Nobody”/],
   ['code,partner,category\nNEW,Tarnwold,loan', 2, 'title', /needs a title/],
   [Buffer.from('code,minAmount\nLOAN-02,£3000', 'latin1'), 2, 'minAmount', /CSV UTF-8/],
