@@ -70,7 +70,7 @@ async function shopFor(context: Context, caller: Caller, typed: Circumstances = 
       });
     }
     const find = (id: string) => catalogue.visibleOffer(id, today);
-    return { applicant, today, savedIds, view, find, open: catalogue.openOn(today) };
+    return { applicant, today, savedIds, view, find, catalogue };
   });
 }
 
@@ -79,7 +79,8 @@ export const listOffers = async (context: Context, caller: Caller, query: OfferQ
     await shopFor(context, caller, query),
     readCursor(query.cursor, ['number', 'number', 'text']),
   ]).map(([shop, after]) => {
-    const { ranked, ...counts } = rank(shop.open, query, shop.applicant, {
+    const open = shop.catalogue.openOn(shop.today, query.category);
+    const { ranked, ...counts } = rank(open, query, shop.applicant, {
       after,
       count: rowsFor(query.limit),
     });

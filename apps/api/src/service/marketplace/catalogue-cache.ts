@@ -1,3 +1,4 @@
+import type { OfferCategory } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { perContext, type Context } from '#lib/context';
 import { currentRevision, findOffersChangedSince, findPartners } from './catalogue.repository';
@@ -6,7 +7,7 @@ import { squash } from './sheet/cells';
 
 /** The whole catalogue as it stood at one revision. It never changes once made. */
 export class Catalogue {
-  #openOn?: { day: string; listings: Listing[] };
+  #open = new Map<OfferCategory | undefined, { day: string; listings: Listing[] }>();
   #sharing = new Map<Partner, string[]>();
 
   constructor(
@@ -51,12 +52,16 @@ export class Catalogue {
     return availabilityOf(listing, this.partnerOf(listing), day);
   }
 
-  openOn(day: string): Listing[] {
-    if (this.#openOn?.day !== day) {
-      const all = [...this.offers.values()];
-      this.#openOn = { day, listings: all.filter(it => this.availabilityOf(it, day) === 'open') };
-    }
-    return this.#openOn.listings;
+  openOn(day: string, category?: OfferCategory): Listing[] {
+    const known = this.#open.get(category);
+    if (known?.day === day) return known.listings;
+    const listings = [...this.offers.values()].filter(
+      listing =>
+        (!category || listing.category === category) &&
+        this.availabilityOf(listing, day) === 'open',
+    );
+    this.#open.set(category, { day, listings });
+    return listings;
   }
 
   /** This catalogue with whatever has been committed since. */

@@ -1,4 +1,4 @@
-import { marketplaceApi, type MarketOffer } from '@florin/contract';
+import { marketplaceApi, type MarketOffer, type OfferFields } from '@florin/contract';
 import type { Row } from '@florin/database';
 import { limitsOf, type Limits } from './criteria';
 import { penceOf } from './figures';
@@ -7,12 +7,19 @@ import { pricingOf, type Pricing } from './pricing';
 export type Partner = Row<'marketPartners'>;
 export type StoredOffer = Row<'marketOffers'>;
 
-/** An offer made ready to be filtered and ranked many times. */
-export interface Listing extends StoredOffer {
+type Facet = 'code' | 'category' | 'kind' | 'status' | 'startsOn' | 'endsOn' | 'fixedMonths';
+
+/**
+ * An offer made ready to be filtered and ranked many times. What a scan reads is copied out of
+ * `fields`, whose shape differs from offer to offer, which makes it several times slower to read.
+ */
+export interface Listing extends StoredOffer, Pick<OfferFields, Facet> {
   pricing: Pricing;
   limits: Limits;
   words: string;
   chargesFees: boolean;
+  hasBonus: boolean;
+  checkedAt: number;
 }
 
 export const searchable = (text: string) =>
@@ -35,19 +42,34 @@ export const linkOf = ({ id, fields }: StoredOffer, partner: Partner, publicUrl:
     : (fields.url ?? '');
 
 export function toListing(offer: StoredOffer): Listing {
-  const { title, partner, summary, category, kind, upfrontFee, monthlyFee } = offer.fields;
+  const { id, partnerId, revision, wasPublished, updatedAt, fields } = offer;
+  const { code, category, kind, status, startsOn, endsOn, fixedMonths } = fields;
   return {
-    ...offer,
-    pricing: pricingOf(offer.fields),
-    limits: limitsOf(offer.fields),
-    words: searchable([title, partner, summary, category, kind].join(' ')),
-    chargesFees: penceOf(upfrontFee) + penceOf(monthlyFee) > 0,
+    id,
+    partnerId,
+    revision,
+    wasPublished,
+    updatedAt,
+    fields,
+    code,
+    category,
+    kind,
+    status,
+    startsOn,
+    endsOn,
+    fixedMonths,
+    pricing: pricingOf(fields),
+    limits: limitsOf(fields),
+    words: searchable([fields.title, fields.partner, fields.summary, category, kind].join(' ')),
+    chargesFees: penceOf(fields.upfrontFee) + penceOf(fields.monthlyFee) > 0,
+    hasBonus: fields.bonusMonths !== undefined,
+    checkedAt: Date.parse(fields.termsCheckedOn ?? ''),
   };
 }
 
 /** Undefined for an offer that customers do not know of yet. Both dates are days on offer. */
 export function availabilityOf(
-  { fields: { status, startsOn, endsOn }, wasPublished }: StoredOffer,
+  { status, startsOn, endsOn, wasPublished }: Listing,
   partner: Pick<Partner, 'paused'>,
   today: string,
 ): MarketOffer['availability'] | undefined {
