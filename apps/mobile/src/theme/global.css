@@ -7,4 +7,10 @@
   * {
     font-variant-ligatures: none !important;
   }
+
+  /* Tailwind's own grey is too faint to read. */
+  input::placeholder,
+  textarea::placeholder {
+    color: var(--muted);
+  }
 }
