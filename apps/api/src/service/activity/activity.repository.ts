@@ -1,6 +1,7 @@
-import type { TransactionStatus, TransactionType } from '@florin/contract';
+import type { TransactionType } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { sql, type NotNull, type SqlBool } from 'kysely';
+import { ENTRY_STATUS } from '#service/transfers/entry-status';
 import type { Search } from './search';
 
 export interface Selection {
@@ -13,17 +14,15 @@ export interface Selection {
 }
 
 /** An entry's place in the log. `seq` orders those that share a time. */
-export type Position = readonly [createdAt: Date, seq: number];
+type Position = [createdAt: Date, seq: number];
 
-const STATUS = sql<TransactionStatus>`coalesce(
-  (select status from transfers where id = entries.transfer_id and entries.type = 'p2p_out'),
-  'completed')`;
+export const positionOf = ({ createdAt, seq }: Entry): Position => [createdAt, seq];
 
 export const customerEntries = (db: Db) =>
   db
     .selectFrom('entries')
     .selectAll()
-    .select(STATUS.as('status'))
+    .select(ENTRY_STATUS.as('status'))
     .$narrowType<{ userId: NotNull; type: NotNull }>();
 
 export type Entry = Awaited<ReturnType<ReturnType<typeof customerEntries>['execute']>>[number];

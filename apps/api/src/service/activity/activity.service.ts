@@ -1,13 +1,13 @@
 import type { ActivityFilter, Page, Transaction } from '@florin/contract';
 import { isAsset, toDecimal } from '@florin/money';
-import { err, ok } from 'neverthrow';
-import { inLondon } from '#lib/clock';
+import { DateTime } from 'luxon';
+import { Result, err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { UUID, readCursor, rowsFor, toPage } from '#lib/paging';
 import { invalidField, notFound, type Outcome } from '#lib/refusal';
 import { HOUSE_ID } from '#service/ledger/accounts';
 import { findAccounts } from '#service/ledger/ledger.repository';
-import { findEntries, type Entry, type Selection } from './activity.repository';
+import { findEntries, positionOf, type Entry, type Selection } from './activity.repository';
 import { readSearch } from './search';
 
 export async function listTransactions(
@@ -20,25 +20,36 @@ export async function listTransactions(
   const selection = await readFilter(context, userId, filter);
   if (selection.isErr()) return err(selection.error);
   const rows = await findEntries(context.db, selection.value, rowsFor(limit), after.value);
-  return ok(toPage(rows, limit, row => [row.createdAt, row.seq], toTransaction));
+  return ok(toPage(rows, limit, positionOf, toTransaction));
 }
 
 export async function readFilter(
   context: Context,
   userId: string,
-  { type, wallet, from, to, q }: ActivityFilter,
-): Promise<Outcome<Selection>> {
+  { type, wallet, from, to, q, timeZone = 'Europe/London' }: ActivityFilter,
+): Promise<Outcome<Selection & { zone: string }>> {
   if (from && to && from > to) return invalidField('to', 'The last day is before the first.');
+  const zone = readZone(timeZone);
+  if (zone.isErr())
+    return invalidField('timeZone', 'timeZone must be a name such as Europe/Paris.');
+  const startOf = (day: string, days = 0) =>
+    DateTime.fromISO(day, { zone: zone.value }).plus({ days }).startOf('day').toJSDate();
   const walletId = wallet ? await findWalletId(context, userId, wallet) : ok(undefined);
   return walletId.map(id => ({
     userId,
     walletId: id,
     type,
-    since: from ? inLondon(from).toJSDate() : undefined,
-    before: to ? inLondon(to).plus({ days: 1 }).toJSDate() : undefined,
+    since: from ? startOf(from) : undefined,
+    before: to ? startOf(to, 1) : undefined,
     search: readSearch(q),
+    zone: zone.value,
   }));
 }
+
+/** Luxon keeps every zone that it meets, so it is given only each one's own spelling. */
+const readZone = Result.fromThrowable(
+  (timeZone: string) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone,
+);
 
 async function findWalletId(
   { db }: Context,

@@ -1,0 +1,138 @@
+import anyAscii from 'any-ascii';
+import bidiFactory from 'bidi-js';
+import { create, type Font } from 'fontkit';
+import { fontFile, type Face } from './fonts';
+
+export interface Type {
+  size: number;
+  bold?: boolean;
+}
+
+/** A stretch of a line in one face and one direction. */
+interface Run {
+  text: string;
+  face: Face;
+  backwards: boolean;
+}
+
+const bidi = bidiFactory();
+const graphemes = new Intl.Segmenter();
+const lettersOf = (text: string) => Array.from(graphemes.segment(text), each => each.segment);
+
+/** What Manrope is known to have, so that most text needs no closer look. */
+const ORDINARY = /^[ -~£€−·\u00A0]*$/;
+const RIGHT_TO_LEFT: PDFKit.Mixins.OpenTypeFeatures[] = ['rtla'];
+
+/** Sets any text in a PDF, which by itself knows one font at a time and one direction. */
+export class Typesetter {
+  /** Whether some text had to be spelt in Latin letters. */
+  hasRespelt = false;
+  private readonly fonts: Partial<Record<Face, Font>> = {};
+
+  constructor(private readonly doc: PDFKit.PDFDocument) {}
+
+  /** Breaks text into lines: between words, and inside one that is wider than a line. */
+  wrap(typed: string, type: Type, width: number): string[] {
+    const text = this.printable(typed, type);
+    const fits = (line: string) => this.measure(line, type) <= width;
+    if (fits(text)) return [text];
+    const lines: string[] = [];
+    let line = '';
+    for (const word of text.split(/(?<= )/)) {
+      for (const piece of fits(word) ? [word] : lettersOf(word)) {
+        if (line && !fits((line + piece).trimEnd())) {
+          lines.push(line.trimEnd());
+          line = '';
+        }
+        line += piece;
+      }
+    }
+    return [...lines, line];
+  }
+
+  measure(line: string, type: Type) {
+    return this.runsOf(line, type).reduce((width, run) => width + this.widthOf(run, type), 0);
+  }
+
+  /** Draws one of `wrap`'s lines. */
+  draw(line: string, type: Type, left: number, baseline: number) {
+    let x = left;
+    for (const run of this.runsOf(line, type)) {
+      const width = this.widthOf(run, type);
+      this.doc.text(run.text, x, baseline, {
+        ...optionsOf(run),
+        lineBreak: false,
+        baseline: 'alphabetic',
+      });
+      x += width;
+    }
+  }
+
+  /** What no face can draw is spelt out in square brackets, never left as a gap. */
+  private printable(typed: string, type: Type) {
+    if (ORDINARY.test(typed)) return typed;
+    const text = typed
+      .normalize('NFC')
+      .replace(/[\p{Cc}\p{Zl}\p{Zp}]/gu, ' ')
+      .replace(/[\p{Bidi_Control}\p{Variation_Selector}\u200B\uFEFF]/gu, '');
+    let spelt = '';
+    let open = false;
+    for (const letter of lettersOf(text)) {
+      const lacking = !this.faceFor(letter, type);
+      if (lacking !== open) spelt += lacking ? '[' : ']';
+      spelt += lacking ? anyAscii(letter) || '?' : letter;
+      open = lacking;
+      this.hasRespelt ||= lacking;
+    }
+    return open ? `${spelt}]` : spelt;
+  }
+
+  /** From left to right. */
+  private runsOf(line: string, type: Type): Run[] {
+    const [main, fallback] = facesOf(type);
+    if (ORDINARY.test(line)) return [{ text: line, face: main, backwards: false }];
+    const embedding = bidi.getEmbeddingLevels(line, 'ltr');
+    const order = bidi.getReorderedIndices(line, embedding);
+    const runs: (Run & { place: number; level: number })[] = [];
+    for (const { segment, index } of graphemes.segment(line)) {
+      const level = embedding.levels[index] ?? 0;
+      const backwards = level % 2 === 1;
+      const face = backwards ? fallback : (this.faceFor(segment, type) ?? main);
+      const text = (backwards && bidi.getMirroredCharacter(segment)) || segment;
+      const last = runs.at(-1);
+      if (last?.face === face && last.level === level) last.text += text;
+      else runs.push({ text, face, backwards, level, place: order.indexOf(index) });
+    }
+    return runs.sort((a, b) => a.place - b.place);
+  }
+
+  private faceFor(letter: string, type: Type) {
+    return facesOf(type).find(face =>
+      [...letter].every(part => this.font(face).hasGlyphForCodePoint(part.codePointAt(0) ?? 0)),
+    );
+  }
+
+  /** Also leaves the run's face and size selected. */
+  private widthOf(run: Run, { size }: Type) {
+    this.font(run.face);
+    return this.doc.font(run.face, size).widthOfString(run.text, optionsOf(run));
+  }
+
+  private font(face: Face) {
+    const known = this.fonts[face];
+    if (known) return known;
+    const font = create(fontFile(face)) as Font;
+    const layout = font.layout.bind(font);
+    // Manrope's ligatures would turn a typed "<3" into a heart and "->" into an arrow.
+    font.layout = (text, asked) =>
+      layout(text, { liga: false, calt: false }, undefined, undefined, asked ? 'rtl' : 'ltr');
+    // pdfkit takes an opened font, which its published types do not say.
+    this.doc.registerFont(face, font as never);
+    return (this.fonts[face] = font);
+  }
+}
+
+const facesOf = ({ bold }: Type) =>
+  bold ? (['bold', 'boldFallback'] as const) : (['medium', 'mediumFallback'] as const);
+
+const optionsOf = ({ backwards }: Run) => (backwards ? { features: RIGHT_TO_LEFT } : {});

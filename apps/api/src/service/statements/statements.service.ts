@@ -1,0 +1,127 @@
+import { formatIban, formatSortCode } from '@florin/banking';
+import type { Db, Row } from '@florin/database';
+import { formatAmount, formatMoney } from '@florin/money';
+import { err, ok } from 'neverthrow';
+import { inLondon } from '#lib/clock';
+import type { Context } from '#lib/context';
+import { STATUS_NAMES, issuerOf, kindOf } from '#lib/documents/wording';
+import { invalidField, refuse, type Outcome } from '#lib/refusal';
+import { inSnapshot } from '#lib/transaction';
+import type { Caller } from '#service/auth/sessions.service';
+import { findAccountsOf } from '#service/bank-accounts/bank-accounts.repository';
+import { findLatestCheck } from '#service/kyc/kyc.repository';
+import { findAccounts } from '#service/ledger/ledger.repository';
+import type { Statement, StatementLine } from './statement';
+import {
+  findLines,
+  findOpeningBalance,
+  findTotals,
+  type Period,
+  type StatementEntry,
+} from './statements.repository';
+
+const BATCH_SIZE = 200;
+const FULL_DATE = 'd MMMM yyyy';
+
+type BankAccount = Row<'bankAccounts'>;
+
+export async function describeStatement(
+  { db, clock, config }: Context,
+  caller: Caller,
+  { month, currency }: { month: string; currency?: BankAccount['currency'] },
+): Promise<Outcome<Statement>> {
+  const [start, now] = [inLondon(month), inLondon(clock.now())];
+  if (start > now) return invalidField('month', 'That month has not begun yet.');
+  const chosen = chooseAccount(await findAccountsOf(db, caller.id), currency);
+  if (chosen.isErr()) return err(chosen.error);
+  const account = chosen.value;
+  const wallets = await findAccounts(db, caller.id, 'wallet');
+  const wallet = wallets.find(({ asset }) => asset === account.currency);
+  if (!wallet) throw new Error(`A bank account has no ${account.currency} wallet`);
+
+  const end = start.plus({ months: 1 });
+  const period = { walletId: wallet.id, since: start.toJSDate(), before: end.toJSDate() };
+  const [opening, { count, moneyIn, moneyOut, fees }] = await inSnapshot(db, tx =>
+    Promise.all([findOpeningBalance(tx, period), findTotals(tx, period)]),
+  );
+  const closing = opening + moneyIn + moneyOut - fees;
+  const figure = (label: string, minor: bigint) => ({
+    label,
+    value: formatMoney(minor, account.currency),
+  });
+  const movements = [
+    figure('Money in', moneyIn),
+    figure('Money out', -moneyOut),
+    figure('Fees', fees),
+  ];
+  const lastDay =
+    end > now
+      ? now.toFormat(`${FULL_DATE}, HH:mm '(the month so far)'`)
+      : end.minus({ days: 1 }).toFormat(FULL_DATE);
+  const heading = start.toFormat('MMMM yyyy');
+  const check = await findLatestCheck(db, caller.id);
+
+  return ok({
+    filename: `florin-statement-${account.currency}-${month}.pdf`,
+    title: `${account.currency} statement, ${heading}`,
+    heading: `Statement for ${heading}`,
+    period: `${start.toFormat(FULL_DATE)} to ${lastDay}, London time`,
+    holder: { name: caller.legalName ?? '', address: check?.address ?? '' },
+    account: detailsOf(account),
+    summary: [
+      figure('Opening balance', opening),
+      ...(count > 0 ? movements : []),
+      figure('Closing balance', closing),
+    ],
+    lines: count > 0 ? linesOf(db, period, count) : undefined,
+    issuer: issuerOf(config),
+  });
+}
+
+function chooseAccount(open: BankAccount[], currency?: string): Outcome<BankAccount> {
+  const [account, another] = open.filter(each => !currency || each.currency === currency);
+  if (another) return invalidField('currency', 'You have two accounts. Choose GBP or EUR.');
+  return account
+    ? ok(account)
+    : refuse('not_found', `Open your ${currency ?? 'GBP or EUR'} account to get its statements.`);
+}
+
+const detailsOf = ({ currency, sortCode, accountNumber, iban }: BankAccount) =>
+  [
+    { label: 'Currency', value: currency },
+    { label: 'Sort code', value: formatSortCode(sortCode ?? '') },
+    { label: 'Account number', value: accountNumber ?? '' },
+    { label: 'IBAN', value: formatIban(iban) },
+  ].filter(({ value }) => value);
+
+/** A wallet's entries are only ever appended, so the first `count` are those that were totalled. */
+async function* linesOf(db: Db, period: Period, count: number) {
+  let last: StatementEntry | undefined;
+  for (let left = count; left > 0; left -= BATCH_SIZE) {
+    const entries = await findLines(db, period, Math.min(left, BATCH_SIZE), last);
+    last = entries.at(-1);
+    yield entries.flatMap(linesOfEntry);
+  }
+}
+
+/** A fee has a line of its own. */
+function linesOfEntry(entry: StatementEntry): StatementLine[] {
+  const { asset, change, fee, balanceAfter, counterparty, status } = entry;
+  const line = (description: string, detail: unknown[], amount: bigint, balance: bigint) => ({
+    date: inLondon(entry.createdAt).toFormat('d MMM'),
+    description,
+    detail: detail.filter(Boolean).join(' · '),
+    moneyOut: amount < 0n ? formatAmount(amount, asset) : '',
+    moneyIn: amount > 0n ? formatAmount(amount, asset) : '',
+    balance: formatAmount(balance, asset),
+  });
+  const kind = kindOf(entry);
+  const name = counterparty ?? kind;
+  const detail = [
+    counterparty && kind,
+    entry.reference,
+    status !== 'completed' && STATUS_NAMES[status],
+  ];
+  const main = line(name, detail, change + fee, balanceAfter + fee);
+  return fee > 0n ? [main, line('Fee', [name], -fee, balanceAfter)] : [main];
+}
