@@ -1,1 +1,3 @@
-export const ActivityScreen = () => null;
+import { ActivityLog } from '@/components/activity/activity-log.component';
+
+export const ActivityScreen = () => <ActivityLog />;
