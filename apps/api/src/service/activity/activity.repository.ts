@@ -27,7 +27,12 @@ export const customerEntries = (db: Db) =>
 
 export type Entry = Awaited<ReturnType<ReturnType<typeof customerEntries>['execute']>>[number];
 
-export function findEntries(db: Db, selection: Selection, count: number, after?: Position) {
+export function findEntries(
+  db: Db,
+  selection: Selection,
+  count: number,
+  after?: Readonly<Position>,
+) {
   const { userId, walletId, type, since, before, search } = selection;
   let query = customerEntries(db).where('userId', '=', userId);
   if (walletId) query = query.where('accountId', '=', walletId);

@@ -69,7 +69,7 @@ export function paymentPage(payment: Payment, issuer: Issuer, now: Date) {
       ? htmlEscape`<p class="amount">${amount}</p>`
       : htmlEscape`<p class="amount"><s>${amount}</s></p>`,
     '\n<dl>\n',
-    fact('From', shortName(senderName ?? '')),
+    fact('From', shortName(senderName)),
     fact('To', shortName(payeeName), payeeNote(payment)),
     fact(stands ? 'Paid' : 'Sent', showMoment(completedAt ?? createdAt)),
     failedAt ? fact('Returned', showMoment(failedAt)) : '',

@@ -1,4 +1,5 @@
 import type { Db, Row } from '@florin/database';
+import type { NotNull } from 'kysely';
 import { customerEntries, type Entry } from '#service/activity/activity.repository';
 import { HOUSE_ID } from '#service/ledger/accounts';
 
@@ -47,7 +48,8 @@ const transfers = (db: Db) =>
     .innerJoin('users as sender', 'sender.id', 'senderId')
     .leftJoin('receiptLinks', 'receiptLinks.transferId', 'transfers.id')
     .selectAll('transfers')
-    .select(['sender.legalName as senderName', 'sender.handle as senderHandle', 'sealedToken']);
+    .select(['sender.legalName as senderName', 'sender.handle as senderHandle', 'sealedToken'])
+    .$narrowType<{ senderName: NotNull }>();
 
 export const findPayment = (db: Db, id: string) =>
   transfers(db).where('transfers.id', '=', id).executeTakeFirstOrThrow();

@@ -10,6 +10,7 @@ import { inSnapshot } from '#lib/transaction';
 import type { Entry } from '#service/activity/activity.repository';
 import { toTransaction } from '#service/activity/activity.service';
 import type { Caller } from '#service/auth/sessions.service';
+import { shortName } from '#service/auth/users.service';
 import { timelineOf } from '#service/transfers/transfer-view';
 import { linkOf } from './links.service';
 import {
@@ -33,7 +34,7 @@ export const getReceipt = (
     if (!entry.transferId) return ok({ ...plain, ...(await ofPosting(tx, entry, plain)) });
     const payment = await findPayment(tx, entry.transferId);
     if (entry.type === 'p2p_out') return ok({ ...plain, ...(await ofSender(tx, payment)) });
-    if (entry.type === 'p2p_in') return ok({ ...plain, ...ofPayee(payment, plain) });
+    if (entry.type === 'p2p_in') return ok({ ...plain, ...ofPayee(payment) });
     return ok({ ...plain, ...(await ofRefund(tx, entry, payment)) });
   });
 
@@ -77,15 +78,17 @@ async function ofPosting(tx: Db, entry: Entry, plain: Receipt): Promise<Partial<
   const taken = legs.find(leg => leg.change > 0n);
   const given = legs.find(leg => leg.change < 0n && leg.asset !== taken?.asset);
   if (!entry.rate || !taken || !given) return { related };
-  const conversion = {
-    from: money(taken.asset, taken.change),
-    to: money(given.asset, given.change),
-    rate: entry.rate,
+  // The entry's own side is what the customer paid or got, without what the operator made up.
+  const sideOf = ({ asset, change }: typeof taken) =>
+    money(asset, asset === entry.asset ? entry.change + entry.fee : change);
+  const conversion = { from: sideOf(taken), to: sideOf(given), rate: entry.rate };
+  const [owner, other] = entry.change < 0n ? [plain.from, plain.to] : [plain.to, plain.from];
+  const walletOf = ({ asset }: typeof taken) => ({ ...owner, detail: `${asset} wallet` });
+  const ends: Partial<Record<Entry['type'], Partial<Receipt>>> = {
+    exchange: { from: walletOf(taken), to: walletOf(given) },
+    card_buy: { from: other, to: walletOf(given) },
   };
-  if (entry.type !== 'exchange') return { related, conversion };
-  const { name } = entry.change < 0n ? plain.from : plain.to;
-  const walletOf = ({ asset }: { asset: Asset }) => ({ name, detail: `${asset} wallet` });
-  return { related, conversion, from: walletOf(taken), to: walletOf(given) };
+  return { related, conversion, ...ends[entry.type] };
 }
 
 async function ofSender(tx: Db, payment: Payment): Promise<Partial<Receipt>> {
@@ -106,10 +109,10 @@ async function ofSender(tx: Db, payment: Payment): Promise<Partial<Receipt>> {
 }
 
 /** Nothing of what happened before the money arrived, such as a review. */
-function ofPayee(payment: Payment, plain: Receipt): Partial<Receipt> {
+function ofPayee(payment: Payment): Partial<Receipt> {
   const sender = { handle: payment.senderHandle };
   return {
-    from: { ...plain.from, detail: describeRecipient(sender) },
+    from: { name: shortName(payment.senderName), detail: describeRecipient(sender) },
     repeat: repeatOf(payment, sender),
   };
 }

@@ -19,6 +19,8 @@ interface Props {
   last: boolean;
 }
 
+const WITH_HANDLE = /^(.+) \((@\w+)\)$/;
+
 function dotOf(transaction: Transaction): DotState {
   if (isUnderWay(transaction)) return 'waiting';
   if (isVoid(transaction)) return 'failed';
@@ -32,6 +34,7 @@ export function ActivityRow({ transaction, when, first, last }: Props) {
   const kind = kindOf(transaction);
   const kindName = t(`kinds.${kind}`);
   const title = counterparty ?? kindName;
+  const [, name = title, handle] = (transaction.transferId && WITH_HANDLE.exec(title)) || [];
   const isPayment = kind === 'p2p_out' || kind === 'p2p_in';
   const what = [counterparty && !(isPayment && reference) && kindName, reference];
   const detail = [when, ...what].filter(Boolean).join(' · ');
@@ -52,7 +55,8 @@ export function ActivityRow({ transaction, when, first, last }: Props) {
         <View className="flex-row gap-3 py-3">
           <View className="flex-1 gap-0.5">
             <Text variant="strong" numberOfLines={1}>
-              {title}
+              {name}
+              {!!handle && <Text variant="small" tone="muted">{` ${handle}`}</Text>}
             </Text>
             <Text variant="small" tone="muted" numberOfLines={1}>
               {detail}
