@@ -125,7 +125,13 @@ export class Typesetter {
     const layout = font.layout.bind(font);
     // Manrope's ligatures would turn a typed "<3" into a heart and "->" into an arrow.
     font.layout = (text, asked) =>
-      layout(text, { liga: false, calt: false }, undefined, undefined, asked ? 'rtl' : 'ltr');
+      layout(
+        text,
+        { liga: false, calt: false, tnum: true },
+        undefined,
+        undefined,
+        asked ? 'rtl' : 'ltr',
+      );
     // pdfkit takes an opened font, which its published types do not say.
     this.doc.registerFont(face, font as never);
     return (this.fonts[face] = font);

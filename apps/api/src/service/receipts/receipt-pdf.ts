@@ -58,7 +58,7 @@ export function receiptPdf(receipt: Receipt, issuer: Issuer, url?: string) {
           { ...right, text: note ?? '', size: 9, color: 'muted' },
         ],
       ],
-      { padding: 7, ruled: true },
+      { padding: 5, ruled: true },
     );
   }
   writeTimeline(pdf, timeline, isProof);
@@ -93,20 +93,20 @@ function factsOf(receipt: Receipt): [label: string, value?: string | null, note?
 }
 
 function writeTimeline(pdf: Pdf, timeline: TimelineStep[], isProof: boolean) {
-  pdf.y += 18;
+  pdf.y += 14;
   pdf.row([{ text: 'Timeline', size: 12, bold: true }], { padding: 2 });
   for (const [index, { step, at }] of timeline.entries()) {
     const isLast = index === timeline.length - 1;
-    pdf.drawing(22, doc => {
-      if (!isLast) doc.rect(2.75, 11, 0.5, 22).fill(COLORS.rule);
-      doc.circle(3, 11, 3).fill(isLast && !isProof ? COLORS.negative : COLORS.accent);
+    pdf.drawing(18, doc => {
+      if (!isLast) doc.rect(2.75, 9, 0.5, 18).fill(COLORS.rule);
+      doc.circle(3, 9, 3).fill(isLast && !isProof ? COLORS.negative : COLORS.accent);
     });
     pdf.row(
       [
         { text: NAMES[step], x: 16, size: 10, bold: true },
         { text: showMoment(at), size: 10, color: 'muted', align: 'right' },
       ],
-      { padding: 4 },
+      { padding: 2 },
     );
   }
 }
