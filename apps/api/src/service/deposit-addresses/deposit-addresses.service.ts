@@ -2,7 +2,7 @@ import type { Chain, DepositAddress } from '@florin/contract';
 import type { CryptoAsset } from '@florin/money';
 import { fromThrowable, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { notFound, refuse, type Outcome } from '#lib/refusal';
+import { refuse, type Outcome } from '#lib/refusal';
 import { deriveKey } from '#lib/secrets';
 import { inTransaction, lockUsers } from '#lib/transaction';
 import { findAccounts } from '#service/ledger/ledger.repository';
@@ -32,8 +32,7 @@ export async function depositAddressFor(
   const chain = CHAIN_OF[asset];
   const place = { asset, chain, network: config.sandbox ? 'test' : 'main' } as const;
   const wallet = (await findAccounts(db, userId, 'wallet')).find(held => held.asset === asset);
-  if (!wallet) return notFound('wallet');
-  if (wallet.depositAddress) return ok({ ...place, address: wallet.depositAddress });
+  if (wallet?.depositAddress) return ok({ ...place, address: wallet.depositAddress });
 
   // Loaded on first use, which keeps the curve libraries out of the server's start-up.
   const { accountKeyFromSeed, deriveAddress } = await import('./derivation');

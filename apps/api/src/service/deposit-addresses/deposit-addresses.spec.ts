@@ -12,8 +12,8 @@ const api = useTestApi({ DEPOSIT_KEY_ADA: CARDANO_KEY, LOG_LEVEL: 'silent' });
 const addressOf = async (customer, asset) =>
   (await customer.get(`/deposit-addresses/${asset}`)).body;
 
-it('derives the first customer’s address from the operator’s key', async () => {
-  const ada = await api.customer({ balances: { ADA: '1' } });
+it('derives the first customer’s address, even before they have that wallet', async () => {
+  const ada = await api.customer();
   expect((await addressOf(ada, 'ADA')).address).toBe(
     'addr_test1vz7jfpye6l5074z2345dwersc0c798095n8r3y7rpfxk2hc3slpyh',
   );
