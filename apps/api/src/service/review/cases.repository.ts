@@ -13,13 +13,17 @@ export const checks = (db: Db) =>
 export const LAST_WORD = sql<ReviewMessage['from'] | null>`(
   select author from transfer_messages where transfer_id = transfers.id order by id desc limit 1)`;
 
+/** The sender knows a Florin payee by a shortened name. A reviewer needs all of it. */
+export const PAYEE_NAME = sql<string>`coalesce(
+  (select payee.legal_name from users as payee where payee.id = recipient_id), payee_name)`;
+
 export const transfers = (db: Db) =>
   db
     .selectFrom('transfers')
     .innerJoin('users', 'users.id', 'senderId')
     .selectAll('transfers')
     .select(['handle', 'legalName', 'country', 'users.createdAt as customerSince'])
-    .select(LAST_WORD.as('lastWord'))
+    .select([LAST_WORD.as('lastWord'), PAYEE_NAME.as('fullPayeeName')])
     .$narrowType<{
       legalName: string;
       reviewDueAt: Date;
@@ -69,7 +73,7 @@ export const findCounted = (
   db
     .selectFrom('transfers')
     .selectAll()
-    .select(sql<number>`count(*) over ()`.as('count'))
+    .select([PAYEE_NAME.as('fullPayeeName'), sql<number>`count(*) over ()`.as('count')])
     .where('senderId', '=', senderId)
     .where('createdAt', '>', after(createdAt, -DAY_MS))
     .where('createdAt', '<=', createdAt)

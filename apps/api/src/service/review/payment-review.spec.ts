@@ -74,6 +74,15 @@ describe('the payment queue', () => {
     expect(await idsIn(`q=${encodeURIComponent('€13,579.20')}`)).toEqual([]);
   });
 
+  it('gives a Florin payee their whole name, and finds them by it', async () => {
+    const payee = await api.customer({ legalName: 'Tomasz Wrona' });
+    const id = await (await wealthy()).pay('11000', {}, payee);
+    for (const q of ['wrona', payee.handle])
+      expect((await read(`queues/transfers?q=${q}`)).items).toMatchObject([
+        { id, payeeName: 'Tomasz Wrona' },
+      ]);
+  });
+
   it('brings forward those whose sender has answered or asks to cancel', async () => {
     const { sender, pay } = await wealthy();
     const [asked, unwanted] = [await pay('11000'), await pay('1')];

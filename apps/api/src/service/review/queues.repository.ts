@@ -1,8 +1,8 @@
 import type { TransferQueueQuery } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { FIAT_ASSETS, readTypedAmount } from '@florin/money';
-import { sql } from 'kysely';
-import { LAST_WORD, checks, transfers } from './cases.repository';
+import { sql, type RawBuilder } from 'kysely';
+import { LAST_WORD, PAYEE_NAME, checks, transfers } from './cases.repository';
 
 /** Where the page before ended: a time, then an id. */
 export type Place = readonly [Date, string];
@@ -27,20 +27,24 @@ const past = (columns: string, from?: Place) =>
   from ? sql<boolean>`(${sql.raw(columns)}) > (${from[0]}, ${from[1]})` : ALWAYS;
 
 /** Every word must be somewhere in these columns, in any order. */
-function holdsWords(columns: string, q: string) {
+function holdsWords(columns: RawBuilder<unknown>, q: string) {
   const wanted = q.toLowerCase();
-  const words = wanted.split(/[\s@]+/).filter(Boolean);
+  const words = wanted.split(/[\s@-]+/).filter(Boolean);
   // In the C locale `lower` knows only A to Z, so the search's own letters are folded by name.
   const letters = [...wanted]
     .filter(letter => letter.toUpperCase().length === letter.length)
     .join('');
-  const text = sql`translate(lower(concat_ws(' ', ${sql.raw(columns)})), ${letters.toUpperCase()}, ${letters})`;
+  const text = sql`translate(lower(concat_ws(' ', ${columns})), ${letters.toUpperCase()}, ${letters})`;
   return sql<boolean>`0 < all (select strpos(${text}, word) from unnest(${words}::text[]) as word)`;
 }
 
 function transferMatches(q?: string) {
   if (!q) return ALWAYS;
-  const words = holdsWords('handle, legal_name, payee_name, payee_key, reference', q);
+  const account = sql`case when recipient_id is null then payee_key end`;
+  const words = holdsWords(
+    sql`handle, legal_name, ${PAYEE_NAME}, payee ->> 'handle', ${account}, reference`,
+    q,
+  );
   const amounts = FIAT_ASSETS.flatMap(asset =>
     readTypedAmount(q, { asset, locale: 'en-GB' }).match(
       amount => [sql`(asset = ${asset} and amount = ${amount})`],
@@ -58,7 +62,7 @@ export const findWaitingChecks = (db: Db, { reviewerId, q, from, count }: Wanted
     .where(waitingCheck(reviewerId))
     .where(
       q
-        ? sql<boolean>`(${holdsWords('handle, email, kyc_checks.legal_name', q)} or ${isId('kycChecks.id', q)})`
+        ? sql<boolean>`(${holdsWords(sql`handle, email, kyc_checks.legal_name`, q)} or ${isId('kycChecks.id', q)})`
         : ALWAYS,
     )
     .where(past('submitted_at, kyc_checks.id', from))
@@ -96,7 +100,7 @@ export const findWaitingSenders = (db: Db, { reviewerId, q, from, count }: Wante
     ])
     .$narrowType<{ legalName: string; dueAt: Date }>()
     .where(waitingTransfer(reviewerId))
-    .where(q ? holdsWords('handle, legal_name', q) : ALWAYS)
+    .where(q ? holdsWords(sql`handle, legal_name`, q) : ALWAYS)
     .groupBy('users.id')
     .having(past('min(review_due_at), users.id', from))
     .orderBy('dueAt')

@@ -22,9 +22,9 @@ export const summariseCheck = (check: CheckRow, now: Date): QueuedCheck => ({
   screened: check.screeningMatch !== null,
 });
 
-export const summarisePayment = (payment: Row<'transfers'>) => ({
+export const summarisePayment = (payment: Row<'transfers'> & { fullPayeeName: string }) => ({
   id: payment.id,
-  payeeName: payment.payeeName,
+  payeeName: payment.fullPayeeName,
   amount: toDecimal(payment.amount, payment.asset),
   currency: payment.asset,
   gbpValue: toDecimal(payment.gbpValue, 'GBP'),

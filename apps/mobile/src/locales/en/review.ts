@@ -1,6 +1,8 @@
 export const review = {
   title: 'Review',
   search: 'Search name, amount or reference',
+  searchPayments: 'Name, amount or reference',
+  searchPeople: 'Name or handle',
   queue: 'Queue',
   counted: '{{label}} {{total}}',
   views: { transfers: 'Payments', kyc: 'Identity', replied: 'Replied', senders: 'By sender' },

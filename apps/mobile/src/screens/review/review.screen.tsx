@@ -34,7 +34,7 @@ export function ReviewScreen() {
       <TextField
         hideLabel
         label={t('search')}
-        placeholder={t('search')}
+        placeholder={t(view === 'kyc' || view === 'senders' ? 'searchPeople' : 'searchPayments')}
         leading={<Icon icon={Search} tone="muted" />}
         inputMode="search"
         autoCapitalize="none"

@@ -32,7 +32,8 @@ export function TransferScreen({ route }: ScreenProps<'ReviewTransfer'>) {
   const { data } = query;
   const title = data && (
     <>
-      {t('transfer.to', { amount: showMoney(data.amount, data.currency) })}{' '}
+      {t('transfer.to', { amount: showMoney(data.amount, data.currency) })}
+      {'\n'}
       <Text variant="title" tone="link">
         {data.payeeName}
       </Text>
