@@ -37,7 +37,7 @@ async function draft(
   const order = await readOrder(context, caller, { to, amount, currency, reference });
   if (order.isErr()) return err(order.error);
   const [plan] = (await planOrders(context, db, [order.value])) as [Outcome<Plan>];
-  const payee = order.value.to;
+  const payee = order.value.instruction.to;
 
   return (await countIfNobody(context, caller.id, plan)).map(({ terms }) => ({
     id: newId(),
