@@ -49,7 +49,11 @@ export function AmountStep({ draft, onChoosePayee, onNext }: Props) {
               trigger={open => (
                 <Chip
                   icon={ChevronDown}
-                  label={balance === undefined ? currency : showMoney(balance, currency)}
+                  label={
+                    balance === undefined
+                      ? currency
+                      : t('amount.balance', { balance: showMoney(balance, currency) })
+                  }
                   onPress={open}
                 />
               )}

@@ -34,10 +34,14 @@ export function TermsStrip({ preview }: { preview: Preview }) {
   const rate = rateOf(preview);
   return (
     <View className="min-h-12 w-full justify-center gap-1">
-      <View aria-live="polite" aria-busy={!isSettled} className="flex-row justify-around gap-2">
+      <View
+        aria-live="polite"
+        aria-busy={!isSettled}
+        className="flex-row flex-wrap justify-around gap-x-4"
+      >
         {terms &&
           figuresOf(terms).map(({ label, value }) => (
-            <View key={label} className="shrink items-center">
+            <View key={label} className="items-center">
               <Text variant="label">{label}</Text>
               <Text tabular variant="smallStrong" tone={isSettled ? 'ink' : 'muted'}>
                 {value}

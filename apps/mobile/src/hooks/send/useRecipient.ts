@@ -60,7 +60,11 @@ export function useRecipient(onConfirmed: (payee: PayeeCheck, wish: Wish) => voi
     checking: check.isPending,
     error: (reading ? undefined : problem) ?? check.error?.message,
     nameError: reading && problem,
-    setText: (text: string) => edit({ text, name: text.trim() ? entry.name : undefined }),
+    setText(text: string) {
+      // A typed name outlasts a corrected digit, but not a new payee.
+      const isNew = !text.trim() || entry.wish || read({ text }).found.unwrapOr(null)?.to.name;
+      edit({ text, name: isNew ? undefined : entry.name });
+    },
     setName: (name: string) => edit({ ...entry, name, submitted: false }),
     /** Text that arrived whole, from the clipboard. */
     paste: (text: string) => edit({ text, submitted: readRecipient(text).isErr() }),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '@/api/refusal';
 import { useMoneyCall } from '@/hooks/useMoneyCall';
+import { useSteadied } from '@/hooks/useSteadied';
 import { showMoney } from '@/locales/numbers';
 import type { Draft } from './useDraft';
 import { usePreview } from './usePreview';
@@ -19,6 +20,8 @@ function railOf({ result, to: { iban } }: PayeeCheck, currency: string): Rail {
 export function useSend(draft: Draft, payee: PayeeCheck) {
   const { t } = useTranslation('send');
   const preview = usePreview(draft.request);
+  // Confirm appears where Continue was, and a face would approve it at a glance.
+  const steadied = useSteadied();
   const [refreshed, setRefreshed] = useState(false);
   const call = useMoneyCall(transfersApi.send, {
     onRefused({ code }) {
@@ -60,7 +63,7 @@ export function useSend(draft: Draft, payee: PayeeCheck) {
     refreshed,
     referenceLimit: RAIL_LIMITS[rail].referenceLength,
     referenceError: reference.isErr() ? reference.error.message : undefined,
-    canConfirm: terms !== undefined,
+    canConfirm: steadied && terms !== undefined,
     confirm,
   };
 }

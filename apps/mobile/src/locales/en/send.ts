@@ -1,6 +1,7 @@
 export const send = {
   amount: {
     from: 'Pay from',
+    balance: 'Balance {{balance}}',
     to: 'Send to',
     arrivesIn: 'They get {{currency}}',
     everything: 'Send everything',
