@@ -1,0 +1,35 @@
+import type { DestinationStream } from 'pino';
+import { beforeAll } from 'vitest';
+import type { Env } from '#lib/config';
+import { succeed, type Customer } from '#testing/client';
+import { useTestApi, type TestApi } from '#testing/test-api';
+import { watchChanges } from './calls';
+
+export interface World {
+  api: TestApi;
+  /** Whose records the example calls are about. */
+  owner: Customer;
+  payee: Customer;
+  reviewer: Customer;
+}
+
+const PLENTY = { GBP: '1000000', EUR: '1000000', ETH: '1000' };
+
+export async function fundedCustomer(api: TestApi, wish = {}) {
+  const customer = await api.customer({ balances: PLENTY, ...wish });
+  await succeed(customer.post('/bank-accounts', { currency: 'GBP' }));
+  return customer;
+}
+
+/** An API with the demo's catalogue and history, and three people of its own. */
+export function useWorld(env?: Env, logTo?: DestinationStream) {
+  const api = useTestApi({ DEMO_DATA: 'true', ...env }, logTo);
+  const world = { api } as World;
+  beforeAll(async () => {
+    world.owner = await fundedCustomer(api, { legalName: 'Ottoline Ownerton' });
+    world.payee = await api.customer();
+    world.reviewer = await api.reviewer();
+    await watchChanges(api);
+  });
+  return world;
+}
