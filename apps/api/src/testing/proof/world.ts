@@ -1,6 +1,7 @@
 import type { DestinationStream } from 'pino';
 import { beforeAll } from 'vitest';
 import type { Env } from '#lib/config';
+import { watchers } from '#service/notifications/watchers';
 import { succeed, type Customer } from '#testing/client';
 import { useTestApi, type TestApi } from '#testing/test-api';
 import { watchChanges } from './calls';
@@ -30,6 +31,8 @@ export function useWorld(env?: Env, logTo?: DestinationStream) {
     world.payee = await api.customer();
     world.reviewer = await api.reviewer();
     await watchChanges(api);
+    // Otherwise a call that waits for news would take its full 20 seconds.
+    watchers(api.context).close();
   });
   return world;
 }
