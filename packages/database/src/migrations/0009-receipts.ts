@@ -1,7 +1,7 @@
-// Both indexes are partial, so that a payment between two customers enters neither.
+// The index of fees is partial, so that a payment between two customers does not enter it.
 export default `
-create index entries_by_rare_type on entries (user_id, type, created_at, seq)
-  where type not in ('p2p_out', 'p2p_in');
+drop index if exists entries_by_user;
+create index entries_by_user on entries (user_id, type, created_at, seq) where user_id is not null;
 create index entries_with_fee on entries (user_id, created_at, seq) where fee > 0;
 
 create table receipt_links (

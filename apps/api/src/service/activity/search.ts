@@ -4,8 +4,8 @@ import anyAscii from 'any-ascii';
 export interface Search {
   /** Regular expressions, each of which the name or the reference must match. */
   words: string[];
-  /** What the whole text is worth, in each asset in which it reads as an amount. */
-  amounts: { asset: Asset; minor: bigint }[];
+  /** Each amount that the whole text reads as, with the assets in which it does. */
+  amounts: Map<bigint, Asset[]>;
 }
 
 /** Latin-1 to Latin Extended-B, and the block that Vietnamese uses. */
@@ -42,12 +42,13 @@ export function readSearch(typed = ''): Search | undefined {
     .trim();
   if (!text) return undefined;
   const unsigned = text.replace(/^[-−–]/, '');
+  const amounts = new Map<bigint, Asset[]>();
+  for (const asset of ASSETS) {
+    const minor = readTypedAmount(unsigned, { asset }).unwrapOr(undefined);
+    if (minor) amounts.set(minor, [...(amounts.get(minor) ?? []), asset]);
+  }
   return {
     words: [...new Set(text.split(/\s+/))].map(word => [...word].map(patternOf).join('')),
-    amounts: ASSETS.flatMap(asset =>
-      readTypedAmount(unsigned, { asset })
-        .map(minor => [{ asset, minor }])
-        .unwrapOr([]),
-    ),
+    amounts,
   };
 }

@@ -1,3 +1,4 @@
+import { TRANSACTION_TYPES } from '@florin/contract';
 import type { Db, Row } from '@florin/database';
 import type { NotNull } from 'kysely';
 import { customerEntries, type Entry } from '#service/activity/activity.repository';
@@ -10,6 +11,7 @@ export const findOwnEntry = (db: Db, userId: string, id: string) =>
 export const findSiblings = (db: Db, { id, userId, postingId, createdAt }: Entry) =>
   customerEntries(db)
     .where('userId', '=', userId)
+    .where('type', 'in', TRANSACTION_TYPES)
     .where('createdAt', '=', createdAt)
     .where('postingId', '=', postingId)
     .where('id', '<>', id)

@@ -50,16 +50,18 @@ export function ActivityLog({ asset }: { asset?: Asset }) {
       scroll={false}
       title={asset ? t('walletTitle', { asset }) : t('title')}
       actions={
-        <Button
-          compact
-          variant="link"
-          className="px-3"
-          icon={Download}
-          label={t('export')}
-          busy={saving.isPending}
-          disabled={!online || !log.data?.items.length}
-          onPress={saving.mutate}
-        />
+        <View>
+          <Button
+            compact
+            variant="link"
+            className="px-3"
+            icon={Download}
+            label={t('export')}
+            busy={saving.isPending}
+            disabled={!online || !log.data?.items.length}
+            onPress={saving.mutate}
+          />
+        </View>
       }
     >
       <ActivityFilters activity={activity} withWallets={!asset} />

@@ -62,14 +62,8 @@ export function ActivityRow({ transaction, when, first, last }: Props) {
               {detail}
             </Text>
           </View>
-          <View className="max-w-[60%] items-end gap-0.5">
-            <MoneyText
-              signed
-              amount={amount}
-              asset={asset}
-              tone={state ? 'muted' : undefined}
-              className="max-w-full text-right"
-            />
+          <View className="items-end gap-0.5">
+            <MoneyText signed amount={amount} asset={asset} tone={state ? 'muted' : undefined} />
             {state ? (
               <Badge label={state} tone={STATUS_TONES[status]} />
             ) : (

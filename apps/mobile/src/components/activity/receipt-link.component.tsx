@@ -75,7 +75,12 @@ export function ReceiptLink({ receipt }: { receipt: Receipt }) {
 
   return (
     <>
-      <QuickAction label={t('open')} icon={ShieldCheck} disabled={!online} onPress={show} />
+      <QuickAction
+        label={t(receipt.status === 'completed' ? 'open' : 'manage')}
+        icon={ShieldCheck}
+        disabled={!online}
+        onPress={show}
+      />
       <Sheet open={open} title={t('title')} onClose={() => setOpen(false)} footer={footer}>
         <View className="gap-3">
           <Text variant={url ? 'small' : 'body'} tone="muted">

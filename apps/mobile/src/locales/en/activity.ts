@@ -26,7 +26,7 @@ export const activity = {
     allTypes: 'All types',
     wallet: 'Wallet',
     allWallets: 'All wallets',
-    clear: 'Clear filters',
+    clear: 'Clear',
   },
   dates: {
     label: 'Dates',
@@ -100,6 +100,7 @@ export const activity = {
   },
   link: {
     open: 'Prove it',
+    manage: 'Your link',
     title: 'A receipt anyone can check',
     explain:
       'Screenshots can be forged. This link opens on Florin’s own record: the live status, the amount, the date, shortened names and the last four digits of a bank account. Whoever has it can look, until you turn it off.',
