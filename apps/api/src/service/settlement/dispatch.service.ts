@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, after } from '#lib/clock';
+import { DAY_MS, SECOND_MS, after } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { inTransaction } from '#lib/transaction';
@@ -19,7 +19,7 @@ import {
 import { explainReturn } from './return-reasons';
 
 const BATCH_SIZE = 500;
-const RETRY_AFTER_MS = MINUTE_MS;
+const RETRY_AFTER_MS = 20 * SECOND_MS;
 const OVERDUE_AFTER_MS = 3 * DAY_MS;
 
 /** Sends the bank payments whose undo window has closed, and follows those already sent. */
