@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import type { Context } from '#lib/context';
+import { abandon, operationOf, type Operation } from '#lib/idempotency';
+import { newId } from '#lib/ids';
+import type { Outcome } from '#lib/refusal';
+import type { Dice } from './dice';
+import type { Market } from './market';
+import type { Person } from './person';
+
+/** What all groups share. */
+export interface World {
+  context: Context;
+  market: Market;
+  reviewerIds: string[];
+  /** Calls made to the services. */
+  operations: number;
+  /** How often each kind of thing has happened, to show what a run has covered. */
+  seen: Map<string, number>;
+}
+
+export type MoneyCall<T> = (operation: Operation) => PromiseLike<Outcome<T>>;
+
+export const note = ({ seen }: World, event: string) => seen.set(event, (seen.get(event) ?? 0) + 1);
+
+export const codeOf = (outcome: Outcome<unknown>) => (outcome.isOk() ? 'ok' : outcome.error.code);
+
+/**
+ * A few people who deal only with each other. Groups run at once, so their payments share batches
+ * and locks, yet what should happen in each follows from its own dice alone.
+ */
+export class Group {
+  /** Sends the latest success again, and checks that it gets the same answer. */
+  replay?: () => Promise<void>;
+
+  constructor(
+    readonly world: World,
+    readonly dice: Dice,
+    readonly people: Person[],
+  ) {}
+
+  count<T>(call: T) {
+    this.world.operations += 1;
+    return call;
+  }
+
+  /** Checks an outcome against the model, and gives the answer if it was a success. */
+  expect<T>(what: string, outcome: Outcome<T>, code: string) {
+    assert.equal(codeOf(outcome), code, `${what} gave ${codeOf(outcome)}, not ${code}`);
+    note(this.world, `${what}: ${code}`);
+    return outcome.unwrapOr(undefined);
+  }
+
+  /** Makes a money call as an unreliable network might. It must still happen exactly once. */
+  async deliver<T>({ user }: Person, call: MoneyCall<T>): Promise<Outcome<T>> {
+    const freshKey = () => operationOf(user.id, newId(), 'simulated', null);
+    const send = (operation: Operation) => this.count(call(operation));
+    const callOff = (operation: Operation) => this.count(abandon(this.world.context, operation));
+    const key = freshKey();
+    const manner = this.dice.weighted([
+      [45, 'plainly'],
+      [3, 'twice at once'],
+      [1, 'after abandoning'],
+      [1, 'racing abandon'],
+    ]);
+    note(this.world, `sent ${manner}`);
+
+    if (manner === 'after abandoning') {
+      await callOff(key);
+      this.expect('abandoned key', await send(key), 'operation_abandoned');
+      return send(freshKey());
+    }
+    if (manner === 'racing abandon') {
+      const [sent, { outcome }] = await Promise.all([send(key), callOff(key)]);
+      assert.equal(sent.isOk(), outcome === 'done', 'A call and its abandon disagree on who won');
+      // Either winner leaves the same balances, so the run stays true to its seed.
+      return sent.isOk() ? sent : call(freshKey());
+    }
+    const [first, second] = await Promise.all([send(key), manner === 'twice at once' && send(key)]);
+    const same = (again: Outcome<T>) =>
+      assert.deepEqual(again, first, 'One key was given two different answers');
+    if (second) same(second);
+    if (first.isOk()) {
+      this.replay = async () => {
+        same(await send(key));
+        const other = { ...key, requestHash: 'another request' };
+        this.expect('reused key', await send(other), 'idempotency_key_reused');
+      };
+    }
+    return first;
+  }
+}
