@@ -9,7 +9,7 @@ import { resetWithSession } from './session.state';
 
 export type Plan = Pick<Circumstances, 'amount' | 'termMonths'>;
 export type AboutYou = Omit<Circumstances, keyof Plan>;
-export type Filters = Pick<
+type Filters = Pick<
   OfferQuery,
   'sort' | 'kind' | 'fixedMonths' | 'noFees' | 'noBonus' | 'meetsCriteria'
 >;

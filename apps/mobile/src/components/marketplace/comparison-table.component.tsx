@@ -1,10 +1,10 @@
 import type { MarketOffer } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, useWindowDimensions } from 'react-native';
 import { Avatar } from '@/components/shared/avatar.component';
-import { Text } from '@/components/shared/text.component';
+import { Text, type TextProps } from '@/components/shared/text.component';
 import { OUTCOME_LOOKS } from './criterion.component';
 import { commissionOf, figuresOf, leadOf, termsOf, verdictOf, type Fact } from './offer-words';
 
@@ -20,6 +20,28 @@ function Row({ label, cells }: { label?: string; cells: ReactNode[] }) {
           </View>
         ))}
       </View>
+    </View>
+  );
+}
+
+const CHARACTER_WIDTH = 0.62;
+const SIZES = { heading: 20, smallStrong: 14 };
+
+/** Shrinks until its longest word fits the column, so that no amount breaks in two. */
+function Cell({
+  text,
+  variant = 'smallStrong',
+  ...props
+}: Pick<TextProps, 'tone' | 'accessibilityHint'> & { text: string; variant?: keyof typeof SIZES }) {
+  const [width, setWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
+  const longest = Math.max(...text.split(' ').map(word => word.length));
+  const fontSize = Math.min(SIZES[variant], width / (longest * CHARACTER_WIDTH * fontScale));
+  return (
+    <View onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || Infinity)}>
+      <Text tabular variant={variant} style={{ fontSize }} {...props}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -40,16 +62,12 @@ function FactRows({
       label={label}
       cells={columns.map(({ title, facts }) => {
         const value = facts.find(fact => fact.label === label)?.value;
-        const shown = value ?? t('compare.absent');
         return (
-          <Text
-            tabular
-            variant="smallStrong"
+          <Cell
+            text={value ?? t('compare.absent')}
             tone={value ? 'ink' : 'muted'}
             accessibilityHint={title}
-          >
-            {shown}
-          </Text>
+          />
         );
       })}
     />
@@ -94,13 +112,11 @@ export function ComparisonTable({ offers }: { offers: MarketOffer[] }) {
           const best = lead && isBest(lead.worth);
           return (
             <>
-              <Text
-                tabular
-                variant={lead && lead.value.length <= 8 ? 'heading' : 'smallStrong'}
-                tone={best ? 'positive' : lead ? 'ink' : 'muted'}
-              >
-                {lead?.value ?? t('compare.notPriced')}
-              </Text>
+              {lead ? (
+                <Cell variant="heading" text={lead.value} tone={best ? 'positive' : 'ink'} />
+              ) : (
+                <Cell text={t('compare.notPriced')} tone="muted" />
+              )}
               {best && (
                 <Text variant="captionStrong" tone="positive">
                   {t('compare.best')}

@@ -19,7 +19,7 @@ export const showPounds = (amount: string | bigint) =>
   showMoney(amount, 'GBP').replace(/[.,]00(?!\d)/, '');
 
 /** Keeps the decimals that the rate is quoted with. */
-export const showRate = (rate: string) =>
+const showRate = (rate: string) =>
   `${showNumber(rate, { minimumFractionDigits: rate.split('.')[1]?.length ?? 0 })}%`;
 
 export const showTerm = (months: number) =>
@@ -52,7 +52,6 @@ export function headlineOf(offer: MarketOffer) {
 export function catchesOf(offer: MarketOffer) {
   const { bonusRate, bonusMonths, balanceCap, maxMonthlyDeposit, noticeDays, fixedMonths } = offer;
   const { laterRate, secondRate, monthlyFee, upfrontFee, category, kind, tiers } = offer;
-  const nextRate = secondRate ?? laterRate;
   return [
     bonusRate &&
       bonusMonths &&
@@ -64,7 +63,7 @@ export function catchesOf(offer: MarketOffer) {
       kind === 'fixed' &&
       fixedMonths &&
       t('catches.fixed', { term: showTerm(fixedMonths) }),
-    nextRate && t('catches.later', { rate: showRate(nextRate) }),
+    ...[secondRate, laterRate].map(rate => rate && t('catches.later', { rate: showRate(rate) })),
     monthlyFee && Number(monthlyFee) && t('catches.monthlyFee', { amount: showPounds(monthlyFee) }),
     upfrontFee && Number(upfrontFee) && t('catches.upfrontFee', { amount: showPounds(upfrontFee) }),
     tiers.length && t('catches.tiers'),

@@ -7,6 +7,8 @@ import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
 import { showPounds, showTerm } from './offer-words';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** "Save £8,000 for 2 years": what the figures on screen are for, and the way to change it. */
 export function PlanSentence({
   category,
@@ -19,7 +21,7 @@ export function PlanSentence({
   const { plan, balance } = useCircumstances(category);
   const accent = (words: string) => (
     <Text variant="heading" tone="link">
-      {words}
+      {words.replaceAll(' ', NO_BREAK_SPACE)}
     </Text>
   );
   return (

@@ -39,6 +39,7 @@ export async function importSheet(
   const known = await readCatalogue(context);
   const plan = await planSheet(sheet.value, known, today);
   if (dryRun || plan.preview.problemCount > 0) return ok({ ...plan.preview, saved: false });
+  if (plan.edits.length === 0) return ok({ ...plan.preview, saved: true });
 
   return changeCatalogue(context, async ({ catalogue, saveOffers }) => {
     // Planning is slow, so it holds the lock only if someone else got in first.

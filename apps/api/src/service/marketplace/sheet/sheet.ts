@@ -125,7 +125,7 @@ async function readRows(bytes: Buffer, header: Header): Promise<Outcome<SheetRow
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     return invalid(
-      `A quotation mark (") is opened and never closed, at or before line ${error.lines}.`,
+      `The row that reaches line ${error.lines} never ends. Look for a quotation mark (") that is not closed.`,
     );
   }
   return ok(rows);
