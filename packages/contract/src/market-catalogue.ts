@@ -10,6 +10,7 @@ import {
 } from './offer-fields';
 import { ById, Day, Id, Instant, Page, PageQuery, Words, nullable, oneOf } from './shapes';
 
+export const MAX_CELL_LENGTH = 1000;
 export const MAX_SHEET_ROWS = 20_000;
 export const MAX_SHEET_BYTES = 20 * 1024 * 1024;
 
@@ -38,7 +39,10 @@ const Field = oneOf(OFFER_FIELDS);
 export const OfferCells = Type.Unsafe<Partial<Record<OfferField, string>>>({
   ...Type.Object(
     Object.fromEntries(
-      OFFER_FIELDS.map(field => [field, Type.Optional(Type.String({ maxLength: 1000 }))]),
+      OFFER_FIELDS.map(field => [
+        field,
+        Type.Optional(Type.String({ maxLength: MAX_CELL_LENGTH })),
+      ]),
     ),
   ),
   description: 'An offer’s fields as text, each read like a cell of a sheet',

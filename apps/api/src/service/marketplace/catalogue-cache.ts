@@ -1,9 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import type { OfferCategory } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { perContext, type Context } from '#lib/context';
 import { currentRevision, findOffersChangedSince, findPartners } from './catalogue.repository';
 import { availabilityOf, toListing, type Listing, type Partner } from './listing';
 import { squash } from './sheet/cells';
+
+const OFFERS_BETWEEN_PAUSES = 500;
 
 /** The whole catalogue as it stood at one revision. It never changes once made. */
 export class Catalogue {
@@ -68,7 +71,8 @@ export class Catalogue {
   async caughtUp(db: Db, revision: number): Promise<Catalogue> {
     if (revision <= this.revision) return this;
     const offers = new Map(this.offers);
-    for (const offer of await findOffersChangedSince(db, this.revision)) {
+    for (const [index, offer] of (await findOffersChangedSince(db, this.revision)).entries()) {
+      if ((index + 1) % OFFERS_BETWEEN_PAUSES === 0) await setImmediate();
       offers.set(offer.id, toListing(offer));
     }
     // Read second, so that they include the partner of any offer committed meanwhile.

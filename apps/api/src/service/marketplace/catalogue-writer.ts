@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { insertAll, type Db, type Row } from '@florin/database';
 import type { Context } from '#lib/context';
 import { inTransaction } from '#lib/transaction';
@@ -54,6 +55,8 @@ export async function changeCatalogue<T>(
             })),
           );
           await tellSavers(context, tx, batch.flatMap(newsOf));
+          // The embedded database's queries never yield, which would starve timers and sockets.
+          await setImmediate();
         }
       },
     });

@@ -52,6 +52,7 @@ it.each([
   ['endsOn', '31/02/2027', /day first/],
   ['category', 'payday', /savings, loan/],
   ['title', 'Save \uFFFD300', /UTF-8/],
+  ['aer', '1'.repeat(15_000), /too long/],
   ['title', 'x'.repeat(121), /120 characters/],
 ])('refuses %s of %j', (field, text, message) => {
   expect(read(field, text)._unsafeUnwrapErr()).toMatch(message);

@@ -1,4 +1,10 @@
-import { MAX_OFFER_PENCE, schemaOfField, typeOfField, type OfferField } from '@florin/contract';
+import {
+  MAX_CELL_LENGTH,
+  MAX_OFFER_PENCE,
+  schemaOfField,
+  typeOfField,
+  type OfferField,
+} from '@florin/contract';
 import { readTypedAmount, toDecimal } from '@florin/money';
 import { rateText } from '@florin/offers';
 import { DateTime } from 'luxon';
@@ -28,6 +34,7 @@ export const tidyText = (text: string) =>
     .trim();
 
 export function readCell(field: OfferField, typed: string, style: CellStyle): Reading {
+  if (typed.length > MAX_CELL_LENGTH) return err('This is far too long for one cell.');
   const text = typed && tidyText(typed);
   if (text === '') return ok(undefined);
   if (text.includes('\uFFFD')) {
@@ -91,7 +98,7 @@ function readPounds(text: string, { decimalComma }: CellStyle): Reading {
 }
 
 function readRate(text: string, field: OfferField): Reading {
-  const figure = /^(\d*[.,]?\d+) ?%? ?(APRC?|AER|p\.?a\.?)?$/i.exec(text)?.[1];
+  const figure = /^(\d+|\d*[.,]\d+) ?%? ?(APRC?|AER|p\.?a\.?)?$/i.exec(text)?.[1];
   const rate = Number(figure?.replace(',', '.'));
   if (!(rate <= MAX_RATE)) return err('Give the rate in per cent, such as 6.9 or 6.9%.');
   const decimals = field === 'apr' ? 2 : 3;

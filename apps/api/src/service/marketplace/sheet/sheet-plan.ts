@@ -1,5 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import type { FieldProblem, ImportResult, OfferFields, SheetProblem } from '@florin/contract';
+import {
+  MAX_CELL_LENGTH,
+  type FieldProblem,
+  type ImportResult,
+  type OfferFields,
+  type SheetProblem,
+} from '@florin/contract';
 import type { Catalogue } from '#service/marketplace/catalogue-cache';
 import { editorOf, type Edit } from '#service/marketplace/offer-edit';
 import { tidyText } from './cells';
@@ -8,7 +14,6 @@ import type { Sheet } from './sheet';
 
 const MAX_LISTED = 500;
 const ROWS_BETWEEN_PAUSES = 200;
-const MAX_ECHOED = 1000;
 
 /** What a sheet would do to a catalogue. A preview and the import itself both rest on this. */
 export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: string) {
@@ -24,7 +29,7 @@ export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: strin
     const refuse = (found: (FieldProblem | { field: null; message: string })[]) => {
       problemCount += found.length;
       for (const { field, message } of found.slice(0, MAX_LISTED - problems.length)) {
-        const value = ((field ? cells[field] : stray) ?? '').slice(0, MAX_ECHOED);
+        const value = ((field ? cells[field] : stray) ?? '').slice(0, MAX_CELL_LENGTH);
         problems.push({ row, column: field, value, message });
       }
     };

@@ -9,7 +9,7 @@ import {
   type OfferField,
   type OfferFields,
 } from '@florin/contract';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, parse, type Info } from 'csv-parse';
 import { ok } from 'neverthrow';
 import { BYTE_ORDER_MARK, csvLines, unguardText } from '#lib/csv';
 import { refuse, type Outcome } from '#lib/refusal';
@@ -36,14 +36,18 @@ interface Header {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 8 * 1024;
+const MAX_ROW_BYTES = 64 * 1024;
+/** As many as a spreadsheet has. */
+const MAX_COLUMNS = 16_384;
 const ROWS_A_CHUNK = 200;
 const HEADER_WITHIN_ROWS = 50;
 const MAX_ROWS_WITH_EMPTY = 5 * MAX_SHEET_ROWS;
 const TOTALS_ROW = /^\s*(grand |sub-?)?totals?:?\s*$/i;
 
 const FIELD_BY_HEADING = new Map(OFFER_FIELDS.map(field => [squash(field), field]));
-const fieldOfHeading = (name: string) => FIELD_BY_HEADING.get(squash(name.replace(/\(.*\)/, '')));
+const fieldOfHeading = (name: string) =>
+  FIELD_BY_HEADING.get(squash(name.replace(/\([^()]*\)/, '')));
 
 const invalid = (detail: string) => refuse('invalid_file', detail);
 const filled = (cell: string | undefined) => Boolean(cell?.trim());
@@ -56,7 +60,11 @@ async function* chunksOf(bytes: Buffer) {
   }
 }
 
-const recordsOf = (bytes: Buffer, delimiter: string, to?: number): AsyncIterable<string[]> =>
+const recordsOf = (
+  bytes: Buffer,
+  delimiter: string,
+  to?: number,
+): AsyncIterable<{ record: string[]; info: Info }> =>
   Readable.from(chunksOf(bytes)).pipe(
     parse({
       delimiter,
@@ -66,21 +74,26 @@ const recordsOf = (bytes: Buffer, delimiter: string, to?: number): AsyncIterable
       ltrim: true,
       relax_quotes: true,
       relax_column_count: true,
-      max_record_size: CHUNK_BYTES,
+      max_record_size: MAX_ROW_BYTES,
+      ignore_last_delimiters: MAX_COLUMNS,
+      skip_empty_lines: true,
+      info: true,
       // A wrong delimiter can upset the quotes, which must not end the search for the header.
       skip_records_with_error: to !== undefined,
     }),
   );
+
+/** As a spreadsheet numbers it: a cell with line breaks is still one row. */
+const rowOf = (info: Info) => info.records + info.empty_lines;
 
 /** The header is the row, and the delimiter the one, that names the most of our columns. */
 async function findHeader(bytes: Buffer) {
   let best: Header | undefined;
   const known = (header?: Header) => header?.fields.filter(Boolean).length ?? 1;
   for (const delimiter of DELIMITERS) {
-    let row = 0;
-    const start = bytes.subarray(0, CHUNK_BYTES);
-    for await (const names of recordsOf(start, delimiter, HEADER_WITHIN_ROWS)) {
-      const header = { delimiter, row: (row += 1), names, fields: names.map(fieldOfHeading) };
+    const start = bytes.subarray(0, MAX_ROW_BYTES);
+    for await (const { record: names, info } of recordsOf(start, delimiter, HEADER_WITHIN_ROWS)) {
+      const header = { delimiter, row: rowOf(info), names, fields: names.map(fieldOfHeading) };
       if (known(header) > known(best)) best = header;
     }
   }
@@ -109,15 +122,14 @@ export async function readSheet(bytes: Buffer): Promise<Outcome<Sheet>> {
 
 async function readRows(bytes: Buffer, header: Header): Promise<Outcome<SheetRow[]>> {
   const rows: SheetRow[] = [];
-  let row = 0;
   try {
-    for await (const record of recordsOf(bytes, header.delimiter)) {
-      row += 1;
+    for await (const { record, info } of recordsOf(bytes, header.delimiter)) {
+      const row = rowOf(info);
       const cells = row > header.row ? cellsOf(record, header) : {};
       if (holdsOffer(cells)) {
         rows.push({ row, cells, stray: record.slice(header.names.length).find(filled) });
       }
-      if (rows.length > MAX_SHEET_ROWS || row > MAX_ROWS_WITH_EMPTY) {
+      if (rows.length > MAX_SHEET_ROWS || info.records > MAX_ROWS_WITH_EMPTY) {
         const detail = `A sheet holds at most ${MAX_SHEET_ROWS.toLocaleString('en-GB')} rows.`;
         return refuse('too_large', detail);
       }
