@@ -45,7 +45,6 @@ create table entries (
   transfer_id uuid
 );
 create index entries_by_account on entries (account_id, created_at, seq);
-create index entries_by_user on entries (user_id, created_at, seq) where user_id is not null;
 create trigger append_only before update or delete or truncate on entries
   for each statement execute function refuse_change();
 
