@@ -7,8 +7,7 @@ import { toRefusal, type Refusal } from '@/api/refusal';
 import { openReceiptOf } from '@/navigation/navigator';
 import { haptics } from '@/platform/haptics';
 import { withConfirmation } from '@/state/confirmation.state';
-
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS } from './useSteadied';
 
 interface Options<E extends Endpoint> {
   /** Opens the receipt, unless given. */

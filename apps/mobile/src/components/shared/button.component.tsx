@@ -36,7 +36,9 @@ export function Button({
   const look = LOOKS[variant];
   const tone = disabled ? 'muted' : look.tone;
   const box = disabled && look.box ? 'bg-chip' : look.box;
-  const size = compact ? `min-h-11 min-w-11 self-start ${look.box && 'px-4'}` : 'min-h-[52px] px-4';
+  const size = compact
+    ? `min-h-11 min-w-11 max-w-full self-start ${look.box && 'px-4'}`
+    : 'min-h-[52px] px-4';
   return (
     <Pressable
       role="button"

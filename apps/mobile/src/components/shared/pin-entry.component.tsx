@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
+import { useSteadied } from '@/hooks/useSteadied';
 import { useColors } from '@/theme/themed.component';
 import { Icon } from './icon.component';
 import { Keypad, UNSEEN_FIELD } from './keypad.component';
@@ -29,11 +30,12 @@ export function PinEntry({ onComplete, onBiometrics, error, busy }: Props) {
   const checking = useRef(false);
   const focus = () => field.current?.inputs[0]?.focus();
 
-  // A sheet takes the focus for itself as it opens, after `autoFocus` has acted.
+  // After `autoFocus` has acted, a sheet takes the focus as it opens, and so may a second tap.
+  const steadied = useSteadied();
   useEffect(() => {
     const frame = requestAnimationFrame(focus);
     return () => cancelAnimationFrame(frame);
-  }, []);
+  }, [steadied]);
 
   // The library would take letters, and keep one digit of a paste across several cells.
   async function type(text: string) {

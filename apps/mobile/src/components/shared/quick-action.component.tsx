@@ -31,7 +31,12 @@ export function QuickAction({ label, icon, onPress, primary, disabled }: Props) 
       >
         <Icon icon={icon} tone={isBlack ? 'ground' : 'ink'} />
       </View>
-      <Text variant="captionStrong" maxFontSizeMultiplier={1.3} className="text-center">
+      <Text
+        testID="quick-action-label"
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -13,7 +13,7 @@ export function Section({
 }) {
   return (
     <View className="pt-6">
-      <View className="min-h-11 flex-row items-center justify-between gap-3">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" aria-level={2} variant="heading" className="shrink">
           {title}
         </Text>

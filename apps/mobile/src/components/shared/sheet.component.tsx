@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSteadied } from '@/hooks/useSteadied';
 import { Overlay } from '@/platform/overlay';
 import { useSession } from '@/state/session.state';
 import { Themed } from '@/theme/themed.component';
@@ -21,6 +22,12 @@ interface Props {
 }
 
 const AT_THE_FOOT = { flex: 1, justifyContent: 'flex-end', alignItems: 'center' } as const;
+
+/** A prompt opens under the finger, where a second tap would type a digit or say yes. */
+const DoubleTapShield = () =>
+  useSteadied() ? null : (
+    <View className="absolute inset-0" onStartShouldSetResponder={() => true} />
+  );
 
 export function Sheet({ open, title, onClose, footer, overLock, topmost, children }: Props) {
   const { t } = useTranslation();
@@ -57,6 +64,7 @@ export function Sheet({ open, title, onClose, footer, overLock, topmost, childre
             </View>
           </KeyboardAvoidingView>
         </View>
+        {topmost && <DoubleTapShield />}
       </Themed>
     </Overlay>
   );
