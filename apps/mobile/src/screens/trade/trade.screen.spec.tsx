@@ -25,11 +25,11 @@ async function open(name: 'Exchange' | 'BuyWithCard' | 'Card', wish = {}) {
 const receipt = () => waitFor(() => expect(navigator.getCurrentRoute()?.name).toBe('Receipt'));
 const choose = async (name: RegExp) => fireEvent.press(await screen.findByRole('radio', { name }));
 
-const [wallClock, monotonicClock] = [Date.now, performance.now];
-afterEach(() => {
-  Date.now = wallClock;
-  performance.now = monotonicClock;
-});
+/** Never put back: the cache's throttle would wait for the clock to catch up, and Jest with it. */
+function jump(clock: { now(): number }, ms: number) {
+  const now = clock.now.bind(clock);
+  clock.now = () => now() + ms;
+}
 
 describe('Exchange', () => {
   it('offers the most that fits with the fee, and exchanges it', async () => {
@@ -50,10 +50,10 @@ describe('Exchange', () => {
     await type('Amount', '10');
     await tap('Get quote');
     await button('Confirm');
-    Date.now = () => wallClock() + 3_600_000;
+    jump(Date, 3_600_000);
     await see(/This rate holds for 2\d seconds/);
 
-    performance.now = () => monotonicClock.call(performance) + 31_000;
+    jump(performance, 31_000);
     await see(/That quote has expired/);
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
     await tap('Refresh quote');
