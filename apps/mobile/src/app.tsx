@@ -15,7 +15,7 @@ import { AccessStack } from '@/screens/access/access.stack';
 import { SignedInStack } from '@/screens/signed-in.stack';
 import { restoreSession, useSession } from '@/state/session.state';
 import { FONTS } from '@/theme/fonts';
-import { Themed } from '@/theme/themed.component';
+import { Themed, useSystemScheme } from '@/theme/themed.component';
 
 const FILL = { flex: 1 };
 
@@ -24,6 +24,7 @@ export function App() {
     [FONTS.medium]: Manrope_500Medium,
     [FONTS.bold]: Manrope_700Bold,
   });
+  const scheme = useSystemScheme();
   const restored = useSession(state => state.restored);
   const session = useSession(state => state.session);
   useEffect(() => {
@@ -36,7 +37,7 @@ export function App() {
     <GestureRoot style={FILL}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <Themed className="flex-1">
+        <Themed scheme={scheme} className="flex-1">
           <View className="flex-1 items-center bg-bar">
             <View role="main" className="w-full max-w-phone flex-1 overflow-hidden bg-ground">
               <SessionQueries key={session?.token} session={session}>

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import History from 'lucide-react-native/icons/list';
+import List from 'lucide-react-native/icons/list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gate } from '@/components/frame/gate.component';
@@ -26,7 +27,7 @@ const TABS = [
   {
     name: 'Activity',
     label: 'tabs.activity',
-    icon: History,
+    icon: List,
     screen: ActivityScreen,
     needs: { access: 'verified' },
   },
@@ -49,6 +50,10 @@ const TABS = [
 
 const toneOf = (focused: boolean) => (focused ? 'ink' : 'muted');
 
+/** On a first visit the tab bar answers at once, and the screen is built a frame later. */
+const AfterTheTap = ({ children }: { children: ReactNode }) =>
+  useDeferredValue(true, false) ? children : null;
+
 export function MainTabs() {
   const { t } = useTranslation();
   const colors = useColors();
@@ -68,10 +73,16 @@ export function MainTabs() {
       }}
     >
       {TABS.filter(({ needs }) => accessTo(needs) !== 'hidden').map(
-        ({ name, label, icon, screen: Content, needs }) => (
+        ({ name, label, icon, screen, needs }) => (
           <Tab.Screen
             key={name}
             name={name}
+            component={screen}
+            layout={({ children }) => (
+              <Gate needs={needs}>
+                {name === 'Wallets' ? children : <AfterTheTap>{children}</AfterTheTap>}
+              </Gate>
+            )}
             options={{
               tabBarAccessibilityLabel: t(label),
               tabBarIcon: ({ focused }) => <Icon icon={icon} size={22} tone={toneOf(focused)} />,
@@ -87,13 +98,7 @@ export function MainTabs() {
                 </Text>
               ),
             }}
-          >
-            {() => (
-              <Gate needs={needs}>
-                <Content />
-              </Gate>
-            )}
-          </Tab.Screen>
+          />
         ),
       )}
     </Tab.Navigator>

@@ -68,8 +68,10 @@ export function updateUser(changes: Partial<User>) {
   const before = currentSession();
   if (!before) return;
   const session = { ...before, user: { ...before.user, ...changes } };
+  const stored = JSON.stringify(session);
+  if (stored === JSON.stringify(before)) return;
   useSession.setState({ session });
-  void secrets.setItem(SESSION, JSON.stringify(session));
+  void secrets.setItem(SESSION, stored);
 }
 
 export const forgetRecoveryCode = () => useSession.setState({ recoveryCode: null });

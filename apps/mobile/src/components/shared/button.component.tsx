@@ -53,7 +53,11 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={18} tone={tone} />
       )}
-      <Text variant={compact ? 'smallStrong' : 'strong'} tone={tone} className="shrink text-center">
+      <Text
+        variant={compact ? 'smallStrong' : 'strong'}
+        tone={tone}
+        className={compact ? 'shrink' : 'shrink text-center'}
+      >
         {label}
       </Text>
     </Pressable>

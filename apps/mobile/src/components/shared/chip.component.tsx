@@ -32,13 +32,13 @@ export function Chip({
         haptics.tap();
         onPress();
       }}
-      className="min-h-11 min-w-11 justify-center active:opacity-70"
+      className="min-h-11 min-w-11 max-w-full justify-center active:opacity-70"
     >
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded px-3 ${selected && !disabled ? 'bg-ink' : 'bg-chip'}`}
       >
         {icon && <Icon icon={icon} size={16} tone={tone} />}
-        <Text variant="smallStrong" tone={tone}>
+        <Text variant="smallStrong" tone={tone} className="shrink">
           {label}
         </Text>
       </View>

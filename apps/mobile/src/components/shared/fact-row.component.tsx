@@ -10,32 +10,35 @@ interface Props {
   tone?: Tone;
 }
 
+/** The value drops to a line of its own rather than break in the middle of a figure. */
 export function FactRow({ label, value, note, tone }: Props) {
   return (
-    <View className="min-h-12 flex-row items-center gap-4 border-b border-rule py-3">
-      <Text variant="label" className="max-w-[50%]">
-        {label}
-      </Text>
-      <View className="flex-1 items-end">
-        {typeof value === 'object' ? (
-          value
-        ) : (
-          <Text
-            selectable
-            tabular
-            variant="smallStrong"
-            tone={tone}
-            className="max-w-full text-right"
-          >
-            {value}
-          </Text>
-        )}
-        {!!note && (
-          <Text variant="caption" tone="muted" className="text-right">
-            {note}
-          </Text>
-        )}
+    <View className="min-h-12 justify-center border-b border-rule py-3">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        <View className="shrink grow items-end">
+          {typeof value === 'object' ? (
+            value
+          ) : (
+            <Text
+              selectable
+              tabular
+              variant="smallStrong"
+              tone={tone}
+              className="max-w-full text-right"
+            >
+              {value}
+            </Text>
+          )}
+        </View>
       </View>
+      {!!note && (
+        <Text variant="caption" tone="muted" className="text-right">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }

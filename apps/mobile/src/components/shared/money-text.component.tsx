@@ -17,7 +17,13 @@ export function MoneyFigure({ children, ...text }: TextProps & { children: strin
     room / (children.length * CHARACTER_WIDTH),
   );
   return (
-    <Text variant="amount" tabular allowFontScaling={false} style={{ fontSize }} {...text}>
+    <Text
+      variant="amount"
+      tabular
+      allowFontScaling={false}
+      style={{ fontSize, letterSpacing: -fontSize / LARGEST }}
+      {...text}
+    >
       {children}
     </Text>
   );

@@ -32,6 +32,13 @@ export interface TextProps extends NativeProps {
   tabular?: boolean;
 }
 
+/** Large text grows less with the system's setting, as the system's own headings do. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  amount: 1.3,
+  title: 1.3,
+  heading: 1.5,
+};
+
 const TABULAR = { fontVariant: ['tabular-nums' as const] };
 
 /** All text. `className` is for layout: size and colour come from `variant` and `tone`. */
@@ -43,10 +50,9 @@ export function Text({
   style,
   ...text
 }: TextProps) {
-  const isLarge = variant === 'title' || variant === 'amount';
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? 1.3 : 2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       className={`${VARIANTS[variant]} ${TONES[tone ?? (variant === 'label' ? 'muted' : 'ink')]} ${className}`}
       style={[tabular && TABULAR, style]}
       {...text}

@@ -1,6 +1,9 @@
 import { Pressable, View } from 'react-native';
 import { haptics } from '@/platform/haptics';
+import { PALETTES } from '@/theme/palette';
 import { ListRow, type ListRowProps } from './list-row.component';
+
+const KNOB = { backgroundColor: PALETTES.light.ground };
 
 interface Props extends Pick<ListRowProps, 'subtitle' | 'icon' | 'disabled'> {
   label: string;
@@ -29,7 +32,7 @@ export function Toggle({ label, value, onChange, ...row }: Props) {
           <View
             className={`w-12 rounded-full p-[3px] ${value ? 'items-end bg-accent' : 'items-start bg-outline'}`}
           >
-            <View className="h-[22px] w-[22px] rounded-full bg-ground" />
+            <View className="h-[22px] w-[22px] rounded-full" style={KNOB} />
           </View>
         }
       />
