@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import type { Phone } from './phone';
 
-const ANY_PHOTO = fileURLToPath(new URL('../../apps/mobile/assets/icon.png', import.meta.url));
+export const ANY_PHOTO = fileURLToPath(
+  new URL('../../apps/mobile/assets/icon.png', import.meta.url),
+);
 
 export function newcomer() {
   const handle = `new_${randomUUID().slice(0, 8)}`;
