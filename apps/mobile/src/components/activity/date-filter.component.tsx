@@ -22,7 +22,7 @@ const asTyped = (day = '') => day.split('-').reverse().join('/');
 export function DateFilter({ range, onChange }: Props) {
   const { t } = useTranslation('activity');
   const [open, setOpen] = useState(false);
-  const [from, to] = [range.from, range.to].map(day => day && showDate(day));
+  const [from = '', to = ''] = [range.from, range.to].map(day => day && showDate(day));
   const usual = usualOf(range)?.name;
   const custom = from && to ? 'between' : from ? 'since' : 'until';
   const label = t(`dates.${usual === 'any' ? 'label' : (usual ?? custom)}`, { from, to });
