@@ -1,6 +1,5 @@
 // The index of fees is partial, so that a payment between two customers does not enter it.
 export default `
-drop index if exists entries_by_user;
 create index entries_by_user on entries (user_id, type, created_at, seq) where user_id is not null;
 create index entries_with_fee on entries (user_id, created_at, seq) where fee > 0;
 

@@ -6,6 +6,7 @@ import type { Issuer } from './wording';
 
 const A4 = { width: 595.28, height: 841.89 };
 const MARGIN = 48;
+const PAGES_REMEMBERED = 10;
 const LEADING = 1.4;
 const SMALL_PRINT = { size: 7.5, color: 'muted' } as const;
 const RESPELT =
@@ -105,6 +106,7 @@ export class Pdf {
   private startPage() {
     this.doc.addPage();
     this.pages += 1;
+    if (this.pages % PAGES_REMEMBERED === 0) this.typesetter.forgetShapes();
     this.y = MARGIN;
     const { smallPrint, warning = '' } = this.issuer;
     const footer = [`${this.title} · Page ${this.pages}`, `${smallPrint} ${warning}`].flatMap(

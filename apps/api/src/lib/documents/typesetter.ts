@@ -68,6 +68,14 @@ export class Typesetter {
     }
   }
 
+  /** pdfkit keeps the shape of every word that it has set, and offers no way to let them go. */
+  forgetShapes() {
+    const { _fontFamilies: open } = this.doc as unknown as {
+      _fontFamilies: Record<string, { layoutCache: object }>;
+    };
+    for (const font of Object.values(open)) font.layoutCache = Object.create(null) as object;
+  }
+
   /** What no face can draw is spelt out in square brackets, never left as a gap. */
   private printable(typed: string, type: Type) {
     if (ORDINARY.test(typed)) return typed;

@@ -2,7 +2,7 @@ import { formatIban, formatSortCode } from '@florin/banking';
 import type { Db, Row } from '@florin/database';
 import { formatAmount, formatMoney } from '@florin/money';
 import { err, ok } from 'neverthrow';
-import { inLondon } from '#lib/clock';
+import { HOUR_MS, inLondon } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { STATUS_NAMES, issuerOf, kindOf } from '#lib/documents/wording';
 import { invalidField, refuse, type Outcome } from '#lib/refusal';
@@ -11,6 +11,7 @@ import type { Caller } from '#service/auth/sessions.service';
 import { findAccountsOf } from '#service/bank-accounts/bank-accounts.repository';
 import { findLatestCheck } from '#service/kyc/kyc.repository';
 import { findAccounts } from '#service/ledger/ledger.repository';
+import { spendTry, type Throttle } from '#service/throttle/throttle.service';
 import type { Statement, StatementLine } from './statement';
 import {
   findLines,
@@ -21,6 +22,13 @@ import {
 } from './statements.repository';
 
 const BATCH_SIZE = 200;
+const LONG_FROM = 1000;
+const LONG_STATEMENTS: Throttle = {
+  name: 'statement',
+  tries: 60,
+  perMs: HOUR_MS,
+  what: 'long statements',
+};
 const FULL_DATE = 'd MMMM yyyy';
 
 type BankAccount = Row<'bankAccounts'>;
@@ -44,6 +52,8 @@ export async function describeStatement(
   const [opening, { count, moneyIn, moneyOut, fees }] = await inSnapshot(db, tx =>
     Promise.all([findOpeningBalance(tx, period), findTotals(tx, period)]),
   );
+  const allowed = count > LONG_FROM ? await spendTry(db, LONG_STATEMENTS, caller.id) : ok();
+  if (allowed.isErr()) return err(allowed.error);
   const closing = opening + moneyIn + moneyOut - fees;
   const figure = (label: string, minor: bigint) => ({
     label,

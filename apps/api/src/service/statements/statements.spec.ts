@@ -78,6 +78,18 @@ test('a long month runs over pages, each with its headings, and loses no line', 
   expect(pages.at(-1)).toContain('Closing balance £1,213.97');
 });
 
+test('long statements are limited by the hour, and short ones are not', async () => {
+  await postAt(api.context, ada.id, '2025-10-15T12:00:00Z', Array(1001).fill({ pence: 1n }));
+  await html('2025-10');
+  await api.context.db
+    .updateTable('throttles')
+    .set({ tries: 60 })
+    .where('key', '=', `statement:${ada.id}`)
+    .execute();
+  expect((await ada.get('/statements?month=2025-10')).body.code).toBe('rate_limited');
+  expect((await ada.get('/statements?month=2025-06')).status).toBe(200);
+});
+
 test('is offered as a file', async () => {
   const { headers } = await ada.get('/statements?month=2025-06');
   expect(headers.get('content-type')).toBe('application/pdf');
