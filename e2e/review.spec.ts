@@ -103,7 +103,7 @@ test('the desk marks the overdue and groups by sender, and a rejection refunds',
   const legalName = 'Maximiliana Featherstonehaugh-Cholmondeley';
   const [sender, other] = [
     await api.customer({ legalName, balances: { GBP: '5000000' } }),
-    await api.customer({ legalName: 'Owen Price', balances: { GBP: '900' } }),
+    await api.customer({ legalName: 'Owen Featherstonehaugh', balances: { GBP: '900' } }),
   ];
   const { id } = await pay(api, sender, other, '1234567.89');
   await api.call(sender, `POST /transfers/${id}/cancel-request`);
@@ -113,8 +113,9 @@ test('the desk marks the overdue and groups by sender, and a rejection refunds',
 
   await app.open(await api.customer({ role: 'reviewer' }));
   await app.tab('Review');
+  await app.field(SEARCH).fill('featherstonehaugh');
   await expect(app.button(/£1,234,567.89/)).toContainText('OverdueAsks to cancel');
-  await expect(app.button(/Viktor Blackthorn/)).toContainText('Sanctions match');
+  await expect(app.button(/Owen.*Viktor Blackthorn/)).toContainText('Sanctions match');
   await app.shot('review-queue');
   await app.expectAccessible();
 
