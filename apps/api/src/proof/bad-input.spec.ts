@@ -22,7 +22,7 @@ const world = useWorld();
 const RECORDED = {
   '/sandbox/direct-debits/:id/collections': ['notifications'],
   '/sandbox/card-spends': ['notifications'],
-  '/card-purchases': ['card_purchases'],
+  '/card-purchases': ['card_purchases', 'sandbox_card_charges'],
 };
 
 type Trial = [what: string, make: (example: Call) => Call];
