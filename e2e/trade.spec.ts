@@ -46,7 +46,7 @@ test('exchanges pounds for ADA, after refreshing an expired quote', async ({ api
   await app.button('Confirm').dblclick();
   await expect.poll(() => api.balance(ada, 'ADA')).toBe('31.25000000');
   expect(await api.balance(ada, 'GBP')).toBe('87.37');
-  await expect(app.button('Confirm')).toBeHidden();
+  await expect(app.button('Share PDF')).toBeVisible();
   await app.shot('exchange-receipt');
 });
 
@@ -80,7 +80,7 @@ test('buys gold with a second card after the first is declined', async ({ api, a
   await app.see('£82.00');
   await app.tap('Confirm');
   await expect.poll(() => api.balance(ada, 'PMGT')).toBe('0.02500000');
-  await expect(app.button('Confirm')).toBeHidden();
+  await expect(app.button('Share PDF')).toBeVisible();
   await app.shot('buy-receipt');
 });
 
@@ -120,6 +120,6 @@ test('spends FLN with the card, but not while it is frozen', async ({ api, app }
   await expect(freeze).not.toBeChecked();
   await pay();
   await expect.poll(() => api.balance(ada, 'FLN')).toBe('29.80000000');
-  await expect(app.button('Pay by card')).toBeHidden();
+  await expect(app.button('Share PDF')).toBeVisible();
   await app.shot('card-receipt');
 });
