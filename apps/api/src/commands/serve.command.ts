@@ -19,12 +19,23 @@ export const serveCommand = (webBuild: URL) =>
         throw new Error('The app is not built. Run npm start, or add --api-only.');
       console.log('Starting Florin…');
       const { context, stop } = await start(process.env, { webRoot });
-      closeWithGrace({ delay: GRACE_MS, logger: false }, async ({ err }) => {
+      const { close } = closeWithGrace({ delay: GRACE_MS, logger: false }, async ({ err }) => {
         if (err) context.log.fatal({ err }, 'Stopping after an unexpected error');
         await stop();
       });
+      if (process.env.npm_lifecycle_event) whenOrphaned(close);
       console.log(welcome(context.config, !apiOnly).join('\n'));
     });
+
+/** npm passes a signal only to the shell that it started, which dies without passing it on. */
+function whenOrphaned(close: () => void) {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    close();
+  }, 100).unref();
+}
 
 function welcome({ mode, publicUrl, sandbox, env }: Config, hasApp: boolean) {
   const lines = ['', `Florin is running in ${mode} mode.`, ''];

@@ -49,9 +49,7 @@ export async function findCallers(
 }
 
 const lookUp = perContext(({ db }) =>
-  batcher({ maxSize: 500, concurrency: 2 }, (tokenHashes: string[]) =>
-    findCallers(db, tokenHashes),
-  ),
+  batcher({ maxSize: 500 }, (tokenHashes: string[]) => findCallers(db, tokenHashes)),
 );
 
 /** Always asks the database, so that a sign-out or lock holds at once in every process. */
