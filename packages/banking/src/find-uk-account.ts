@@ -2,8 +2,8 @@ import { ok } from 'neverthrow';
 import { BAD_ACCOUNT_NUMBER, BAD_SORT_CODE, type UkAccount } from './bank-details';
 import { distinct, problem, type Checked } from './text';
 
-/** A long number stands alone; short groups of digits that follow each other make one number. */
-const FIGURE = /\d{6,}|\d{1,5}(?:(?: ?- ?|[ ./])\d{1,5}(?!\d))*/g;
+/** A long number or a dashed sort code stands alone; other short groups in a row make one number. */
+const FIGURE = /\d{6,}|\d\d-\d\d-\d\d(?![-./]?\d)|\d{1,5}(?:(?: ?- ?|[ ./])\d{1,5}(?!\d))*/g;
 const DATE = /^(\d\d([-./])\d\d\2\d{4}|\d{4}([-./])\d\d\3\d\d)$/;
 
 const SORT_LABEL = /\b(so?rt[ -]?(co?de?)?|s[ ./]?c(ode)?)\W*(is\W*)?$/i;

@@ -29,6 +29,7 @@ describe('reading a recipient', () => {
     'acc no66374958 sort089999',
     'my sort code is 08 - 99 - 99 and my account number is 66374958',
     '08999966374958',
+    'Account 66374958, sort code 08-99-99 2 weeks rent',
     '08 99 99 6637 4958',
     '6637 4958 08-99-99',
     '66374958 089999',
@@ -44,6 +45,7 @@ describe('reading a recipient', () => {
   it.each([
     [' @Flat_Two\u200B', 'flat_two'],
     ['flat_two.', 'flat_two'],
+    ['user: flat_two', 'flat_two'],
     ['Handle: Flat_Two', 'flat_two'],
     ['My Florin handle is flat_two!', 'flat_two'],
     ['Pay me on Florin (@flat_two), or write to sam@example.com', 'flat_two'],

@@ -9,7 +9,8 @@ import { distinct, plainText, problem, unwrap, withoutInvisibles, type Checked }
 
 const MAX_LENGTH = 4000;
 const MENTION = /(?<![\p{L}\d_./])@(\S+)/gu;
-const LABELLED_HANDLE = /\b(?:handle|user ?name|florin(?: id)?)(?: is | ?[:=-] ?| (?=\S+$))(\S+)/iu;
+const LABELLED_HANDLE =
+  /\b(?:handle|user(?: ?name)?|florin(?: id)?)(?: is | ?[:=-] ?| (?=\S+$))(\S+)/iu;
 /** Words that fit a handle but are bank details, or the start of them, unless they follow an @. */
 const BANK_LIKE = /^(\d{6,8}|\d{14}|(iban)?[a-z]{2}\d\d[a-z]{0,4}\d{9,})$/i;
 

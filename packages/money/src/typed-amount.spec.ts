@@ -24,6 +24,9 @@ describe('readTypedAmount', () => {
     ['12.', 1200n],
     [' \u200E£ 7\n', 700n],
     ['+£40.00', 4000n],
+    ['￡４５', 4500n],
+    ['GBP £10', 1000n],
+    ['1\u2E41250.50', 125050n],
   ])('reads %j', (text, minor) => expect(read(text)._unsafeUnwrap()).toBe(minor));
 
   it.each([
@@ -41,6 +44,8 @@ describe('readTypedAmount', () => {
     ['12 50', 'not_a_number'],
     ['0,250.00', 'not_a_number'],
     ['1,234,56', 'not_a_number'],
+    ['1.250,', 'not_a_number'],
+    ['GBP €10', 'other_currency'],
     ['5²', 'not_a_number'],
     ['-5', 'not_positive'],
     ['£-5', 'not_positive'],
@@ -54,6 +59,15 @@ describe('readTypedAmount', () => {
     expect(read('0,250', 'BTC')._unsafeUnwrap()).toBe(25000000n);
   });
 
+  it.each([
+    ['AU$10', 'AUD', 1000n],
+    ['SG$ 10', 'SGD', 1000n],
+    ['$10 USD', 'USD', 1000n],
+    ['₿0.5', 'BTC', 50000000n],
+  ])('reads %j in %s', (text, asset, minor) =>
+    expect(read(text, asset)._unsafeUnwrap()).toBe(minor),
+  );
+
   it('names both readings of an ambiguous amount', () => {
     expect(read('1,250', 'BTC')._unsafeUnwrapErr()).toEqual({
       reason: 'ambiguous',
@@ -63,7 +77,7 @@ describe('readTypedAmount', () => {
 
   it('reads back whatever the app shows, in any locale', () => {
     const locales =
-      'en-GB de-DE de-CH de-AT fr-FR fr-CH es-ES pt-PT hi-IN ar-EG fa-IR he-IL ru-RU ja-JP bn-BD';
+      'en-GB de-DE de-CH de-AT fr-FR fr-CH es-ES pt-PT pt-CV hi-IN ar-EG fa-IR he-IL ru-RU ja-JP bn-BD';
     const amounts = fc.oneof(
       fc.bigInt(1n, 10n ** 16n),
       fc.bigInt(1n, 10n ** 7n).map(round => round * 100_000n),

@@ -1,4 +1,4 @@
-import { err, ok, type Result } from 'neverthrow';
+import { Result, err, ok } from 'neverthrow';
 import { NOT_A_NUMBER, NOT_POSITIVE, parseAmount, type AmountProblem } from './amount';
 import { FIAT_SYMBOLS, decimalsOf, isAsset, isFiat, type Asset } from './assets';
 import { toLatinDigits } from './digits';
@@ -7,7 +7,13 @@ import { separatorsOf } from './separators';
 const MAX_LENGTH = 100;
 const ARABIC_POINT = '\u066B';
 const POINTS = `.,${ARABIC_POINT}`;
-const LABELLED = /^([\p{L}\p{Sc}]*) ?([^\p{L}\p{Sc}]*?) ?([\p{L}\p{Sc}]*)$/u;
+const LABELLED = /^([\p{L}\p{Sc} ]*)([^\p{L}\p{Sc}]*?)([\p{L}\p{Sc} ]*)$/u;
+const OTHER_SYMBOLS: Partial<Record<Asset, string[]>> = {
+  USD: ['$'],
+  AUD: ['$', 'AU$'],
+  SGD: ['$', 'SG$'],
+  BTC: ['₿'],
+};
 const GROUPED = /^[1-9]\d{0,2}([., '])\d{3}(\1\d{3})*$/;
 
 /** Reads an amount as a person types or pastes it, into minor units. It never guesses or rounds. */
@@ -21,8 +27,8 @@ export function readTypedAmount(
   const [, before = '', figure = '', after = ''] = LABELLED.exec(plain) ?? [];
   if (!/\d/.test(figure)) return err(NOT_A_NUMBER);
 
-  return checkLabel(before, asset)
-    .andThen(() => checkLabel(after, asset))
+  const labels = `${before} ${after}`.split(' ');
+  return Result.combine(labels.map(label => checkLabel(label, asset)))
     .andThen(() => chooseReading(figure, asset, separatorsOf(locale).decimal))
     .andThen(decimal => parseAmount(decimal, asset));
 }
@@ -32,17 +38,15 @@ const simplify = (text: string) =>
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .replace(/[’‘ʼ\u066C]/g, "'")
-    .replace(/[，\u060C]/g, ',')
-    .replace(/．/g, '.')
+    .replace(/[\u060C\u2E41]/g, ',')
+    .replace(/[\uFF01-\uFFE6]/g, wide => wide.normalize('NFKC'))
     .trim()
     .replace(/^\+ ?/, '');
 
 function checkLabel(typed: string, asset: Asset): Result<null, AmountProblem> {
   const label = typed.toUpperCase();
   const symbol = isFiat(asset) ? FIAT_SYMBOLS[asset] : asset;
-  if (['', asset, symbol].includes(label) || (label === '$' && symbol.endsWith('$'))) {
-    return ok(null);
-  }
+  if (['', asset, symbol, ...(OTHER_SYMBOLS[asset] ?? [])].includes(label)) return ok(null);
   if (!isAsset(label) && !/\p{Sc}|^[A-Z]{3}$/u.test(label)) return err(NOT_A_NUMBER);
   const message = `The currency differs: that amount is in ${label}, and this one is ${asset}.`;
   return err({ reason: 'other_currency', message });
@@ -56,6 +60,8 @@ function chooseReading(
 ): Result<string, AmountProblem> {
   const asWhole = readWhole(figure);
   const [, whole = '', mark = '', fraction = ''] = /^(.*)(\D)(\d*)$/.exec(figure) ?? [];
+  // The comma of `1.250,` may be a sentence's, which must not turn the point into a grouping mark.
+  if (!fraction && mark !== localPoint && /[.,]/.test(whole)) return err(NOT_A_NUMBER);
   const beforePoint = whole === '' ? '0' : readWhole(whole);
   const asDecimal =
     mark && POINTS.includes(mark) && !whole.includes(mark) && beforePoint
