@@ -79,6 +79,14 @@ describe('signing up and in', () => {
     expect(Number(slowed.headers.get('retry-after'))).toBeGreaterThan(0);
   });
 
+  it('never slows right passwords, however many arrive at once', async () => {
+    const { email, password } = await api.customer();
+    const replies = await Promise.all(
+      Array.from({ length: 15 }, () => api.anonymous.post('/auth/signin', { email, password })),
+    );
+    expect(replies.map(reply => reply.status)).toEqual(Array(15).fill(200));
+  });
+
   it('resets a password with the recovery code, once, ending every session', async () => {
     const user: any = await api.newcomer();
     const request = {

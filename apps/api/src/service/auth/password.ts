@@ -17,8 +17,22 @@ export const PASSWORD_TRIES: Throttle = {
 /** Checked for an unknown email, so that the time taken does not tell who has an account. */
 const decoyHash = perContext(context => slowHash(context, newSecret()));
 
-/** The user if the password is theirs. Every password check goes through this one throttle. */
-export async function checkPassword(
+/** The last check in line for each email. */
+const lastChecks = perContext(() => new Map<string, Promise<unknown>>());
+
+/**
+ * The user if the password is theirs. Every password check goes through this one throttle. A try
+ * counts until it proves right, so an email's checks take turns, or right ones could spend it all.
+ */
+export function checkPassword(context: Context, email: string, password: string) {
+  const last = lastChecks(context);
+  const start = () => tryPassword(context, email, password);
+  const check = (last.get(email) ?? Promise.resolve()).then(start, start);
+  last.set(email, check);
+  return check.finally(() => last.get(email) === check && last.delete(email));
+}
+
+async function tryPassword(
   context: Context,
   email: string,
   password: string,

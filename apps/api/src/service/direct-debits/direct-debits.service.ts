@@ -5,7 +5,7 @@ import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
+import { inTransaction, lockUsers } from '#lib/transaction';
 import {
   pageOfArrangements,
   type AccountQuery,
@@ -77,6 +77,8 @@ export async function collectDirectDebit(
     if (mandate.status === 'cancelled')
       return refuse('wrong_state', 'That direct debit has been cancelled.');
 
+    // Their payments count on nobody else spending from the wallet during their turn.
+    await lockUsers(tx, [userId]);
     const money = { asset, amount: amount.value };
     const line = { type: 'p2p_out', counterparty: originator, reference } as const;
     const posted = await post(context, tx, [debit(userId, money, line), into('clearing', money)]);

@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
+import { inTransaction, lockUsers } from '#lib/transaction';
+import { post } from '#service/ledger/ledger.service';
+import { debit, into } from '#service/ledger/legs';
 import { succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 
@@ -34,6 +38,19 @@ it('refuses a collection that the balance cannot cover, and tells the customer',
   expect((await ada.notifications())[0].type).toBe('direct_debit_failed');
   await succeed(collect('10', 'jan'));
   expect(await ada.balance()).toBe('0.00');
+});
+
+it("waits for the customer's turn, so a payment under way keeps its funds", async () => {
+  const { ada, collect } = await mandate('10');
+  const all = { asset: 'GBP', amount: 10_00n } as const;
+  const { collecting } = await inTransaction(api.context.db, async tx => {
+    await lockUsers(tx, [ada.id]);
+    const collecting = collect('10');
+    await sleep(200);
+    await post(api.context, tx, [debit(ada.id, all, { type: 'p2p_out' }), into('clearing', all)]);
+    return { collecting };
+  });
+  expect((await collecting).body.code).toBe('insufficient_funds');
 });
 
 it('refuses collections once its owner, and nobody else, has cancelled it', async () => {

@@ -1,7 +1,6 @@
 import { describeRecipient } from '@florin/banking';
 import type { StatementReport } from '@florin/contract';
 import { insertAll, type Db } from '@florin/database';
-import { formatMoney } from '@florin/money';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { orMalformed } from '#lib/import-file';
@@ -10,11 +9,10 @@ import { inTransaction } from '#lib/transaction';
 import { readCamt053, type BankEntry } from '#partners/bank-rail/camt-053';
 import { configuredRail } from '#partners/bank-rail/configured-rail';
 import { findFlorinAccounts } from '#service/bank-accounts/bank-accounts.service';
+import { Books } from '#service/ledger/books';
 import { claimEntries } from './bank-entries.repository';
-import { creditCustomers, type Incoming } from './incoming';
-import { bookReturn, bookSettlement } from './outcomes';
-import { fromRailId } from './rail-ids';
-import { lockPayment, updatePayments, type SentPayment } from './rail-payments.repository';
+import { creditCustomers, incomingLegs, type Incoming } from './incoming';
+import { StatementPayments } from './statement-payments';
 
 const ENTRIES_PER_TRANSACTION = 250;
 
@@ -54,12 +52,12 @@ async function book(context: Context, tx: Db, entries: BankEntry[]) {
   const addressees = entries.flatMap(({ paidTo }) => paidTo ?? []);
   const accounts = await findFlorinAccounts(tx, addressees);
   const incoming: Incoming[] = [];
+  const payments = await StatementPayments.lock(tx, entries);
 
-  async function judge(entry: BankEntry): Promise<Verdict> {
+  function judge(entry: BankEntry): Verdict {
     if (!unbooked.delete(entry.key)) return 'alreadyBooked';
     // A payer chooses their own end-to-end id, so only the bank's mark makes a credit a return.
-    if (entry.direction === 'debit' || entry.returnReason)
-      return applyToPayment(context, tx, entry);
+    if (entry.direction === 'debit' || entry.returnReason) return payments.match(entry);
     if (!entry.paidTo) return { why: 'It names no account that it was paid to.' };
     const account = accounts[addressees.indexOf(entry.paidTo)];
     const paidTo = `It was paid to ${describeRecipient(entry.paidTo)}`;
@@ -70,8 +68,15 @@ async function book(context: Context, tx: Db, entries: BankEntry[]) {
     return 'credited';
   }
 
-  const verdicts: Verdict[] = [];
-  for (const entry of entries) verdicts.push(await judge(entry));
+  const verdicts = entries.map(judge);
+  // Locked all at once: one posting at a time would deadlock with the payments going on meanwhile.
+  const legs = [...payments.legs(), ...incoming.flatMap(incomingLegs)];
+  await Books.open(
+    context,
+    tx,
+    legs.map(leg => leg.account),
+  );
+  await payments.book(context, tx);
   await creditCustomers(context, tx, incoming);
   const createdAt = context.clock.now();
   await insertAll(
@@ -105,38 +110,4 @@ async function book(context: Context, tx: Db, entries: BankEntry[]) {
     }),
   );
   return verdicts;
-}
-
-async function applyToPayment(context: Context, tx: Db, entry: BankEntry): Promise<Verdict> {
-  if (entry.direction === 'debit' && entry.returnReason)
-    return { why: 'The bank took back money that it had credited.' };
-  const transferId = fromRailId(entry.endToEndId);
-  const payment = transferId && (await lockPayment(tx, transferId));
-  if (!payment)
-    return { why: `It ${entry.returnReason ? 'returns' : 'matches'} no payment that Florin sent.` };
-  const why = disagreement(entry, payment);
-  if (why) return { why };
-
-  if (entry.returnReason) {
-    await bookReturn(context, tx, payment, entry.returnReason, entry.amount);
-    return 'returned';
-  }
-  await updatePayments(tx, [payment.id], { debited: true });
-  await bookSettlement(context, tx, payment);
-  return 'settled';
-}
-
-function disagreement({ returnReason, amount, currency }: BankEntry, payment: SentPayment) {
-  const { receivedAmount: sent, receivedAsset } = payment;
-  // Banks may keep a charge out of what they return.
-  if (currency !== receivedAsset || (returnReason ? amount > sent : amount !== sent)) {
-    return `The payment with this id was for ${formatMoney(sent, receivedAsset)}.`;
-  }
-  if (returnReason)
-    return payment.failure ? 'The sender of this payment has already been refunded.' : undefined;
-  if (payment.debited) return 'The bank has now paid this payment twice.';
-  // A return may be listed before its debit; any other refund said that the money never left.
-  return payment.failure === 'failed'
-    ? 'The bank paid this after its sender was refunded.'
-    : undefined;
 }

@@ -181,6 +181,16 @@ describe('a statement', () => {
     expect(await state()).toEqual(['failed', '1000.00']);
   });
 
+  it('settles several payments together, and refunds once one that it returns twice', async () => {
+    const [kept, lost] = [await sentPayment(), await sentPayment()];
+    const comesBack = { amount: '200', endToEndId: lost.endToEndId, returnReason: 'AC04' };
+    const again = { ...comesBack, bookedOn: '2027-01-08' };
+    const report = await book(lost.debit, comesBack, kept.debit, again);
+    expect(report).toMatchObject({ settled: 2, returned: 1, unmatched: 1 });
+    expect(await kept.state()).toEqual(['completed', '799.00']);
+    expect(await lost.state()).toEqual(['failed', '1000.00']);
+  });
+
   it('moves no money for entries that disagree with their payment', async () => {
     const { debit, endToEndId, state } = await sentPayment();
     const report = await book(

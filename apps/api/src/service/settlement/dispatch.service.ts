@@ -4,7 +4,7 @@ import { newId } from '#lib/ids';
 import { inTransaction } from '#lib/transaction';
 import type { BankRail } from '#partners/bank-rail/bank-rail';
 import { configuredRail } from '#partners/bank-rail/configured-rail';
-import { bookRefusal, bookReturn, bookSettlement } from './outcomes';
+import { bookRefusal, bookReturn, bookSettlements } from './outcomes';
 import { toRailId } from './rail-ids';
 import {
   claimDueTransfers,
@@ -79,7 +79,7 @@ async function enquire(context: Context, rail: BankRail) {
       if (!payment?.enquireAt || payment.enquireAt > now) return;
       await updatePayments(tx, [id], { enquireAt: askAgainAt });
       if (!outcome || payment.status === 'failed') return;
-      if (outcome.kind === 'settled') await bookSettlement(context, tx, payment);
+      if (outcome.kind === 'settled') await bookSettlements(context, tx, [payment]);
       else if (outcome.kind === 'returned') await bookReturn(context, tx, payment, outcome.reason);
       else await bookRefusal(context, tx, payment, explainReturn(outcome.reason));
     });

@@ -37,12 +37,17 @@ export function findExceptions(
     .execute();
 }
 
-/** Undefined if it was resolved already. */
-export const markResolved = (tx: Db, by: 'id' | 'transferId', id: string, resolution: Resolution) =>
+/** Undefined if they were all resolved already. */
+export const markResolved = (
+  tx: Db,
+  by: 'id' | 'transferId',
+  ids: string[],
+  resolution: Resolution,
+) =>
   tx
     .updateTable('bankExceptions')
     .set(resolution)
-    .where(by, '=', id)
+    .where(by, 'in', ids)
     .where('resolvedAt', 'is', null)
     .returning('id')
     .executeTakeFirst();

@@ -18,7 +18,7 @@ import { post } from '#service/ledger/ledger.service';
 import { into, outOf } from '#service/ledger/legs';
 import { findException, findExceptions, markResolved } from './exceptions.repository';
 import { creditCustomers } from './incoming';
-import { bookRefusal, bookSettlement } from './outcomes';
+import { bookRefusal, bookSettlements } from './outcomes';
 import { toRailId } from './rail-ids';
 import {
   claimOverdue,
@@ -95,7 +95,7 @@ export const resolveException = (
     const payment = exception.transferId ? await lockPayment(tx, exception.transferId) : undefined;
     if (payment?.senderId === reviewer.id) return OWN_CASE;
     const resolution = { action, note, resolvedBy: reviewer.id, resolvedAt: context.clock.now() };
-    if (!(await markResolved(tx, 'id', id, resolution))) {
+    if (!(await markResolved(tx, 'id', [id], resolution))) {
       return refuse('already_decided', 'This has already been resolved.');
     }
 
@@ -114,7 +114,7 @@ export const resolveException = (
 const endPayment = (context: Context, tx: Db, payment: SentPayment, action: BankAction) =>
   action === 'refund'
     ? bookRefusal(context, tx, payment, 'The bank did not send it.')
-    : bookSettlement(context, tx, payment);
+    : bookSettlements(context, tx, [payment]);
 
 async function creditByHandle(
   context: Context,

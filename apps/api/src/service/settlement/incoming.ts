@@ -11,29 +11,28 @@ export type Incoming = Pick<BankEntry, 'amount' | 'currency' | 'counterparty' | 
   userId: string;
 };
 
+const payerOf = ({ counterparty }: Incoming) => counterparty || 'Bank transfer';
+
+export function incomingLegs(payment: Incoming) {
+  const { userId, currency: asset, amount, reference } = payment;
+  const line = { type: 'deposit' as const, counterparty: payerOf(payment), reference };
+  return [outOf('clearing', { asset, amount }), credit(userId, { asset, amount }, line)];
+}
+
 /** Adds money that the operator's bank has received to its owners' wallets, and tells them. */
 export async function creditCustomers(context: Context, tx: Db, payments: Incoming[]) {
   if (payments.length === 0) return;
-  const postings = payments.map(({ userId, currency: asset, amount, counterparty, reference }) => {
-    const money = { asset, amount };
-    const line = {
-      type: 'deposit' as const,
-      counterparty: counterparty || 'Bank transfer',
-      reference,
-    };
-    return { userId, money, line, legs: [outOf('clearing', money), credit(userId, money, line)] };
-  });
-  const books = await Books.open(
-    context,
-    tx,
-    postings.flatMap(({ legs }) => legs.map(leg => leg.account)),
-  );
-  const news = postings.map(({ userId, money, line, legs }) => ({
-    userId,
+  const accounts = payments.flatMap(incomingLegs).map(leg => leg.account);
+  const books = await Books.open(context, tx, accounts);
+  const news = payments.map(payment => ({
+    userId: payment.userId,
     type: 'payment_received',
-    title: `You received ${formatMoney(money.amount, money.asset)}`,
-    body: [line.counterparty, line.reference].filter(Boolean).join(': '),
-    subject: { kind: 'transaction' as const, id: orThrow(books.post(legs)).transactionId },
+    title: `You received ${formatMoney(payment.amount, payment.currency)}`,
+    body: [payerOf(payment), payment.reference].filter(Boolean).join(': '),
+    subject: {
+      kind: 'transaction' as const,
+      id: orThrow(books.post(incomingLegs(payment))).transactionId,
+    },
   }));
   await books.save();
   await notify(context, tx, news);

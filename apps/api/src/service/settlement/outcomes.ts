@@ -12,13 +12,14 @@ import { explainReturn } from './return-reasons';
 
 // The three ways in which a locked bank payment ends. Each takes it off the reviewers' queue.
 
-export async function bookSettlement(context: Context, tx: Db, transfer: TransferRow) {
-  await stopChasing(context, tx, transfer, 'confirm_paid');
-  await completeTransfers(context, tx, [transfer]);
+export async function bookSettlements(context: Context, tx: Db, transfers: TransferRow[]) {
+  if (transfers.length === 0) return;
+  await stopChasing(context, tx, transfers, 'confirm_paid');
+  await completeTransfers(context, tx, transfers);
 }
 
 export async function bookRefusal(context: Context, tx: Db, transfer: TransferRow, reason: string) {
-  await stopChasing(context, tx, transfer, 'refund');
+  await stopChasing(context, tx, [transfer], 'refund');
   await failTransfer(context, tx, transfer, reason);
 }
 
@@ -29,14 +30,19 @@ export async function bookReturn(
   code: string,
   cameBack?: bigint,
 ) {
-  await stopChasing(context, tx, transfer, 'refund');
+  await stopChasing(context, tx, [transfer], 'refund');
   await returnTransfer(context, tx, transfer, explainReturn(code), cameBack);
 }
 
-const stopChasing = ({ clock }: Context, tx: Db, { id }: TransferRow, action: BankAction) =>
-  markResolved(tx, 'transferId', id, {
-    action,
-    note: null,
-    resolvedBy: null,
-    resolvedAt: clock.now(),
-  });
+const stopChasing = ({ clock }: Context, tx: Db, transfers: TransferRow[], action: BankAction) =>
+  markResolved(
+    tx,
+    'transferId',
+    transfers.map(({ id }) => id),
+    {
+      action,
+      note: null,
+      resolvedBy: null,
+      resolvedAt: clock.now(),
+    },
+  );

@@ -108,11 +108,23 @@ export const claimOverdue = (tx: Db, now: Date, limit: number) =>
     .skipLocked()
     .execute();
 
-export const lockPayment = (tx: Db, transferId: string) =>
-  payments(tx).where('transferId', '=', transferId).forNoKeyUpdate().executeTakeFirst();
+export const lockPayments = (tx: Db, transferIds: string[]) =>
+  payments(tx)
+    .where('transferId', '=', sql<string>`any(${transferIds})`)
+    .orderBy('transferId')
+    .forNoKeyUpdate()
+    .execute();
+
+export const lockPayment = async (tx: Db, transferId: string) =>
+  (await lockPayments(tx, [transferId]))[0];
 
 export const updatePayments = (
   tx: Db,
   transferIds: string[],
   changes: Updateable<Tables['railPayments']>,
-) => tx.updateTable('railPayments').set(changes).where('transferId', 'in', transferIds).execute();
+) =>
+  tx
+    .updateTable('railPayments')
+    .set(changes)
+    .where('transferId', '=', sql<string>`any(${transferIds})`)
+    .execute();
