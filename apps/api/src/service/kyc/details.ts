@@ -19,8 +19,15 @@ export function readCountry(typed: string): Outcome<string> {
 export function readDetails(details: KycDetails, today: string): Outcome<KycDetails> {
   if (details.dob > today || details.dob < EARLIEST_BIRTH)
     return invalidField('dob', 'Check the year of the date of birth.');
+  // A direction mark would reorder the text around the name in other people's logs.
+  const legalName = details.legalName
+    .replace(/(?![\u200C\u200D])\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  if (!/\p{L}/u.test(legalName))
+    return invalidField('legalName', 'Enter your name as it is on your document.');
   return readCountry(details.country).map(country => ({
-    legalName: details.legalName.trim().replace(/\s+/g, ' '),
+    legalName,
     dob: details.dob,
     country,
     address: details.address.trim(),
@@ -28,8 +35,10 @@ export function readDetails(details: KycDetails, today: string): Outcome<KycDeta
 }
 
 /** Compared as written, since a birthday has no time zone. One on 29 February falls on 1 March. */
-export const isAdult = (dob: string, today: string) =>
-  `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
+export const ageOn = (dob: string, day: string) =>
+  parseInt(day) - parseInt(dob) - Number(day.slice(5) < dob.slice(5));
+
+export const isAdult = (dob: string, today: string) => ageOn(dob, today) >= ADULT_AGE;
 
 export const homeCurrencyOf = (country: string): FiatAsset =>
   OWN_CURRENCIES[country] ?? (EURO_AREA.includes(country) ? 'EUR' : 'GBP');

@@ -135,14 +135,12 @@ export async function recordPassedCheck(
   await markVerified(tx, check);
 }
 
-const markVerified = (tx: Db, { userId, legalName, dob, country }: Check) =>
-  updateUser(tx, userId, {
-    kycStatus: 'passed',
-    legalName,
-    dob,
-    country,
-    homeCurrency: homeCurrencyOf(country),
-  });
+async function markVerified(tx: Db, { userId, legalName, dob, country }: Check) {
+  // Everyone starts with GBP, so any other home currency is the user's own choice.
+  const { homeCurrency: current } = await findUser(tx, userId);
+  const homeCurrency = current === 'GBP' ? homeCurrencyOf(country) : current;
+  await updateUser(tx, userId, { kycStatus: 'passed', legalName, dob, country, homeCurrency });
+}
 
 /** A sanctions match reads as any other wait. */
 const present = ({ id, result, reason, submittedAt }: Check): KycState => ({

@@ -91,6 +91,22 @@ describe('photos', () => {
   });
 });
 
+describe('details', () => {
+  it('refuses a name with no letter to show', async () => {
+    expect(await refusalOf({ legalName: '\u200B' })).toMatchObject({ field: 'legalName' });
+  });
+
+  it('drops direction marks from a name, and keeps a home currency that was chosen', async () => {
+    const user = await applicant(api, { legalName: '\u202ENadia\tExample\u200B', country: 'FR' });
+    await succeed(user.patch('/me', { homeCurrency: 'USD' }));
+    await succeed(reviewer.post(`/admin/${user.checkId}/approve`));
+    expect(await succeed(user.get('/me'))).toMatchObject({
+      legalName: 'Nadia Example',
+      homeCurrency: 'USD',
+    });
+  });
+});
+
 describe('age', () => {
   it.each([
     ['2000-03-01', '2018-02-28', false],
