@@ -1,3 +1,4 @@
+import type { TObject } from '@sinclair/typebox';
 import { Ajv, type ErrorObject } from 'ajv';
 import addFormats from 'ajv-formats';
 import type { FastifyError, FastifySchemaCompiler } from 'fastify';
@@ -5,6 +6,8 @@ import { ok } from 'neverthrow';
 import { inLondon } from '#lib/clock';
 import { UUID } from '#lib/paging';
 import { invalidField, type Outcome, type Refusal } from '#lib/refusal';
+
+type Query = Record<string, unknown>;
 
 const MAX_DEPTH = 12;
 
@@ -28,9 +31,17 @@ export function validatorCompiler(): FastifySchemaCompiler<object> {
     let validate: ReturnType<Ajv['compile']> | undefined;
     return (data: unknown) => {
       validate ??= (httpPart === 'body' ? exact : coercing).compile(schema);
+      if (httpPart === 'querystring') dropBlankFilters(schema as TObject, data as Query);
       return validate(data) ? true : { error: validate.errors ?? [] };
     };
   };
+}
+
+/** `?type=&from=` is how a form says "any". A bare switch such as `dryRun` is never read as off. */
+function dropBlankFilters({ properties }: TObject, query: Query) {
+  for (const [name, { type }] of Object.entries(properties)) {
+    if (query[name] === '' && type !== 'boolean') query[name] = undefined;
+  }
 }
 
 export function checkStorable(value: unknown, field = 'request', depth = 0): Outcome {
