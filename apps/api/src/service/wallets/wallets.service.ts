@@ -11,6 +11,7 @@ import {
   type FiatAsset,
 } from '@florin/money';
 import Big from 'big.js';
+import { ok } from 'neverthrow';
 import { DAY_MS, after } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { requireAsset } from '#lib/features';
@@ -18,8 +19,7 @@ import { newId } from '#lib/ids';
 import { notFound } from '#lib/refusal';
 import { wallet } from '#service/ledger/accounts';
 import { findAccounts, insertAccounts } from '#service/ledger/ledger.repository';
-import { readPrices, type PriceBoard } from '#service/prices/prices.service';
-import { ok } from 'neverthrow';
+import { percentChange, readPrices, type PriceBoard } from '#service/prices/prices.service';
 
 export const openWallets = (tx: Db, userId: string) =>
   insertAccounts(
@@ -86,6 +86,3 @@ function rateOf(asset: Asset, home: Asset, prices: PriceBoard) {
   const [from, to] = [prices.last(asset), prices.last(home)];
   return from && to && new Big(from.gbp).div(to.gbp);
 }
-
-const percentChange = (before?: Big, now?: Big) =>
-  before?.gt(0) && now ? now.div(before).minus(1).times(100).round(2).toFixed(2) : null;
