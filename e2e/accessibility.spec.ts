@@ -124,7 +124,7 @@ test('payments and their records', async ({ api, app }) => {
     receipt: `receipts/${sent.transactionId}`,
     'wallet-log': 'wallets/GBP/activity',
     receive: 'receive',
-    'receive-crypto': 'receive?asset=ETH',
+    'receive-crypto': ['receive', () => app.page.getByRole('radio', { name: 'Crypto' }).click()],
     fees: 'fees',
   });
   await tour(app, await demoCustomer(api, 'amara'), {

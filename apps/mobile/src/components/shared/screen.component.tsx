@@ -52,7 +52,7 @@ export function Screen({
   const heading = title !== undefined && (
     <View className="gap-2 pb-5">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text role="heading" variant="title" className="shrink">
+        <Text role="heading" variant="title" className="max-w-full shrink">
           {title}
         </Text>
         {beta && <Badge label={t('beta')} tone="link" />}
