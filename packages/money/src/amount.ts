@@ -41,6 +41,9 @@ export function parseAmount(text: string, asset: Asset): Result<bigint, AmountPr
   return minus || minor === 0n ? err(NOT_POSITIVE) : ok(minor);
 }
 
+/** For the few figures, such as an income, where nothing is a fair answer. */
+export const isZero = (decimal: string) => /^0+(\.0+)?$/.test(decimal);
+
 /** Minor units of a decimal that is known to be well formed, such as one in an API reply. */
 export function toMinor(decimal: string, asset: Asset): bigint {
   const [whole = '', fraction = ''] = decimal.split('.');

@@ -1,4 +1,4 @@
-export { abs, divide, parseAmount, sum, toDecimal, toMinor } from './amount';
+export { abs, divide, isZero, parseAmount, sum, toDecimal, toMinor } from './amount';
 export type { AmountProblem, Rounding } from './amount';
 export * from './assets';
 export * from './conversion';

@@ -2,10 +2,11 @@ import type { CheckCase, TransferCase } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { toDecimal } from '@florin/money';
 import { err } from 'neverthrow';
-import { DAY_MS, inLondon } from '#lib/clock';
+import { DAY_MS, londonDay } from '#lib/clock';
 import type { Context } from '#lib/context';
 import type { Outcome } from '#lib/refusal';
 import { inTransaction } from '#lib/transaction';
+import { ageOn } from '#service/kyc/details';
 import { readPhoto, type PhotoKind } from '#service/kyc/photos';
 import { messagesOf } from '#service/transfers/transfers.repository';
 import { openCase } from './access';
@@ -37,7 +38,7 @@ export async function readCheckCase(
       status: check.result,
       email: check.email,
       dob: check.dob,
-      age: Math.floor(inLondon(now).diff(inLondon(check.dob), 'years').years),
+      age: ageOn(check.dob, londonDay(now)),
       address: check.address,
       screeningMatch: check.screeningMatch,
     };
