@@ -89,7 +89,7 @@ const conditionsOf = ({ since, before, search }: Selection, after?: Readonly<Pos
   ].filter(condition => condition !== undefined);
 
 function matches({ words, amounts }: Search) {
-  const inText = words.map(word => sql`(counterparty ~ ${word} or reference ~ ${word})`);
+  const inText = words.map(word => sql`concat(counterparty, ' ', reference) ~ ${word}`);
   const inAmount = [...amounts].map(
     ([minor, assets]) => sql`(
       (change in (${minor}, ${-minor}) or (fee > 0 and abs(change + fee) = ${minor}))
