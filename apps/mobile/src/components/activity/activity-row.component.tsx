@@ -52,8 +52,8 @@ export function ActivityRow({ transaction, when, first, last }: Props) {
       className="active:opacity-60"
     >
       <RailItem state={dotOf(transaction)} first={first} last={last}>
-        <View className="flex-row gap-3 py-3">
-          <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap gap-x-3 py-3">
+          <View className="min-w-[45%] flex-1 gap-0.5">
             <Text variant="strong" numberOfLines={1}>
               {name}
               {!!handle && <Text variant="small" tone="muted">{` ${handle}`}</Text>}
@@ -62,7 +62,7 @@ export function ActivityRow({ transaction, when, first, last }: Props) {
               {detail}
             </Text>
           </View>
-          <View className="items-end gap-0.5">
+          <View className="ml-auto items-end gap-0.5">
             <MoneyText signed amount={amount} asset={asset} tone={state ? 'muted' : undefined} />
             {state ? (
               <Badge label={state} tone={STATUS_TONES[status]} />
