@@ -96,6 +96,7 @@ test('savings join the pool, under the risk warning for a UK customer', async ({
   const ada = await api.customer({ balances: { GBP: '500' } });
   await app.open(ada, 'apply');
   await fillApplication(app, 'Savings', '200');
+  await app.field('Yearly income').fill('0');
   await app.see(/prepared to lose money/);
   await app.shot('apply-savings');
   await app.tap('Submit application');

@@ -1,5 +1,6 @@
 import { fundsPool, type LoanKind, type LoanRequest } from '@florin/contract';
 import type { Db } from '@florin/database';
+import { isZero } from '@florin/money';
 import { ok, safeTry } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { once, type Operation } from '#lib/idempotency';
@@ -27,7 +28,7 @@ const submitToPartner = (context: Context, tx: Db, userId: string, request: Loan
     yield* checkTermAndCurrency(request);
     const amount = yield* readAmount(request.amount, currency);
     const typedIncome = yield* needed('income', request.income, 'your yearly income');
-    const income = yield* readAmount(typedIncome, currency, 'income');
+    const income = isZero(typedIncome) ? 0n : yield* readAmount(typedIncome, currency, 'income');
     const purpose = yield* needed('purpose', request.purpose?.trim(), 'what the money is for');
     const posted = fundsPool(product)
       ? yield* await post(context, tx, [

@@ -34,7 +34,7 @@ const latest = async (customer: Customer) =>
 
 async function lender(amount: string, termMonths: number) {
   const customer = await api.customer({ balances: { GBP: amount } });
-  await succeed(apply(customer, 'investment', amount, { termMonths }));
+  await succeed(apply(customer, 'investment', amount, { termMonths, income: '0' }));
   await api.advance(0);
   return customer;
 }
@@ -45,6 +45,7 @@ describe('applications', () => {
     for (const [product, amount, more, status] of [
       ['loan', '40000', {}, 'approved'],
       ['loan', '40000.01', {}, 'rejected'],
+      ['loan', '10', { income: '0' }, 'rejected'],
       ['mortgage', '180000', { termMonths: 300, currency: 'EUR' }, 'approved'],
       ['mortgage', '180000.01', {}, 'rejected'],
       ['loan', '10', { purpose: 'outage' }, 'submitted'],

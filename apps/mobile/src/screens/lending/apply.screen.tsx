@@ -5,6 +5,7 @@ import {
   lendingApi,
   type PartnerProduct,
 } from '@florin/contract';
+import { isZero } from '@florin/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,11 +37,12 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
   const currency = lends ? 'GBP' : homeCurrency;
   const amount = useAmount(currency);
   const income = useAmount(currency);
+  const yearlyIncome = isZero(income.text.trim().replace(',', '.')) ? '0' : income.decimal;
   const apply = useMoneyCall(lendingApi.apply, { onDone: ({ id }) => finishOn('Loan', { id }) });
 
   function submit() {
     if (!amount.decimal) return;
-    const figures = { amount: amount.decimal, income: income.decimal, currency };
+    const figures = { amount: amount.decimal, income: yearlyIncome, currency };
     void apply.send(
       { body: { product, termMonths, purpose, ...figures } },
       t('apply.confirm', {
@@ -57,7 +59,7 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
         <MoneyAction
           call={apply}
           label={t('apply.submit')}
-          disabled={!amount.decimal || !income.decimal || !purpose.trim()}
+          disabled={!amount.decimal || !yearlyIncome || !purpose.trim()}
           onPress={submit}
         />
       }
