@@ -6,13 +6,15 @@ import {
   type OfferQuery,
   type PageRequest,
 } from '@florin/contract';
+import { isZero } from '@florin/money';
 import { Result, err, ok } from 'neverthrow';
-import { inLondon, londonDay } from '#lib/clock';
+import { londonDay } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { readCursor, rowsFor, toPage } from '#lib/paging';
 import { invalidField, notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
 import type { Caller } from '#service/auth/sessions.service';
 import { findUser } from '#service/auth/users.repository';
+import { ageOn } from '#service/kyc/details';
 import { readCatalogue } from './catalogue-cache';
 import type { Applicant } from './criteria';
 import { findOpened, findSavedIds, insertView } from './engagement.repository';
@@ -23,7 +25,7 @@ import { rank } from './ranking';
 function readPence(text: string | undefined, field: string): Outcome<number | undefined> {
   if (text === undefined) return ok(undefined);
   // Having no income is an answer, where saving or borrowing nothing is not.
-  if (field === 'income' && /^0+(\.00?)?$/.test(text)) return ok(0);
+  if (field === 'income' && isZero(text)) return ok(0);
   return readAmount(text, 'GBP', field).andThen(pence =>
     pence > MAX_OFFER_PENCE
       ? refuse('invalid_amount', 'That amount is too large.', { field })
@@ -41,7 +43,7 @@ const readApplicant = (
     readPence(typed.income, 'income'),
     readPence(typed.propertyValue, 'propertyValue'),
   ]).map(([amount, income, propertyValue]) => ({
-    age: dob ? Math.floor(inLondon(today).diff(inLondon(dob), 'years').years) : undefined,
+    age: dob ? ageOn(dob, today) : undefined,
     amount,
     months: typed.termMonths,
     income,

@@ -38,6 +38,7 @@ it.each([
 
 it('takes a point for thousands only in a sheet with decimal commas', () => {
   expect(read('minAmount', '7.500', true)._unsafeUnwrap()).toBe('7500.00');
+  expect(read('minAmount', '£7,500', true)._unsafeUnwrap()).toBe('7500.00');
   expect(read('minAmount', '7.500')._unsafeUnwrapErr()).toMatch(/separates thousands/);
 });
 

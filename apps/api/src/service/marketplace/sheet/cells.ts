@@ -85,7 +85,8 @@ function plainFigure(typed: string) {
 
 function readPounds(text: string, { decimalComma }: CellStyle): Reading {
   if (/^(£|GBP)? ?0+([.,]0+)? ?(£|GBP)?$/i.test(text)) return ok('0.00');
-  const locale = decimalComma ? 'de-DE' : 'en-GB';
+  const isBritish = /^£ ?\d+,\d{3}$/.test(text);
+  const locale = decimalComma && !isBritish ? 'de-DE' : 'en-GB';
   return readTypedAmount(text, { asset: 'GBP', locale })
     .mapErr(({ reason, message }) =>
       reason === 'too_many_decimals'

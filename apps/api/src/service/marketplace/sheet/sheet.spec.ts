@@ -28,6 +28,7 @@ it.each<[string, (rows: Rows) => string | Buffer]>([
     'old Mac line ends, all quoted',
     rows => stringify(rows, { record_delimiter: 'mac', quoted: true }),
   ],
+  ['its header repeated', rows => stringify(rows.toSpliced(20, 0, rows[0]!))],
   ['a space after each comma', rows => stringify(rows, { delimiter: ', ', quoted_match: ',' })],
   [
     'a title, empty rows and a total',

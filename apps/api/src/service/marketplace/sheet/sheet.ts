@@ -154,7 +154,9 @@ function cellsOf(record: string[], { fields }: Header) {
 function holdsOffer(cells: OfferCells) {
   const first = Object.values(cells).find(filled);
   const isTotals = TOTALS_ROW.test(first ?? '') && !filled(cells.category);
-  return first !== undefined && !isTotals;
+  const isHeader =
+    fieldOfHeading(cells.code ?? '') === 'code' && fieldOfHeading(cells.title ?? '') === 'title';
+  return first !== undefined && !isTotals && !isHeader;
 }
 
 const FIGURE_FIELDS = OFFER_FIELDS.filter(field => ['pounds', 'rate'].includes(typeOfField(field)));
