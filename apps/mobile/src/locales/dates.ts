@@ -8,10 +8,16 @@ const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 
 /** A bare `YYYY-MM-DD` or `YYYY-MM` has no time zone, so it reads the same everywhere. */
 function formatter(options: Intl.DateTimeFormatOptions) {
-  const local = new Intl.DateTimeFormat('en-GB', options);
-  const zoneless = new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' });
-  return (at: Moment) =>
-    (typeof at === 'string' && !at.includes('T') ? zoneless : local).format(new Date(at));
+  // Each is slow to make, so none is made before it is needed.
+  let local: Intl.DateTimeFormat | undefined;
+  let zoneless: Intl.DateTimeFormat | undefined;
+  return (at: Moment) => {
+    const format =
+      typeof at === 'string' && !at.includes('T')
+        ? (zoneless ??= new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' }))
+        : (local ??= new Intl.DateTimeFormat('en-GB', options));
+    return format.format(new Date(at));
+  };
 }
 
 /** 6 Jan 2027 */

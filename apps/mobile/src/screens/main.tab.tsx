@@ -4,15 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gate } from '@/components/frame/gate.component';
-import { Icon } from '@/components/shared/icon.component';
-import { Text } from '@/components/shared/text.component';
+import { TabBar } from '@/components/frame/tab-bar.component';
+import { Deferred } from '@/components/shared/deferred.component';
 import { useAccess } from '@/hooks/useAccess';
 import type { TabParams } from '@/navigation/routes';
-import { useColors } from '@/theme/themed.component';
 import { ActivityScreen } from './activity/activity.screen';
 import { HomeScreen } from './home/home.screen';
 import { MarketplaceScreen } from './marketplace/marketplace.screen';
@@ -20,7 +17,6 @@ import { ProfileScreen } from './profile/profile.screen';
 import { ReviewScreen } from './review/review.screen';
 
 const Tab = createBottomTabNavigator<TabParams>();
-const BAR_HEIGHT = 58;
 
 const TABS = [
   { name: 'Wallets', label: 'tabs.wallets', icon: Wallet, screen: HomeScreen, needs: {} },
@@ -48,59 +44,31 @@ const TABS = [
   { name: 'Profile', label: 'tabs.profile', icon: User, screen: ProfileScreen, needs: {} },
 ] as const;
 
-const toneOf = (focused: boolean) => (focused ? 'ink' : 'muted');
-
-/** On a first visit the tab bar answers at once, and the screen is built a frame later. */
-const AfterTheTap = ({ children }: { children: ReactNode }) =>
-  useDeferredValue(true, false) ? children : null;
-
 export function MainTabs() {
   const { t } = useTranslation();
-  const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
   const accessTo = useAccess();
+  const tabs = TABS.filter(({ needs }) => accessTo(needs) !== 'hidden').map(tab => ({
+    ...tab,
+    label: t(tab.label),
+  }));
 
   return (
     <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: {
-          height: BAR_HEIGHT + bottom,
-          backgroundColor: colors.bar,
-          borderTopColor: colors.rule,
-        },
-      }}
+      screenOptions={{ headerShown: false }}
+      tabBar={bar => <TabBar {...bar} tabs={tabs} />}
     >
-      {TABS.filter(({ needs }) => accessTo(needs) !== 'hidden').map(
-        ({ name, label, icon, screen, needs }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={screen}
-            layout={({ children }) => (
-              <Gate needs={needs}>
-                {name === 'Wallets' ? children : <AfterTheTap>{children}</AfterTheTap>}
-              </Gate>
-            )}
-            options={{
-              tabBarAccessibilityLabel: t(label),
-              tabBarIcon: ({ focused }) => <Icon icon={icon} size={22} tone={toneOf(focused)} />,
-              tabBarLabel: ({ focused }) => (
-                <Text
-                  variant="captionStrong"
-                  tone={toneOf(focused)}
-                  allowFontScaling={false}
-                  className="-mx-2"
-                  style={{ fontSize: 11 }}
-                >
-                  {t(label)}
-                </Text>
-              ),
-            }}
-          />
-        ),
-      )}
+      {tabs.map(({ name, screen, needs }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          layout={({ children }) => (
+            <Gate needs={needs}>
+              {name === 'Wallets' ? children : <Deferred>{children}</Deferred>}
+            </Gate>
+          )}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

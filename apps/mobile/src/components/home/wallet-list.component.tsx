@@ -1,6 +1,6 @@
 import type { Wallet, Wallets } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AssetIcon } from '@/components/shared/asset-icon.component';
@@ -10,7 +10,10 @@ import { DayChange } from './day-change.component';
 
 const KINDS = ['fiat', 'crypto'] as const;
 
-function WalletRow({ wallet, homeCurrency }: { wallet: Wallet } & Pick<Wallets, 'homeCurrency'>) {
+const WalletRow = memo(function WalletRow({
+  wallet,
+  homeCurrency,
+}: { wallet: Wallet } & Pick<Wallets, 'homeCurrency'>) {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
   const { asset, balance, homeValue, change24h } = wallet;
@@ -47,11 +50,12 @@ function WalletRow({ wallet, homeCurrency }: { wallet: Wallet } & Pick<Wallets, 
       </View>
     </Pressable>
   );
-}
+});
 
 export function WalletList({ wallets, withCrypto }: { wallets: Wallets; withCrypto: boolean }) {
   const { t } = useTranslation('home');
   const [shown, setShown] = useState<Wallet['kind']>('fiat');
+  const listed = useDeferredValue(shown);
   return (
     <View>
       {withCrypto && (
@@ -76,7 +80,7 @@ export function WalletList({ wallets, withCrypto }: { wallets: Wallets; withCryp
         </View>
       )}
       {wallets.items
-        .filter(wallet => wallet.kind === shown)
+        .filter(wallet => wallet.kind === listed)
         .map(wallet => (
           <WalletRow key={wallet.id} wallet={wallet} homeCurrency={wallets.homeCurrency} />
         ))}

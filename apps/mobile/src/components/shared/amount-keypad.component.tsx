@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import type { TypedAmount } from '@/hooks/useAmount';
 import { LOCALE } from '@/locales/numbers';
-import { KeyFace, Keypad, UNSEEN_FIELD } from './keypad.component';
+import { Keypad, UNSEEN_FIELD } from './keypad.component';
 import { MoneyFigure } from './money-text.component';
 import { Text } from './text.component';
 
@@ -78,7 +78,7 @@ export function AmountKeypad({ amount, label, error, onSubmit, children }: Props
       <Keypad
         onDigit={addDigit}
         onDelete={() => type(text.slice(0, -1))}
-        corner={{ label: t('decimalPoint'), face: <KeyFace>{POINT}</KeyFace>, onPress: addPoint }}
+        corner={{ label: t('decimalPoint'), face: POINT, onPress: addPoint }}
       />
     </View>
   );

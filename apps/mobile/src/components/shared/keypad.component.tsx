@@ -1,13 +1,14 @@
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactNode } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View, useWindowDimensions } from 'react-native';
 import { haptics } from '@/platform/haptics';
-import { Icon } from './icon.component';
+import { Icon, type Glyph } from './icon.component';
 import { Text } from './text.component';
 
 const ROWS = ['123', '456', '789'];
 const SHORT_SCREEN = 700;
+const KEY_TEXT = { fontSize: 24, lineHeight: 32 };
 
 /** A real field lies unseen over the drawn figure, for hardware keys, paste and screen readers. */
 export const UNSEEN_FIELD = {
@@ -23,40 +24,59 @@ export const UNSEEN_FIELD = {
   borderBottomWidth: 0,
 } as const;
 
-interface Key {
+interface Face {
   label: string;
-  face: ReactNode;
-  onPress: () => void;
+  /** What the key shows, if not its label. */
+  face?: Glyph | string;
 }
+
+const Key = memo(function Key({
+  name,
+  label,
+  face = label,
+  onPress,
+}: Face & { name: string; onPress: (name: string) => void }) {
+  const height = useWindowDimensions().height < SHORT_SCREEN ? 'h-11' : 'h-16';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(name)}
+      className={`flex-1 items-center justify-center rounded active:bg-chip ${height}`}
+    >
+      {typeof face === 'string' ? (
+        <Text variant="heading" maxFontSizeMultiplier={1.3} style={KEY_TEXT}>
+          {face}
+        </Text>
+      ) : (
+        <Icon icon={face} size={24} />
+      )}
+    </Pressable>
+  );
+});
 
 interface Props {
   onDigit: (digit: string) => void;
   onDelete: () => void;
   /** The key left of zero. */
-  corner?: Key;
+  corner?: Face & { onPress: () => void };
 }
 
-export function Keypad({ onDigit, onDelete, corner }: Props) {
+export function Keypad(props: Props) {
   const { t } = useTranslation();
-  const height = useWindowDimensions().height < SHORT_SCREEN ? 'h-11' : 'h-16';
+  const { corner } = props;
 
-  const key = ({ label, face, onPress }: Key) => (
-    <Pressable
-      key={label}
-      role="button"
-      aria-label={label}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
-      className={`flex-1 items-center justify-center rounded active:bg-chip ${height}`}
-    >
-      {face}
-    </Pressable>
-  );
-  const digit = (label: string) =>
-    key({ label, face: <KeyFace>{label}</KeyFace>, onPress: () => onDigit(label) });
+  // One handler for the keypad's life, so that typing redraws no key.
+  const latest = useRef(props);
+  latest.current = props;
+  const press = useCallback((name: string) => {
+    haptics.tap();
+    if (name === 'delete') latest.current.onDelete();
+    else if (name === 'corner') latest.current.corner?.onPress();
+    else latest.current.onDigit(name);
+  }, []);
 
+  const digit = (name: string) => <Key key={name} name={name} label={name} onPress={press} />;
   return (
     <View>
       {ROWS.map(row => (
@@ -65,20 +85,14 @@ export function Keypad({ onDigit, onDelete, corner }: Props) {
         </View>
       ))}
       <View className="flex-row">
-        {corner ? key(corner) : <View className="flex-1" />}
+        {corner ? (
+          <Key name="corner" label={corner.label} face={corner.face} onPress={press} />
+        ) : (
+          <View className="flex-1" />
+        )}
         {digit('0')}
-        {key({
-          label: t('deleteDigit'),
-          face: <Icon icon={Delete} size={24} />,
-          onPress: onDelete,
-        })}
+        <Key name="delete" label={t('deleteDigit')} face={Delete} onPress={press} />
       </View>
     </View>
   );
 }
-
-export const KeyFace = ({ children }: { children: string }) => (
-  <Text variant="heading" maxFontSizeMultiplier={1.3} style={{ fontSize: 24, lineHeight: 32 }}>
-    {children}
-  </Text>
-);

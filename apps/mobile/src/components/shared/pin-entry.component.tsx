@@ -7,7 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 import { useSteadied } from '@/hooks/useSteadied';
 import { useColors } from '@/theme/themed.component';
-import { Icon } from './icon.component';
+
 import { Keypad, UNSEEN_FIELD } from './keypad.component';
 import { Text } from './text.component';
 
@@ -98,7 +98,7 @@ export function PinEntry({ onComplete, onBiometrics, error, busy }: Props) {
         corner={
           onBiometrics && {
             label: t('pin.useBiometrics'),
-            face: <Icon icon={FingerprintPattern} size={26} />,
+            face: FingerprintPattern,
             onPress: onBiometrics,
           }
         }

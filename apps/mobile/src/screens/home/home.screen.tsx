@@ -13,6 +13,7 @@ import { MoneyActions } from '@/components/home/money-actions.component';
 import { WalletList } from '@/components/home/wallet-list.component';
 import { Badge } from '@/components/shared/badge.component';
 import { Callout } from '@/components/shared/callout.component';
+import { Deferred } from '@/components/shared/deferred.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { QueryState, Staleness } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -86,8 +87,10 @@ export function HomeScreen() {
       <QueryState quiet query={wallets} skeleton={<SkeletonRows count={5} />}>
         {data => <WalletList wallets={data} withCrypto={has('crypto')} />}
       </QueryState>
-      {isVerified && <RecentActivity />}
-      <MoreList />
+      <Deferred>
+        {isVerified && <RecentActivity />}
+        <MoreList />
+      </Deferred>
     </Screen>
   );
 }
