@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { batcher } from './batcher';
 
 it('runs together what arrives together, within its size', async () => {
@@ -25,4 +25,11 @@ it('refuses at once when too many wait, and recovers', async () => {
   const results = await Promise.allSettled([1, 2, 3].map(echo));
   expect(results[2]).toMatchObject({ reason: { refusal: { code: 'unavailable' } } });
   expect(await echo(4)).toBe(4);
+});
+
+it('fails a whole batch at once when the database is out of reach', async () => {
+  const run = vi.fn().mockRejectedValue(new Error('timeout exceeded when trying to connect'));
+  const results = await Promise.allSettled([1, 2, 3].map(batcher({ maxSize: 10 }, run)));
+  expect(results.map(result => result.status)).toEqual(['rejected', 'rejected', 'rejected']);
+  expect(run).toHaveBeenCalledTimes(1);
 });

@@ -1,3 +1,4 @@
+import { gotNoConnection } from './database-errors';
 import { BUSY, RefusalError } from './refusal';
 
 interface Limits {
@@ -26,13 +27,19 @@ export function batcher<In, Out>(
   const waiting: Waiter<In, Out>[] = [];
   let workers = 0;
 
-  async function settle(batch: Waiter<In, Out>[]) {
+  /** Gives the error back if the database is out of reach, so that the rest need not wait too. */
+  async function settle(batch: Waiter<In, Out>[]): Promise<unknown> {
     try {
       const results = await run(batch.map(waiter => waiter.item));
       batch.forEach((waiter, index) => waiter.resolve(results[index] as Out));
+      return undefined;
     } catch (error) {
-      if (batch.length === 1) return batch[0]?.reject(error);
-      for (const waiter of batch) await settle([waiter]);
+      let outage: unknown = gotNoConnection(error) ? error : undefined;
+      for (const waiter of batch) {
+        if (outage || batch.length === 1) waiter.reject(outage ?? error);
+        else outage = await settle([waiter]);
+      }
+      return outage;
     }
   }
 

@@ -26,6 +26,8 @@ const CHECKS = [
       from entries join accounts on accounts.id = account_id
       where entries.asset <> accounts.asset
         or user_id is distinct from case when kind = 'wallet' then owner_id end`,
+  sql`select format('Entry %s takes a wallet below zero', id) as problem from entries
+      where user_id is not null and balance_after < 0`,
   sql`select format('Wallet %s has no owner', id) as problem from accounts
       where kind = 'wallet' and not exists (select from users where users.id = owner_id)`,
 ];

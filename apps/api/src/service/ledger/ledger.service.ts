@@ -1,5 +1,6 @@
 import type { Db } from '@florin/database';
 import type { Context } from '#lib/context';
+import { orThrow } from '#lib/refusal';
 import type { AccountRef } from './accounts';
 import { Books } from './books';
 import { findAccounts } from './ledger.repository';
@@ -15,6 +16,14 @@ export async function post(context: Context, tx: Db, legs: readonly Leg[]) {
   const posted = books.post(legs);
   await books.save();
   return posted;
+}
+
+/** Posts many under one set of locks. Their money is set aside, so a refusal is a fault. */
+export async function postAll(context: Context, tx: Db, postings: Leg[][]) {
+  const accounts = postings.flat().map(leg => leg.account);
+  const books = await Books.open(context, tx, accounts);
+  for (const legs of postings) orThrow(books.post(legs));
+  await books.save();
 }
 
 /** A balance to show or preview. It takes no lock, so nothing may be decided on it. */

@@ -2,6 +2,7 @@ import type { Db } from '@florin/database';
 import { CRYPTO_ASSETS, type Priced } from '@florin/money';
 import type { Context } from '#lib/context';
 import { inTransaction } from '#lib/transaction';
+import { postAll } from '#service/ledger/ledger.service';
 import { notify } from '#service/notifications/notifications.service';
 import { readPrices } from '#service/prices/prices.service';
 import { closeApplications } from './applications.repository';
@@ -9,7 +10,6 @@ import { momentOf, stepFor } from './loan-steps';
 import { findLoanIdsToCheck, findLoans, updateLoans } from './loans.repository';
 import { collect, lockPool } from './pool';
 import { savePool } from './pool.repository';
-import { postAll } from './post-all';
 
 const BATCH_SIZE = 1000;
 

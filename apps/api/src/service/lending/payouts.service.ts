@@ -3,12 +3,12 @@ import { formatMoney } from '@florin/money';
 import { londonDay } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { inTransaction } from '#lib/transaction';
+import { postAll } from '#service/ledger/ledger.service';
 import { credit, outOf } from '#service/ledger/legs';
 import { notify, type News } from '#service/notifications/notifications.service';
 import { closeApplications } from './applications.repository';
 import { POOL_NAME, cashIn, lockPool, pounds, readPool, shareOf } from './pool';
 import { closeStakes, findStakesDue, savePool } from './pool.repository';
-import { postAll } from './post-all';
 
 const BATCH_SIZE = 1000;
 

@@ -143,7 +143,7 @@ describe('converting while sending', () => {
     const sender = await holding('500');
     const { quote } = await quoted(sender, { amount: '100' });
     const { id } = await succeed(sender.pay(GERMAN, '100', { ...abroad, quoteId: quote.id }));
-    for (const _twice of [1, 2]) {
+    for (let heard = 0; heard < 2; heard += 1) {
       await inTransaction(api.context.db, async tx =>
         returnTransfer(api.context, tx, (await lockTransfers(tx, [id]))[0], 'Closed.', 11000n),
       );

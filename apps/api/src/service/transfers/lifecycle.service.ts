@@ -3,8 +3,7 @@ import { ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { notFound, orThrow, refuse, type Outcome } from '#lib/refusal';
 import { findUser } from '#service/auth/users.repository';
-import { Books } from '#service/ledger/books';
-import { post } from '#service/ledger/ledger.service';
+import { post, postAll } from '#service/ledger/ledger.service';
 import { notify } from '#service/notifications/notifications.service';
 import { tellRecipient, tellSender } from './news';
 import { bankReturn, delivery, refund, settlement } from './postings';
@@ -25,18 +24,11 @@ export async function completeTransfers(
 ) {
   const pending = transfers.filter(({ status }) => status === 'pending');
   if (pending.length === 0) return;
-  const postings = pending.map(settlement);
-  const books = await Books.open(
-    context,
-    tx,
-    postings.flat().map(leg => leg.account),
-  );
-  for (const legs of postings) orThrow(books.post(legs));
-  await books.save();
+  await postAll(context, tx, pending.map(settlement));
   await updateTransfers(
     tx,
     pending.map(({ id }) => id),
-    { status: 'completed', completedAt: books.now },
+    { status: 'completed', completedAt: context.clock.now() },
   );
   await notify(
     context,
