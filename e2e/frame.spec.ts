@@ -97,3 +97,12 @@ test('a link to nothing, or to what is not on offer, leads back to the wallets',
     await app.see('Total balance');
   }
 });
+
+test('a tab that was left is out of the keyboard’s way', async ({ api, app }) => {
+  await app.open(await api.customer());
+  await app.see('British pound');
+  await app.tab('Profile');
+  await app.see('Security');
+  await expect(app.text('Total balance')).toHaveCount(0);
+  await app.expectAccessible();
+});

@@ -28,7 +28,7 @@ export function DecisionBar({ kind, id, name }: Props) {
   const online = useOnline();
   const decision = useDecision(id);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {ACTS[kind].map(act => (
         <Button
           key={act}
