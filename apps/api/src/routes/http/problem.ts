@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { REFUSAL_STATUS } from '@florin/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway } from '#lib/database-errors';
 import { BUSY, RefusalError, type Refusal } from '#lib/refusal';
 import { refusalOfInvalid } from './validation';
 
@@ -28,11 +29,6 @@ export const NO_SUCH_PAGE: Refusal = {
   detail: 'There is nothing at this address.',
 };
 
-/** SQLSTATE classes and socket errors that mean the database is away or overloaded. */
-const DATABASE_AWAY = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|ENOENT|EHOSTUNREACH|EAI_AGAIN)/;
-const CONNECTION_LOST =
-  /Connection terminated|connection error|timeout exceeded when trying to connect/;
-
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = refusalOf(error);
   if (!(error instanceof RefusalError) && REFUSAL_STATUS[refusal.code] >= 500) {
@@ -52,6 +48,6 @@ function refusalOf(error: FastifyError): Refusal {
   if (error.statusCode === 415)
     return { ...UNREADABLE, detail: 'This route does not take that Content-Type.' };
   if (error.statusCode && error.statusCode < 500) return UNREADABLE;
-  if (DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message)) return BUSY;
+  if (isDatabaseAway(error)) return BUSY;
   return { code: 'internal_error', detail: 'Something went wrong on our side. Try again.' };
 }
