@@ -5,7 +5,7 @@ import { Badge } from '@/components/shared/badge.component';
 import { Text } from '@/components/shared/text.component';
 import { showWhen } from '@/locales/dates';
 
-export type Marked = Pick<QueuedTransfer, 'dueAt' | 'overdue'> &
+type Marked = Pick<QueuedTransfer, 'dueAt' | 'overdue'> &
   Partial<Pick<QueuedTransfer, 'rules' | 'lastWord' | 'cancelRequested'>> & { screened?: boolean };
 
 /** What a reviewer should notice about a waiting case, and when it is due. */

@@ -9,7 +9,7 @@ import { useTask } from '@/hooks/useTask';
 import { shareFile } from '@/platform/files';
 import type { DayRange } from './calendar';
 
-export interface Choices extends DayRange {
+interface Choices extends DayRange {
   type?: TransactionType;
   wallet?: Asset;
 }
