@@ -1,6 +1,5 @@
 import { MAX_SEARCH_LENGTH, TRANSACTION_TYPES } from '@florin/contract';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import Search from 'lucide-react-native/icons/search';
 import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,8 @@ import { View } from 'react-native';
 import { AssetIcon } from '@/components/shared/asset-icon.component';
 import { IconButton } from '@/components/shared/button.component';
 import { Chip, ChipRow } from '@/components/shared/chip.component';
-import { Icon } from '@/components/shared/icon.component';
+import { SearchField } from '@/components/shared/search-field.component';
 import { Select } from '@/components/shared/select.component';
-import { TextField } from '@/components/shared/text-field.component';
 import type { Activity } from '@/hooks/activity/useActivity';
 import { useWallets } from '@/hooks/useWallets';
 import { DateFilter } from './date-filter.component';
@@ -29,17 +27,12 @@ export function ActivityFilters({
 
   return (
     <View className="-mt-2 gap-1 pb-1">
-      <TextField
-        hideLabel
+      <SearchField
         label={t('search.label')}
         placeholder={t('search.placeholder')}
         value={search}
         onChangeText={setSearch}
         maxLength={MAX_SEARCH_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        leading={<Icon icon={Search} size={18} tone="muted" />}
         trailing={
           !!search && (
             <IconButton

@@ -1,7 +1,7 @@
 import { schemaOfField, typeOfField, type OfferField } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
-import { ChipChoice } from '@/components/shared/chip.component';
+import { ChipField } from '@/components/shared/chip-field.component';
 import { Select } from '@/components/shared/select.component';
 import { TextField } from '@/components/shared/text-field.component';
 import { Text } from '@/components/shared/text.component';
@@ -54,16 +54,13 @@ export function CellInput({ field, value, onChange, choices, error }: Props) {
       {!options ? (
         <Toggle label={label} value={value === 'yes'} onChange={on => onChange(on ? 'yes' : '')} />
       ) : type === 'choice' ? (
-        <>
-          <Text variant="label">{label}</Text>
-          <ChipChoice
-            wrap
-            label={label}
-            value={value}
-            onChange={onChange}
-            options={options.map(choice => ({ value: choice, label: showChoice(choice) }))}
-          />
-        </>
+        <ChipField
+          wrap
+          label={label}
+          value={value}
+          onChange={onChange}
+          options={options.map(choice => ({ value: choice, label: showChoice(choice) }))}
+        />
       ) : (
         <Select
           label={label}

@@ -1,8 +1,6 @@
 import type { LoanProduct } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ChipChoice } from '@/components/shared/chip.component';
-import { Text } from '@/components/shared/text.component';
+import { ChipField } from '@/components/shared/chip-field.component';
 import { i18n } from '@/locales';
 
 const USUAL_TERMS: Record<LoanProduct, number[]> = {
@@ -29,10 +27,5 @@ interface Props {
 export function TermChoice({ product, months, onChange }: Props) {
   const { t } = useTranslation('lending');
   const options = USUAL_TERMS[product].map(value => ({ value, label: showTerm(value) }));
-  return (
-    <View className="gap-1">
-      <Text variant="label">{t('facts.term')}</Text>
-      <ChipChoice label={t('facts.term')} options={options} value={months} onChange={onChange} />
-    </View>
-  );
+  return <ChipField label={t('facts.term')} options={options} value={months} onChange={onChange} />;
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showChoice } from '@/components/catalogue/offer-fields';
 import { Button } from '@/components/shared/button.component';
-import { Chip, ChipChoice, ChipRow } from '@/components/shared/chip.component';
+import { ChipField } from '@/components/shared/chip-field.component';
+import { Chip, ChipRow } from '@/components/shared/chip.component';
 import { Sheet } from '@/components/shared/sheet.component';
-import { Text } from '@/components/shared/text.component';
 import { Toggle } from '@/components/shared/toggle.component';
 import { i18n } from '@/locales';
 import { changeFilters, clearFilters, useMarket } from '@/state/market.state';
@@ -74,32 +74,26 @@ export function Filters({ category }: { category: OfferCategory }) {
           </View>
         }
       >
-        <Text variant="label" className="pb-1 pt-2">
-          {t('filters.sort')}
-        </Text>
-        <ChipChoice
+        <ChipField
           wrap
+          className="pt-2"
           label={t('filters.sort')}
           value={sort}
           onChange={chosen => changeFilters({ sort: chosen })}
           options={sorts.map(value => ({ value, label: showSort(value, category) }))}
         />
         {fixedFor && (
-          <>
-            <Text variant="label" className="pb-1 pt-4">
-              {t('filters.fixedMonths')}
-            </Text>
-            <ChipChoice
-              wrap
-              label={t('filters.fixedMonths')}
-              value={filters.fixedMonths}
-              onChange={fixedMonths => changeFilters({ fixedMonths })}
-              options={[
-                { value: undefined, label: t('filters.any') },
-                ...fixedFor.map(value => ({ value, label: showTerm(value) })),
-              ]}
-            />
-          </>
+          <ChipField
+            wrap
+            className="pt-4"
+            label={t('filters.fixedMonths')}
+            value={filters.fixedMonths}
+            onChange={fixedMonths => changeFilters({ fixedMonths })}
+            options={[
+              { value: undefined, label: t('filters.any') },
+              ...fixedFor.map(value => ({ value, label: showTerm(value) })),
+            ]}
+          />
         )}
         {[...switches, 'meetsCriteria' as const].map(name => (
           <Toggle

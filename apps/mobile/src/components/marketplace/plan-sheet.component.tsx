@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '@/components/shared/amount-field.component';
 import { Button } from '@/components/shared/button.component';
+import { ChipField } from '@/components/shared/chip-field.component';
 import { ChipChoice } from '@/components/shared/chip.component';
 import { Sheet } from '@/components/shared/sheet.component';
 import { TextField } from '@/components/shared/text-field.component';
@@ -74,18 +75,16 @@ export function PlanSheet({ category, onClose }: { category: OfferCategory; onCl
         )}
         {about.map(name =>
           name === 'homeowner' ? (
-            <View key={name} className="gap-1">
-              <Text variant="label">{t('plan.homeowner')}</Text>
-              <ChipChoice
-                label={t('plan.homeowner')}
-                value={form.homeowner}
-                onChange={form.setHomeowner}
-                options={[
-                  { value: true, label: t('plan.yes') },
-                  { value: false, label: t('plan.no') },
-                ]}
-              />
-            </View>
+            <ChipField
+              key={name}
+              label={t('plan.homeowner')}
+              value={form.homeowner}
+              onChange={form.setHomeowner}
+              options={[
+                { value: true, label: t('plan.yes') },
+                { value: false, label: t('plan.no') },
+              ]}
+            />
           ) : (
             <AmountField
               key={name}

@@ -2,9 +2,9 @@ import { FIAT_ASSETS, type Asset } from '@florin/money';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChipField } from '@/components/shared/chip-field.component';
 import { Chip, ChipChoice } from '@/components/shared/chip.component';
 import { Select } from '@/components/shared/select.component';
-import { Text } from '@/components/shared/text.component';
 import type { Draft } from '@/hooks/send/useDraft';
 
 const SIDES = ['sent', 'received'] as const;
@@ -46,14 +46,12 @@ export function ConversionChoice({ draft }: { draft: Draft }) {
 export function CurrencyChoice({ draft }: { draft: Draft }) {
   const { t } = useTranslation('send');
   return (
-    <View className="gap-1 pt-4">
-      <Text variant="label">{t('terms.receiveIn')}</Text>
-      <ChipChoice<Asset>
-        label={t('terms.receiveIn')}
-        options={FIAT_ASSETS.map(value => ({ value, label: value }))}
-        value={draft.recipientCurrency}
-        onChange={draft.setRecipientCurrency}
-      />
-    </View>
+    <ChipField<Asset>
+      className="pt-4"
+      label={t('terms.receiveIn')}
+      options={FIAT_ASSETS.map(value => ({ value, label: value }))}
+      value={draft.recipientCurrency}
+      onChange={draft.setRecipientCurrency}
+    />
   );
 }

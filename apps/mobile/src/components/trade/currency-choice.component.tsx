@@ -1,7 +1,5 @@
 import { FIAT_ASSETS, type FiatAsset } from '@florin/money';
-import { View } from 'react-native';
-import { ChipChoice } from '@/components/shared/chip.component';
-import { Text } from '@/components/shared/text.component';
+import { ChipField } from '@/components/shared/chip-field.component';
 
 const OPTIONS = FIAT_ASSETS.map(value => ({ value, label: value }));
 
@@ -11,9 +9,4 @@ interface Props {
   onChange: (currency: FiatAsset) => void;
 }
 
-export const CurrencyChoice = (choice: Props) => (
-  <View className="gap-1">
-    <Text variant="label">{choice.label}</Text>
-    <ChipChoice wrap options={OPTIONS} {...choice} />
-  </View>
-);
+export const CurrencyChoice = (choice: Props) => <ChipField wrap options={OPTIONS} {...choice} />;

@@ -13,6 +13,7 @@ import { Text } from '@/components/shared/text.component';
 import { useService } from '@/hooks/useService';
 import { showDateTime } from '@/locales/dates';
 import { showNumber } from '@/locales/numbers';
+import { showPrice } from '@/locales/rates';
 import { useUser } from '@/state/session.state';
 
 const REFRESH_MS = 60_000;
@@ -63,18 +64,13 @@ function PriceLine({ history }: { history: PriceHistory }) {
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
-  const showPrice = ({ price }: typeof first) =>
-    showNumber(price, {
-      style: 'currency',
-      currency,
-      maximumFractionDigits: Number(last.price) < 10 ? 4 : 2,
-    });
+  const priceAt = ({ price }: typeof first) => showPrice(price, currency, last.price);
 
   return (
     <View className="gap-3 pb-2">
       <View>
         <Text tabular variant="strong">
-          {showPrice(read ?? last)}
+          {priceAt(read ?? last)}
         </Text>
         <Text
           tabular
@@ -93,8 +89,8 @@ function PriceLine({ history }: { history: PriceHistory }) {
         values={points.map(({ price }) => Number(price))}
         label={t('chart.label', {
           asset: t(`common:assets.${asset}`),
-          first: showPrice(first),
-          last: showPrice(last),
+          first: priceAt(first),
+          last: priceAt(last),
           period,
         })}
         onRead={setHeld}

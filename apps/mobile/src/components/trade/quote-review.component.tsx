@@ -14,7 +14,7 @@ import { Text } from '@/components/shared/text.component';
 import { useCountdown } from '@/hooks/useCountdown';
 import type { MoneyCallState } from '@/hooks/useMoneyCall';
 import { showMoney, showNumber } from '@/locales/numbers';
-import { feePercent } from './fee-percent';
+import { showFeeRate } from '@/locales/rates';
 
 interface Props {
   /** The title's words before what the user gets. */
@@ -75,7 +75,7 @@ export function QuoteReview(props: Props) {
       <FactRow label={t('quote.rate')} value={t('quote.rateValue', rateOf(quote))} />
       <FactRow label={t('common:amount')} value={showMoney(quote.fromAmount, fromAsset)} />
       <FactRow
-        label={t('quote.fee', { percent: feePercent(feeKind) })}
+        label={t('quote.fee', { percent: showFeeRate(feeKind) })}
         value={showMoney(quote.fee, fromAsset)}
       />
       <FactRow label={t('quote.total')} value={showMoney(quote.total, fromAsset)} />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useApiMutation } from '@/api/useApiMutation';
 import { CheckedPayee } from '@/components/bank/checked-payee.component';
 import { OrderFacts } from '@/components/bank/order-facts.component';
-import { ChipChoice } from '@/components/shared/chip.component';
+import { ChipField } from '@/components/shared/chip-field.component';
 import { FormField } from '@/components/shared/form-field.component';
 import { MoneyAction } from '@/components/shared/money-action.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -108,22 +108,19 @@ export function NewStandingOrderScreen({ navigation, route }: ScreenProps<'NewSt
           }
         />
         <FormField control={control} name="reference" label={t('order.referenceOptional')} />
-        <View className="gap-1">
-          <Text variant="label">{t('order.repeats')}</Text>
-          <ChipChoice
-            label={t('order.repeats')}
-            options={FREQUENCIES.map(value => ({ value, label: t(`frequency.${value}`) }))}
-            value={form.watch('frequency')}
-            onChange={frequency => form.setValue('frequency', frequency)}
-          />
-        </View>
+        <ChipField
+          label={t('order.repeats')}
+          options={FREQUENCIES.map(value => ({ value, label: t(`frequency.${value}`) }))}
+          value={form.watch('frequency')}
+          onChange={frequency => form.setValue('frequency', frequency)}
+        />
         <FormField
           control={control}
           name="start"
           label={t('order.start')}
           placeholder={t('order.startPlaceholder')}
           hint={t('order.startHint')}
-          inputMode="numeric"
+          keyboardType="numbers-and-punctuation"
         />
       </View>
     </Screen>

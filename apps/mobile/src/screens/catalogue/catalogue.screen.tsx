@@ -2,7 +2,6 @@ import { OFFER_STATUSES, catalogueApi, type OfferStatus } from '@florin/contract
 import Building from 'lucide-react-native/icons/building';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -13,11 +12,10 @@ import { useApiPages } from '@/api/useApi';
 import { CatalogueRow } from '@/components/catalogue/catalogue-row.component';
 import { ChipChoice } from '@/components/shared/chip.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
-import { Icon } from '@/components/shared/icon.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { QuickAction } from '@/components/shared/quick-action.component';
 import { Screen } from '@/components/shared/screen.component';
-import { TextField } from '@/components/shared/text-field.component';
+import { SearchField } from '@/components/shared/search-field.component';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useTask } from '@/hooks/useTask';
 import type { ScreenProps } from '@/navigation/routes';
@@ -67,16 +65,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
           onPress={() => navigation.navigate('CataloguePartners')}
         />
       </View>
-      <TextField
-        hideLabel
-        label={t('search')}
-        placeholder={t('search')}
-        leading={<Icon icon={Search} tone="muted" />}
-        inputMode="search"
-        maxLength={100}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchField label={t('search')} maxLength={100} value={search} onChangeText={setSearch} />
       <ChipChoice<Shown>
         label={t('show')}
         value={shown}

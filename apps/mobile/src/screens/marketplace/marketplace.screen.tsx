@@ -22,7 +22,7 @@ import { Callout } from '@/components/shared/callout.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
-import { TextField } from '@/components/shared/text-field.component';
+import { SearchField } from '@/components/shared/search-field.component';
 import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -109,13 +109,12 @@ export function MarketplaceScreen() {
     >
       <CategoryTabs />
       {search !== undefined && (
-        <TextField
-          hideLabel
+        <SearchField
           autoFocus
           className="pt-3"
           label={t('search.open')}
           placeholder={t('search.placeholder')}
-          inputMode="search"
+
           maxLength={100}
           value={search}
           onChangeText={setSearch}

@@ -8,10 +8,9 @@ import { QueueRow, keyOfQueued, type Queued } from '@/components/review/queue-ro
 import { Callout } from '@/components/shared/callout.component';
 import { ChipChoice } from '@/components/shared/chip.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
-import { Icon } from '@/components/shared/icon.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
-import { TextField } from '@/components/shared/text-field.component';
+import { SearchField } from '@/components/shared/search-field.component';
 import { QUEUE_VIEWS, useQueues, type QueueView } from '@/hooks/review/useQueues';
 import { showNumber } from '@/locales/numbers';
 
@@ -31,14 +30,9 @@ export function ReviewScreen() {
       {!!counts?.overdue && (
         <Callout tone="warning" title={t('overdueCount', { count: counts.overdue })} />
       )}
-      <TextField
-        hideLabel
+      <SearchField
         label={t('search')}
         placeholder={t(view === 'kyc' || view === 'senders' ? 'searchPeople' : 'searchPayments')}
-        leading={<Icon icon={Search} tone="muted" />}
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
         maxLength={MAX_QUEUE_SEARCH_LENGTH}
         value={search}
         onChangeText={setSearch}

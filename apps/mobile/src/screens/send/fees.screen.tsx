@@ -8,12 +8,12 @@ import { Screen } from '@/components/shared/screen.component';
 import { Text } from '@/components/shared/text.component';
 import { useAmount } from '@/hooks/useAmount';
 import { useService } from '@/hooks/useService';
-import { showMoney, showNumber } from '@/locales/numbers';
+import { showMoney } from '@/locales/numbers';
+import { showFeeRate } from '@/locales/rates';
 import { useUser } from '@/state/session.state';
 
 const KINDS = Object.keys(FEES) as FeeKind[];
 const NEEDS: Partial<Record<FeeKind, Feature>> = { exchange: 'exchange', cardPurchase: 'crypto' };
-const PERCENT = { style: 'percent', maximumFractionDigits: 2 } as const;
 
 export function FeesScreen() {
   const { t } = useTranslation('send');
@@ -23,7 +23,7 @@ export function FeesScreen() {
   const show = (minor: bigint) => showMoney(minor, homeCurrency);
 
   function row(kind: FeeKind) {
-    const share = Number(FEES[kind].basisPoints) / 10_000;
+    const isFree = FEES[kind].basisPoints === 0n;
     const minimum = minimumFee(kind, homeCurrency);
     const { minor } = amount;
     const fee = minor && feeFor(kind, minor, homeCurrency);
@@ -34,8 +34,8 @@ export function FeesScreen() {
         subtitle={minimum ? t('fees.minimum', { amount: show(minimum) }) : undefined}
         trailing={
           <>
-            <Text tabular variant="heading" tone={share ? 'ink' : 'positive'}>
-              {share ? showNumber(share, PERCENT) : t('terms.free')}
+            <Text tabular variant="heading" tone={isFree ? 'positive' : 'ink'}>
+              {isFree ? t('terms.free') : showFeeRate(kind)}
             </Text>
             {!!fee && (
               <Text tabular variant="caption" tone="muted" className="text-right">

@@ -13,10 +13,10 @@ import { Screen } from '@/components/shared/screen.component';
 import { WalletPicker } from '@/components/shared/wallet-picker.component';
 import { CardForm } from '@/components/trade/card-form.component';
 import { CurrencyChoice } from '@/components/trade/currency-choice.component';
-import { feePercent } from '@/components/trade/fee-percent';
 import { QuoteReview } from '@/components/trade/quote-review.component';
 import { useQuotedCall } from '@/hooks/trade/useQuotedCall';
 import { useAmount } from '@/hooks/useAmount';
+import { showFeeRate } from '@/locales/rates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useUser } from '@/state/session.state';
 
@@ -84,7 +84,7 @@ export function BuyWithCardScreen({ route }: ScreenProps<'BuyWithCard'>) {
         <AmountField
           label={t('common:amount')}
           amount={amount}
-          hint={t('exchange.hint', { percent: feePercent('cardPurchase') })}
+          hint={t('exchange.hint', { percent: showFeeRate('cardPurchase') })}
         />
         <CardForm
           details={details}

@@ -12,8 +12,8 @@ import { Skeleton } from '@/components/shared/skeleton.component';
 import { Text } from '@/components/shared/text.component';
 import { CardControls, LinkedWalletPicker } from '@/components/trade/card-controls.component';
 import { CardFace } from '@/components/trade/card-face.component';
-import { feePercent } from '@/components/trade/fee-percent';
 import { useWallet } from '@/hooks/useWallets';
+import { showFeeRate } from '@/locales/rates';
 import { useUser } from '@/state/session.state';
 
 export function CardScreen() {
@@ -52,7 +52,7 @@ export function CardScreen() {
               <LinkedWalletPicker value={asset} onChange={chosen => setAsset(chosen.asset)} />
             )}
             <Text variant="small" tone="muted">
-              {t('card.pitch', { percent: feePercent('exchange') })}
+              {t('card.pitch', { percent: showFeeRate('exchange') })}
             </Text>
           </View>
         )}

@@ -11,11 +11,11 @@ import { QueryState } from '@/components/shared/query-state.component';
 import { RiskWarning } from '@/components/shared/risk-warning.component';
 import { Screen } from '@/components/shared/screen.component';
 import { WalletPicker } from '@/components/shared/wallet-picker.component';
-import { feePercent } from '@/components/trade/fee-percent';
 import { QuoteReview } from '@/components/trade/quote-review.component';
 import { useExchangeForm } from '@/hooks/trade/useExchangeForm';
 import { useQuotedCall } from '@/hooks/trade/useQuotedCall';
 import { showMoney } from '@/locales/numbers';
+import { showFeeRate } from '@/locales/rates';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ExchangeScreen({ route }: ScreenProps<'Exchange'>) {
@@ -79,7 +79,7 @@ export function ExchangeScreen({ route }: ScreenProps<'Exchange'>) {
               className="pt-5"
               label={t('common:amount')}
               amount={amount}
-              hint={t('exchange.hint', { percent: feePercent('exchange') })}
+              hint={t('exchange.hint', { percent: showFeeRate('exchange') })}
               error={isShort ? shortfall : undefined}
             />
             {most > 0n && (

@@ -1,0 +1,19 @@
+import { FEES, type FeeKind, type FiatAsset } from '@florin/money';
+import { showNumber } from './numbers';
+
+const SMALL_PRICE = 10;
+
+/** What one unit of an asset costs. Prices that are read together share the decimals of `like`. */
+export const showPrice = (price: string, currency: FiatAsset, like = price) =>
+  showNumber(price, {
+    style: 'currency',
+    currency,
+    maximumFractionDigits: Number(like) < SMALL_PRICE ? 4 : 2,
+  });
+
+/** A fee's share of the amount: `0.5%`. */
+export const showFeeRate = (kind: FeeKind) =>
+  showNumber(Number(FEES[kind].basisPoints) / 10_000, {
+    style: 'percent',
+    maximumFractionDigits: 2,
+  });
