@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation } from '@/api/useApiMutation';
+import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { FactRow } from '@/components/shared/fact-row.component';
 import { ListRow } from '@/components/shared/list-row.component';
-import { MoneyAction } from '@/components/shared/money-action.component';
 import { Sheet } from '@/components/shared/sheet.component';
 import { TextField } from '@/components/shared/text-field.component';
+import { useOnline } from '@/hooks/useOnline';
 import { showDateTime } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
 import { notify } from '@/state/notice.state';
@@ -20,6 +21,7 @@ interface Props {
 
 export function ExceptionSheet({ exception, onClose }: Props) {
   const { t } = useTranslation('bank');
+  const online = useOnline();
   const [action, setAction] = useState<BankAction>();
   const [handle, setHandle] = useState('');
   const [note, setNote] = useState('');
@@ -50,18 +52,21 @@ export function ExceptionSheet({ exception, onClose }: Props) {
       onClose={onClose}
       footer={
         !resolution && (
-          <MoneyAction
-            call={resolve}
-            label={t('exceptions.resolve')}
-            disabled={!action || !note.trim() || (needsHandle && !handle.trim())}
-            onPress={() =>
-              action &&
-              resolve.mutate({
-                params: { id },
-                body: { action, note, ...(needsHandle && { handle }) },
-              })
-            }
-          />
+          <>
+            {resolve.error && <Callout tone="error" message={resolve.error.message} />}
+            <Button
+              label={t('exceptions.resolve')}
+              busy={resolve.isPending}
+              disabled={!online || !action || !note.trim() || (needsHandle && !handle.trim())}
+              onPress={() =>
+                action &&
+                resolve.mutate({
+                  params: { id },
+                  body: { action, note, ...(needsHandle && { handle }) },
+                })
+              }
+            />
+          </>
         )
       }
     >
