@@ -26,6 +26,8 @@ export function ReportOffer({ id }: { id: string }) {
     onError: 'inline',
     onSuccess() {
       setOpen(false);
+      setReason(undefined);
+      setNote('');
       notify({ message: t('report.sent'), tone: 'success' });
     },
   });
