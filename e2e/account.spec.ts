@@ -42,7 +42,7 @@ test('a forgotten password is reset with the recovery code', async ({ app, anoth
   await other.see('Total balance');
 
   await app.page.reload();
-  await app.see('Your session has ended');
+  await expect(app.button('Sign in')).toBeVisible();
 });
 
 test('a failed identity check gives its reason and can be tried again', async ({ app }) => {
