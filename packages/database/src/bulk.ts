@@ -13,11 +13,19 @@ export function rowsOf<T extends keyof Tables>(
   rows: readonly Partial<Insertable<Tables[T]>>[],
 ) {
   const fields = Object.keys(rows[0] ?? {}).map(key => [key, snakeCase(key)] as const);
+  // Rows that are written together mostly share one time, and spelling a time out is slow.
+  const times = new Map<unknown, string>();
+  const plain = (value: unknown) => {
+    if (typeof value === 'bigint') return String(value);
+    if (!(value instanceof Date)) return value ?? undefined;
+    if (!times.has(value)) times.set(value, value.toISOString());
+    return times.get(value);
+  };
   const records = rows.map((row: Record<string, unknown>) => {
     const record: Record<string, unknown> = {};
     for (const [key, column] of fields) {
-      const value = row[key];
-      record[column] = typeof value === 'bigint' ? String(value) : (value ?? undefined);
+      const value = plain(row[key]);
+      if (value !== undefined) record[column] = value;
     }
     return record;
   });

@@ -17,8 +17,8 @@ create table instance (
 create table accounts (
   id uuid primary key,
   owner_id uuid not null,
-  kind text not null,
-  asset text not null,
+  kind text collate "C" not null,
+  asset text collate "C" not null,
   balance numeric(38, 0) not null default 0,
   may_go_negative boolean not null default false,
   posted_at timestamptz,
