@@ -11,6 +11,9 @@ const KEPT_SIDE = 2000;
 
 const photoKey = perContext(({ config }) => deriveKey(config.secretKey, 'identity photos'));
 
+let loadedSharp: ReturnType<typeof loadSharp> | undefined;
+
+/** Only ever once: blocking again would fail any photo being read at that moment. */
 const loadSharp = async () => {
   const { default: sharp } = await import('sharp');
   // Photos only: its other decoders, such as SVG's, are not for strangers' files.
@@ -23,7 +26,7 @@ const loadSharp = async () => {
 
 /** Decodes a photo and writes it anew as a JPEG, which leaves its location and other metadata behind. */
 export async function cleanPhoto(kind: PhotoKind, upload: Buffer): Promise<Outcome<Buffer>> {
-  const sharp = await loadSharp();
+  const sharp = await (loadedSharp ??= loadSharp());
   const rewrite = ResultAsync.fromThrowable(async () =>
     sharp(upload, { limitInputPixels: MAX_PIXELS })
       .autoOrient()
