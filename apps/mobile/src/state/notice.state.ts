@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { resetWithSession } from './session.state';
 
-export interface Notice {
+interface Notice {
   message: string;
   title?: string;
   tone?: 'info' | 'success' | 'error';

@@ -13,7 +13,7 @@ export interface Session {
   user: User;
 }
 
-export type Ending = 'signedOut' | 'expired' | 'wrongPins';
+type Ending = 'signedOut' | 'expired' | 'wrongPins';
 
 interface SessionState {
   restored: boolean;
