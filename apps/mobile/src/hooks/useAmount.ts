@@ -11,6 +11,7 @@ export function useAmount(asset: Asset, initial?: bigint) {
   const [text, setText] = useState(initial === undefined ? '' : asTyped(initial, asset));
   const read = readTypedAmount(text, { asset, locale: LOCALE });
   const minor = read.unwrapOr(undefined);
+  const decimal = minor === undefined ? undefined : toDecimal(minor, asset);
   // Nobody is told off for "0.0" on the way to "0.05".
   const unfinished = /^\s*0*[.,]?0*$/.test(text);
 
@@ -23,7 +24,9 @@ export function useAmount(asset: Asset, initial?: bigint) {
     /** Undefined until the text is a valid amount. */
     minor,
     /** The same, as the API takes it. */
-    decimal: minor === undefined ? undefined : toDecimal(minor, asset),
+    decimal,
+    /** The same, where zero is an answer too, as for an income. */
+    decimalOrZero: decimal ?? (unfinished && text.includes('0') ? toDecimal(0n, asset) : undefined),
     error: read.isErr() && !unfinished ? read.error.message : undefined,
   };
 }

@@ -40,6 +40,10 @@ export function showDay(at: Moment): string {
 export const showWhen = (at: Moment) =>
   showDate(at) === showDate(Date.now()) ? showTime(at) : showDateTime(at);
 
+/** "2 years" or "18 months". */
+export const showTerm = (months: number) =>
+  months % 12 === 0 ? i18n.t('years', { count: months / 12 }) : i18n.t('months', { count: months });
+
 /** Reads `31/1/2027`, `31 01 2027`, `31012027` or `2027-01-31` into `YYYY-MM-DD`, if it exists. */
 export function readTypedDate(text: string): string | undefined {
   const typed = text

@@ -17,3 +17,11 @@ export const showFeeRate = (kind: FeeKind) =>
     style: 'percent',
     maximumFractionDigits: 2,
   });
+
+/** The size of a change that the API gives in per cent: `1.25%`. */
+export const showChangeSize = (change: number) =>
+  `${showNumber(Math.abs(change), { minimumFractionDigits: 2, maximumFractionDigits: 2 })}%`;
+
+/** The same with its sign: `−1.25%`. */
+export const showChange = (change: number) =>
+  (change > 0 ? '+' : change < 0 ? '−' : '') + showChangeSize(change);

@@ -1,4 +1,5 @@
 import type { Transaction, TransactionStatus } from '@florin/contract';
+import { isZero } from '@florin/money';
 import type { BadgeTone } from '@/components/shared/badge.component';
 
 export const STATUS_TONES = {
@@ -15,7 +16,7 @@ export const isVoid = ({ status }: Transaction) => STATUS_TONES[status] === 'neg
 
 export const isMoneyOut = ({ amount }: Transaction) => amount.startsWith('-');
 
-export const hasFee = ({ fee }: Transaction) => /[1-9]/.test(fee);
+export const hasFee = ({ fee }: Transaction) => !isZero(fee);
 
 /** Its words are `kinds.<kind>`. */
 export const kindOf = ({ type, transferId }: Transaction) =>

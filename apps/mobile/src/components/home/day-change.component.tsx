@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/shared/text.component';
-import { showNumber } from '@/locales/numbers';
+import { showChange, showChangeSize } from '@/locales/rates';
 
 /** A 24-hour change, as the API gives it: "-1.25". */
 export function DayChange({ change }: { change: string }) {
   const { t } = useTranslation('home');
   const value = Number(change);
-  const percent = `${showNumber(Math.abs(value), { minimumFractionDigits: 2, maximumFractionDigits: 2 })}%`;
+  const percent = showChangeSize(value);
   if (value === 0)
     return (
       <Text tabular variant="small" tone="muted">
@@ -21,7 +21,7 @@ export function DayChange({ change }: { change: string }) {
       tone={isUp ? 'positive' : 'negative'}
       accessibilityLabel={t(isUp ? 'change.up' : 'change.down', { percent })}
     >
-      {`${isUp ? '+' : '−'}${percent}`}
+      {showChange(value)}
     </Text>
   );
 }

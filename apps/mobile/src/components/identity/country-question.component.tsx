@@ -1,11 +1,9 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/shared/empty-state.component';
-import { Icon } from '@/components/shared/icon.component';
 import { ListRow } from '@/components/shared/list-row.component';
-import { TextField } from '@/components/shared/text-field.component';
+import { SearchField } from '@/components/shared/search-field.component';
 import { findCountries } from '@/locales/countries';
 import { Question, type Place } from './question.component';
 
@@ -25,15 +23,7 @@ export function CountryQuestion({ place, value, onChange }: Props) {
 
   return (
     <Question place={place} title={t('country.title')} scroll={false}>
-      <TextField
-        hideLabel
-        label={t('country.search')}
-        placeholder={t('country.search')}
-        leading={<Icon icon={Search} tone="muted" />}
-        autoCorrect={false}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchField label={t('country.search')} value={search} onChangeText={setSearch} />
       <FlatList
         data={findCountries(search)}
         keyExtractor={country => country.code}

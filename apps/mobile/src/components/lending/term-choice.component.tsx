@@ -1,7 +1,7 @@
 import type { LoanProduct } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '@/components/shared/chip-field.component';
-import { i18n } from '@/locales';
+import { showTerm } from '@/locales/dates';
 
 const USUAL_TERMS: Record<LoanProduct, number[]> = {
   crypto_backed: [1, 3, 6, 12],
@@ -12,11 +12,6 @@ const USUAL_TERMS: Record<LoanProduct, number[]> = {
 };
 
 export const defaultTerm = (product: LoanProduct) => (product === 'mortgage' ? 300 : 12);
-
-export const showTerm = (months: number) =>
-  months % 12 === 0
-    ? i18n.t('years', { ns: 'lending', count: months / 12 })
-    : i18n.t('months', { ns: 'lending', count: months });
 
 interface Props {
   product: LoanProduct;

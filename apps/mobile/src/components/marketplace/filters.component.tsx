@@ -10,8 +10,8 @@ import { Chip, ChipRow } from '@/components/shared/chip.component';
 import { Sheet } from '@/components/shared/sheet.component';
 import { Toggle } from '@/components/shared/toggle.component';
 import { i18n } from '@/locales';
+import { showTerm } from '@/locales/dates';
 import { changeFilters, clearFilters, useMarket } from '@/state/market.state';
-import { showTerm } from './offer-words';
 
 interface Suited {
   sorts: OfferSort[];

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from '@/components/shared/line-chart.component';
 import { Text } from '@/components/shared/text.component';
+import { showTerm } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
-import { showTerm } from './offer-words';
 
 export function OfferChart({ offer: { chart, category } }: { offer: OfferDetail }) {
   const { t } = useTranslation('marketplace');

@@ -2,7 +2,7 @@ import { cellText, typeOfField, type Illustration, type MarketOffer } from '@flo
 import { toMinor } from '@florin/money';
 import { showChoice } from '@/components/catalogue/offer-fields';
 import { i18n } from '@/locales';
-import { showDate } from '@/locales/dates';
+import { showDate, showTerm } from '@/locales/dates';
 import { showMoney, showNumber } from '@/locales/numbers';
 
 const t = i18n.getFixedT(null, 'marketplace');
@@ -21,9 +21,6 @@ export const showPounds = (amount: string | bigint) =>
 /** Keeps the decimals that the rate is quoted with. */
 const showRate = (rate: string) =>
   `${showNumber(rate, { minimumFractionDigits: rate.split('.')[1]?.length ?? 0 })}%`;
-
-export const showTerm = (months: number) =>
-  months % 12 === 0 ? t('years', { count: months / 12 }) : t('months', { count: months });
 
 const LEADS = ['earnings', 'totalRepayable', 'yearlyCost', 'totalCost'] as const;
 

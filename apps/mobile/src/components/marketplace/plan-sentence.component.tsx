@@ -5,7 +5,8 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/shared/icon.component';
 import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
-import { showPounds, showTerm } from './offer-words';
+import { showTerm } from '@/locales/dates';
+import { showPounds } from './offer-words';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -11,7 +11,8 @@ import { TextField } from '@/components/shared/text-field.component';
 import { Text } from '@/components/shared/text.component';
 import { ASKED } from '@/hooks/marketplace/useCircumstances';
 import { usePlanForm } from '@/hooks/marketplace/usePlanForm';
-import { showPounds, showTerm } from './offer-words';
+import { showTerm } from '@/locales/dates';
+import { showPounds } from './offer-words';
 
 export function PlanSheet({ category, onClose }: { category: OfferCategory; onClose: () => void }) {
   const { t } = useTranslation('marketplace');

@@ -12,8 +12,7 @@ import { Skeleton } from '@/components/shared/skeleton.component';
 import { Text } from '@/components/shared/text.component';
 import { useService } from '@/hooks/useService';
 import { showDateTime } from '@/locales/dates';
-import { showNumber } from '@/locales/numbers';
-import { showPrice } from '@/locales/rates';
+import { showChange, showPrice } from '@/locales/rates';
 import { useUser } from '@/state/session.state';
 
 const REFRESH_MS = 60_000;
@@ -60,10 +59,7 @@ function PriceLine({ history }: { history: PriceHistory }) {
   const read = held === null ? undefined : points[held];
   const period = t(`chart.${range}`);
   const moved = Number(change);
-  const percent = showNumber(Math.abs(moved), {
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
-  });
+
   const priceAt = ({ price }: typeof first) => showPrice(price, currency, last.price);
 
   return (
@@ -77,12 +73,7 @@ function PriceLine({ history }: { history: PriceHistory }) {
           variant="small"
           tone={read || moved === 0 ? 'muted' : moved > 0 ? 'positive' : 'negative'}
         >
-          {read
-            ? showDateTime(read.at)
-            : t('chart.over', {
-                change: `${moved > 0 ? '+' : moved < 0 ? '−' : ''}${percent}%`,
-                period,
-              })}
+          {read ? showDateTime(read.at) : t('chart.over', { change: showChange(moved), period })}
         </Text>
       </View>
       <LineChart

@@ -12,7 +12,7 @@ import {
 import { useState } from 'react';
 import type { Refusal } from '@/api/refusal';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 /** The typing on an offer, new or not. Only what was changed is sent, so colleagues' edits stay. */
 export function useOfferEditor(offer: CatalogueOffer | undefined, onSaved: (id: string) => void) {

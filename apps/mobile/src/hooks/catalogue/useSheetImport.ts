@@ -7,11 +7,11 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTask } from '@/hooks/useTask';
 import { pickFile } from '@/platform/files';
 import type { PickedFile } from '@/platform/files.types';
 import { notify } from '@/state/notice.state';
-import { useDiscardGuard } from './useDiscardGuard';
 
 export const MAX_SHEET_MEGABYTES = MAX_SHEET_BYTES / 2 ** 20;
 

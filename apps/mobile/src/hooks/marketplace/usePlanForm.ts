@@ -42,9 +42,7 @@ export function usePlanForm(category: OfferCategory) {
   };
 
   function apply() {
-    // Zero is no amount to save or borrow, but it is an income.
-    const income =
-      amounts.income.decimal ?? (amounts.income.text.includes('0') ? '0.00' : undefined);
+    const income = amounts.income.decimalOrZero;
     setPlan(
       category,
       { amount: amounts.amount.decimal, termMonths },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '@/api/refusal';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useDiscardGuard } from '@/hooks/catalogue/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { notify } from '@/state/notice.state';
 
 export type Act = 'approve' | 'reject' | 'ask';

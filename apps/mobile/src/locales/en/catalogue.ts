@@ -22,12 +22,6 @@ export const catalogue = {
   openReports_one: '{{count}} report to read',
   openReports_other: '{{count}} reports to read',
   heldBack: { partner_paused: 'Partner paused', not_started: 'Scheduled' },
-  discard: {
-    title: 'Discard your changes?',
-    body: 'What you typed has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-  },
   offer: {
     edit: 'Edit offer',
     views: 'Views',

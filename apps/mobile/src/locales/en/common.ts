@@ -9,6 +9,10 @@ export const common = {
   loading: 'Loading',
   today: 'Today',
   yesterday: 'Yesterday',
+  months_one: '{{count}} month',
+  months_other: '{{count}} months',
+  years_one: '{{count}} year',
+  years_other: '{{count}} years',
   beta: 'Beta',
   playMoney: 'Play money',
   copy: 'Copy {{what}}',
@@ -26,6 +30,12 @@ export const common = {
     marketplace: 'Marketplace',
     review: 'Review',
     profile: 'Profile',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    body: 'What you typed has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
   },
   offline: {
     title: 'You’re offline',

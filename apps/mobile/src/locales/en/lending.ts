@@ -1,8 +1,4 @@
 export const lending = {
-  months_one: '{{count}} month',
-  months_other: '{{count}} months',
-  years_one: '{{count}} year',
-  years_other: '{{count}} years',
   products: {
     crypto_backed: 'Crypto-backed loan',
     loan: 'Loan',

@@ -11,7 +11,7 @@ import { MoneyAction } from '@/components/shared/money-action.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Text } from '@/components/shared/text.component';
 import { useOrderForm } from '@/hooks/bank/useOrderForm';
-import { useDiscardGuard } from '@/hooks/catalogue/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMoneyCall } from '@/hooks/useMoneyCall';
 import { showMoney } from '@/locales/numbers';
 import type { ScreenProps } from '@/navigation/routes';

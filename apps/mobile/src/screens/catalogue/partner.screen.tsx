@@ -11,7 +11,7 @@ import { FormField } from '@/components/shared/form-field.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Toggle } from '@/components/shared/toggle.component';
-import { useDiscardGuard } from '@/hooks/catalogue/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { readTypedDate } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { notify } from '@/state/notice.state';

@@ -1,3 +1,4 @@
+import { isZero } from '@florin/money';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -65,7 +66,7 @@ export function HomeScreen() {
   const { has } = useService();
   const isVerified = useUser().kycStatus === 'passed';
   const canAdd = useMoneyBlock() === null;
-  const isEmpty = wallets.data?.items.every(wallet => !/[1-9]/.test(wallet.balance));
+  const isEmpty = wallets.data?.items.every(wallet => isZero(wallet.balance));
 
   return (
     <Screen

@@ -5,7 +5,6 @@ import {
   lendingApi,
   type PartnerProduct,
 } from '@florin/contract';
-import { isZero } from '@florin/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +36,7 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
   const currency = lends ? 'GBP' : homeCurrency;
   const amount = useAmount(currency);
   const income = useAmount(currency);
-  const yearlyIncome = isZero(income.text.trim().replace(',', '.')) ? '0' : income.decimal;
+  const yearlyIncome = income.decimalOrZero;
   const apply = useMoneyCall(lendingApi.apply, { onDone: ({ id }) => finishOn('Loan', { id }) });
 
   function submit() {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
 import { LoanAdvice, LoanBadge } from '@/components/lending/loan-status.component';
 import { LoanTerms } from '@/components/lending/loan-terms.component';
-import { showTerm } from '@/components/lending/term-choice.component';
 import { Button } from '@/components/shared/button.component';
 import { FactRow } from '@/components/shared/fact-row.component';
 import { MoneyText } from '@/components/shared/money-text.component';
@@ -12,7 +11,7 @@ import { QueryState } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Text } from '@/components/shared/text.component';
 import { useMoneyBlock } from '@/hooks/useMoneyBlock';
-import { showDate } from '@/locales/dates';
+import { showDate, showTerm } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
 import type { ScreenProps } from '@/navigation/routes';
 

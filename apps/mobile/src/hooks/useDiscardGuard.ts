@@ -5,7 +5,7 @@ import { ask } from '@/state/question.state';
 
 /** Asks before unsaved typing is left behind. Call what it returns once the form is saved. */
 export function useDiscardGuard(hasChanges: boolean) {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(hasChanges, async ({ data }) => {
