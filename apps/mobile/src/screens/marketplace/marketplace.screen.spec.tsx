@@ -49,13 +49,14 @@ beforeAll(async () => {
     });
   await publish('Plain Saver', { aer: '4' });
   await publish('Loud Saver', { aer: '6', balanceCap: '1000', rateAboveCap: '1' });
+  await publish('Other Account', { aer: '2' });
 });
 
 async function openList() {
   await openAs(await makeCustomer({ balances: { GBP: '10000' } }));
   await openTab('Marketplace');
   await tap('Search offers');
-  await type('Search offers', partner);
+  await type('Search offers', `${partner} saver`);
   await see(/^2 offers/);
   await see('£400.00');
 }
