@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { Input } from '@/api/call';
 import { sendOnce } from '@/api/money-call';
+import { refreshAll } from '@/api/refresh';
 import { toRefusal, type Refusal } from '@/api/refusal';
 import { openReceiptOf } from '@/navigation/navigator';
 import { haptics } from '@/platform/haptics';
@@ -48,7 +49,7 @@ export function useMoneyCall<E extends Endpoint & { money: true }>(
     if ('result' in outcome) {
       haptics.success();
       (options.onDone ?? openReceiptOf)(outcome.result);
-      void client.invalidateQueries({ queryKey: ['GET'] });
+      refreshAll(client);
       // A call that needs no PIN can be over before the second tap of a pair lands.
       await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
     }

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recallUnconfirmed, settle, useOperation } from '@/api/money-call';
+import { refreshAll } from '@/api/refresh';
 import { openReceiptOf } from '@/navigation/navigator';
 import { notify } from '@/state/notice.state';
 
@@ -34,7 +35,7 @@ export function useUnconfirmed() {
       } else {
         notify({ message: t('failed.notSent'), tone: 'error' });
       }
-      void client.invalidateQueries({ queryKey: ['GET'] });
+      refreshAll(client);
       return outcome;
     },
   });

@@ -2,6 +2,7 @@ import { notificationsApi, type Notification } from '@florin/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { call } from '@/api/call';
+import { refreshAll } from '@/api/refresh';
 import { useOnline } from '@/hooks/useOnline';
 import { openSubject } from '@/navigation/open-subject';
 import { notify } from '@/state/notice.state';
@@ -36,11 +37,11 @@ export function useLiveUpdates() {
       const options = { signal: stop.signal, timeoutMs: WATCH_TIMEOUT_MS };
       const { latest } = await call(notificationsApi.watch, { query: { after } }, options);
       newest.current = latest?.id ?? after ?? '0';
+      const isNews = latest && latest.id !== after;
+      // Even the first answer may be newer than what the screen has just read.
+      if (isNews && (after !== undefined || !latest.read)) refreshAll(client);
       if (after === undefined) return 0;
-      if (latest && latest.id !== after) {
-        announce(latest);
-        void client.invalidateQueries({ queryKey: ['GET'] });
-      }
+      if (isNews) announce(latest);
       return AFTER_NEWS_MS;
     }
 

@@ -1,6 +1,7 @@
 import { transfersApi, type Transfer } from '@florin/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { refreshAll } from '@/api/refresh';
 import { useApi } from '@/api/useApi';
 
 /** News comes as a notification. Leaving for the bank has none, so it is asked about. */
@@ -22,7 +23,7 @@ export function useLivePayment(id: string) {
   const seen = useRef(steps);
   useEffect(() => {
     if (seen.current !== undefined && seen.current !== steps) {
-      void client.invalidateQueries({ queryKey: ['GET'] });
+      refreshAll(client);
     }
     seen.current = steps;
   }, [client, steps]);
