@@ -82,7 +82,7 @@ interface Call {
  * then tell what was done.
  */
 const queues = perContext(context => ({
-  ifFree: batcher({ maxSize: 250 }, (calls: Call[]) =>
+  ifFree: batcher({ maxSize: 250, concurrency: 2 }, (calls: Call[]) =>
     inTransaction(context.db, async tx => {
       const busy = await lockFreeUsers(tx, calls.map(senderOf));
       const outcomes = await sendAll(
