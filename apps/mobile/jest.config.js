@@ -28,6 +28,8 @@ const project = platform => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 90_000,
+  // Every file uses the one API, whose clock and faults some of them change.
+  maxWorkers: 1,
   globalSetup: '<rootDir>/src/testing/start-api.ts',
   globalTeardown: '<rootDir>/src/testing/stop-api.ts',
 };

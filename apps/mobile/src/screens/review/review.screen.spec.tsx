@@ -27,7 +27,7 @@ async function openFlaggedPayment() {
   await openAs(await makeCustomer({ role: 'reviewer' }));
   await openTab('Review');
   await type('Search name, amount or reference', id);
-  await waitFor(() => expect(screen.getAllByText(/^To /)).toHaveLength(1));
+  await waitFor(() => expect(screen.getAllByText(/^To /).length).toBe(1));
   await tap(/£12,000.00/);
   await see('£12,000.00 sent in 24 hours');
   return { id, sender, payee };
