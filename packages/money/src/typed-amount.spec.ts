@@ -100,3 +100,21 @@ describe('readTypedAmount', () => {
     );
   });
 });
+
+it('gives any text a positive amount or a reason', () => {
+  const piece = fc.oneof(
+    fc.constantFrom(..."0123456789.,' £$+-e٤٫", 'GBP'),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(fc.array(piece), fc.constantFrom(...ASSETS), (pieces, asset) => {
+      expect(
+        read(pieces.join(''), asset).match(
+          minor => minor > 0n,
+          ({ message }) => message !== '',
+        ),
+      ).toBe(true);
+    }),
+    { seed: 2, numRuns: 5000 },
+  );
+});
