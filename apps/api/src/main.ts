@@ -9,9 +9,12 @@ import { tokenCommands } from '#commands/token.commands';
 // The same distance from this file and from its bundle in ../dist.
 const WEB_BUILD = new URL('../../mobile/dist', import.meta.url);
 
+// A default command would take a mistyped one for its own argument.
+const namesNoCommand = process.argv.slice(2).every(word => word.startsWith('-'));
+
 const program = new Command('florin')
   .description('Florin, a multi-currency wallet. Settings come from the environment.')
-  .addCommand(serveCommand(WEB_BUILD), { isDefault: true });
+  .addCommand(serveCommand(WEB_BUILD), { isDefault: namesNoCommand });
 
 for (const command of [...operatorCommands, ...pricesCommands, ...bankCommands, ...tokenCommands]) {
   program.addCommand(command);
