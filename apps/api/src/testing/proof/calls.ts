@@ -62,7 +62,7 @@ function urlOf({ endpoint, params, query = {} }: Call) {
     encodeURIComponent(textOf(params[name])),
   );
   const pairs = Object.entries(query).flatMap(([name, value]) =>
-    [value ?? []].flat().map(one => [name, textOf(one)]),
+    [value ?? []].flat().map((one): [string, string] => [name, textOf(one)]),
   );
   return `${path}?${new URLSearchParams(pairs)}`;
 }
@@ -76,8 +76,7 @@ function payloadOf({ endpoint, body }: Call) {
   return form;
 }
 
-/** Makes a call, and tells which tables it changed. */
-export async function attempt(api: TestApi, call: Call) {
+export function requestOf(call: Call) {
   const { endpoint, who } = call;
   const payload = payloadOf(call);
   const isTyped = payload !== undefined && !(payload instanceof FormData);
@@ -88,15 +87,19 @@ export async function attempt(api: TestApi, call: Call) {
     'idempotency-key': randomUUID(),
     'sandbox-key': endpoint.access === 'sandboxKey' ? SANDBOX_KEY : undefined,
     ...call.headers,
-  }).filter(([, value]) => value !== undefined);
-
-  await takeChanges(api);
-  const reply = await api.app.inject({
+  }).filter((header): header is [string, string] => header[1] !== undefined);
+  return {
     method: endpoint.method,
     url: urlOf(call),
     headers: Object.fromEntries(headers),
     payload,
-  });
+  };
+}
+
+/** Makes a call, and tells which tables it changed. */
+export async function attempt(api: TestApi, call: Call) {
+  await takeChanges(api);
+  const reply = await api.app.inject(requestOf(call));
   const isProblem = String(reply.headers['content-type']).startsWith('application/problem+json');
   return {
     status: reply.statusCode,

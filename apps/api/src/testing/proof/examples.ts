@@ -33,7 +33,7 @@ function callerOf({ owner, reviewer }: World, { access }: Endpoint) {
 }
 
 async function fill(world: World, fields: Record<string, Maker>, schema: any, given = {}) {
-  const filled = { ...given };
+  const filled: Record<string, unknown> = { ...given };
   for (const name of schema.required ?? []) {
     const field = schema.properties[name];
     if (name in filled) continue;

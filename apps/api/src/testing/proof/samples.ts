@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { londonDay } from '#lib/clock';
 import { camt053 } from '#testing/camt-053';
-import { succeed, type Customer } from '#testing/client';
+import { succeed, type Customer, type Reply } from '#testing/client';
 import { applicant, photo } from '#testing/identity';
 import type { Call } from './calls';
 import { fundedCustomer, type World } from './world';
@@ -9,13 +9,13 @@ import { fundedCustomer, type World } from './world';
 export type Maker<T = unknown> = (world: World) => T | Promise<T>;
 
 const unique = () => `x${randomBytes(6).toString('hex')}`;
-const idOf = async (reply): Promise<string> => (await succeed(reply)).id;
+const idOf = async (reply: Promise<Reply>): Promise<string> => (await succeed(reply)).id;
 const first = async (who: Customer, list: string) => (await succeed(who.get(list))).items[0];
 const file = (text: string) => ({ body: Buffer.from(text) });
 
 const IBAN = 'DE89370400440532013000';
 const LISTED = { iban: IBAN, name: 'Viktor Blackthorn' };
-const SANCTIONS_LIST = `Report Date: 01-Jan-2027
+export const SANCTIONS_LIST = `Report Date: 01-Jan-2027
 Unique ID,Name 6,Name 1,Name 2,Name 3,Name 4,Name 5,Name non-latin script,Alias strength,Regime Name,Designation Type,D.O.B
 FIC1,Blackthorn,Viktor,,,,,Виктор Блэкторн,,Fictional,Individual,dd/mm/1960
 FIC2,"Greywater Arms, LLC",,,,,,,Low quality a.k.a,Fictional,Entity,
@@ -158,7 +158,7 @@ export const SPECIAL: Record<string, Maker<Special>> = {
   'POST /loan-applications/preview': async world => ({ body: await loan(world) }),
   'GET /market-offers/comparison': async ({ owner }) => {
     const { items } = await succeed(owner.get('/market-offers?category=savings&limit=2'));
-    return { query: { ids: items.map(({ id }) => id).join() } };
+    return { query: { ids: items.map(({ id }: { id: string }) => id).join() } };
   },
   'PUT /admin/market-partners/:id': async world => ({ params: { id: await newPartner(world) } }),
   'PUT /admin/market-partners/:id/paused': async world => ({

@@ -7,7 +7,7 @@ import { useTestApi, type TestApi } from '#testing/test-api';
 import { watchChanges } from './calls';
 
 export interface World {
-  api: TestApi;
+  api: Omit<TestApi, 'app' | 'stop'>;
   /** Whose records the example calls are about. */
   owner: Customer;
   payee: Customer;
@@ -16,7 +16,7 @@ export interface World {
 
 const PLENTY = { GBP: '1000000', EUR: '1000000', ETH: '1000' };
 
-export async function fundedCustomer(api: TestApi, wish = {}) {
+export async function fundedCustomer(api: World['api'], wish = {}) {
   const customer = await api.customer({ balances: PLENTY, ...wish });
   await succeed(customer.post('/bank-accounts', { currency: 'GBP' }));
   return customer;
@@ -25,7 +25,7 @@ export async function fundedCustomer(api: TestApi, wish = {}) {
 /** An API with the demo's catalogue and history, and three people of its own. */
 export function useWorld(env?: Env, logTo?: DestinationStream) {
   const api = useTestApi({ DEMO_DATA: 'true', ...env }, logTo);
-  const world = { api } as World;
+  const world = { api } as World & { api: TestApi };
   beforeAll(async () => {
     world.owner = await fundedCustomer(api, { legalName: 'Ottoline Ownerton' });
     world.payee = await api.customer();
