@@ -15,8 +15,9 @@ const BANK_PAYEE = { sortCode: '089999', accountNumber: '66374958', name: 'Examp
 const FAULTS = {
   killProcess: 10,
   crashDatabase: 6,
-  loseCommit: 8,
-  loseCommitReply: 14,
+  loseCommit: 7,
+  loseCommitReply: 12,
+  loseHandOver: 3,
   loseHttpReply: 12,
 };
 
@@ -101,28 +102,22 @@ async function survivesFaults() {
   expect(inDoubt.length).toBeGreaterThanOrEqual(FAULTS.loseHttpReply);
 
   const { db, close } = await connect({ url: service.databaseUrl, dataDir: IN_MEMORY });
-  const stored = await db
-    .selectFrom('transfers')
-    .select(['reference', 'id'])
-    .execute()
-    .finally(close);
+  onTestFinished(close);
+  const stored = await db.selectFrom('transfers').select(['reference', 'id']).execute();
   expect(stored.map(({ reference, id }) => `${reference} ${id}`).sort()).toEqual(
     made.map(({ key, transfer }) => `${key} ${transfer.id}`).sort(),
   );
 
-  // A file may be written again after a crash, but only as the very same message.
   const toBank = made.filter(({ to }) => !to).map(({ transfer }) => transfer);
-  const files = () => [...new Set(service.collected)];
-  const idsIn = (tag: string) =>
-    files().flatMap(xml =>
-      [...xml.matchAll(new RegExp(`<${tag}>(\\w+)`, 'g'))].map(([, id]) => id),
-    );
-  await vi.waitUntil(() => idsIn('EndToEndId').length >= toBank.length, {
-    timeout: 90_000,
-    interval: 500,
-  });
-  expect(new Set(idsIn('MsgId')).size).toBe(files().length);
-  expect(idsIn('EndToEndId').sort()).toEqual(toBank.map(({ id }) => toRailId(id)).sort());
+  const reachedBank = () =>
+    service.collected.flatMap(xml => [...xml.matchAll(/<EndToEndId>(\w+)/g)].map(([, id]) => id));
+  const unfinished = db.selectFrom('railBatches').select('id').where('submitAt', 'is not', null);
+  await vi.waitUntil(
+    async () => reachedBank().length >= toBank.length && !(await unfinished.executeTakeFirst()),
+    { timeout: 90_000, interval: 500 },
+  );
+  service.collect();
+  expect(reachedBank().sort()).toEqual(toBank.map(({ id }) => toRailId(id)).sort());
 
   const debits = toBank.map(({ id, amount }) => ({
     amount,
@@ -138,7 +133,7 @@ async function survivesFaults() {
   }
   expect(await succeed(reviewer.get('/admin/audit'))).toEqual({ ok: true, problems: [] });
   console.info(
-    `${made.length} payments, ${toBank.length} to a bank. ${inDoubt.length} calls got no answer, of which ${attempts.length - made.length} were abandoned. ${service.collected.length - files().length} files were written again.`,
+    `${made.length} payments, ${toBank.length} to a bank. ${inDoubt.length} calls got no answer, of which ${attempts.length - made.length} were abandoned. The bank took ${service.collected.length} files.`,
   );
 }
 

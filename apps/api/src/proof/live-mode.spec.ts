@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -11,6 +11,7 @@ import { DEMO_PASSWORD } from '#service/sandbox/demo/demo.service';
 import { toRailId } from '#service/settlement/rail-ids';
 import { start } from '#start';
 import { SANDBOX_KEY, client, sandboxAt, signedIn, succeed, type Customer } from '#testing/client';
+import { collectFiles } from '#testing/file-bank';
 import { OPERATOR_EUR_IBAN, liveSettings, operate, spawnLive } from '#testing/live';
 import { postgresProgram } from '#testing/local-postgres';
 import { runFlorin } from '#testing/spawn-florin';
@@ -66,9 +67,7 @@ function onItsDatabase() {
   async function dispatch() {
     florin.context.clock.offsetMs += MINUTE_MS;
     await runDueWork(florin.context);
-    return readdirSync(outbox)
-      .map(name => readFileSync(join(outbox, name), 'utf8'))
-      .join();
+    return collectFiles(outbox).join();
   }
 
   it('serves no sandbox route, even with the sandbox key set', async () => {

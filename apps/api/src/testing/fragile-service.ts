@@ -1,8 +1,9 @@
-import { mkdtempSync, readFileSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { vi } from 'vitest';
 import { cuttingProxy } from './cutting-proxy';
+import { collectFiles } from './file-bank';
 import { liveSettings, spawnLive } from './live';
 import { startLocalPostgres } from './local-postgres';
 
@@ -28,14 +29,9 @@ export async function startFragileService(processCount: number) {
     );
   }
 
-  // The bank takes each file away as it appears, so one written twice is seen twice.
   const collected: string[] = [];
-  const collector = setInterval(() => {
-    for (const name of readdirSync(outbox).filter(name => name.endsWith('.xml'))) {
-      renameSync(join(outbox, name), join(outbox, 'taken'));
-      collected.push(readFileSync(join(outbox, 'taken'), 'utf8'));
-    }
-  }, 20);
+  const collect = () => collected.push(...collectFiles(outbox));
+  const collector = setInterval(collect, 20);
 
   for (let count = 0; count < processCount; count += 1) starting.push(startProcess());
 
@@ -43,6 +39,7 @@ export async function startFragileService(processCount: number) {
     address: `http://127.0.0.1:${front.port}`,
     databaseUrl: postgres.url,
     settings,
+    collect,
     collected,
     allStarted: () => Promise.all(starting).then(() => running),
     faults: {
@@ -54,6 +51,8 @@ export async function startFragileService(processCount: number) {
       crashDatabase: postgres.crashAndRestart,
       loseCommit: () => toDatabase.cut('commit\0', 'request'),
       loseCommitReply: () => toDatabase.cut('commit\0', 'reply'),
+      // The bank has its file by then, and Florin never records that it has.
+      loseHandOver: () => toDatabase.cut('update "rail_payments"', 'request'),
       loseHttpReply: () => front.cut('POST /transfers', 'reply'),
     },
     async stop() {

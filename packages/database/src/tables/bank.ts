@@ -37,6 +37,8 @@ export interface BankTables {
     createdAt: Date;
     /** When to hand it to the rail, or to try again. Null once the rail has it. */
     submitAt: Date | null;
+    /** The one draft of it that may be released. */
+    draft: string | null;
   };
   railPayments: {
     transferId: string;

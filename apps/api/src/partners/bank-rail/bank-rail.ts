@@ -37,8 +37,10 @@ export interface BankRail {
   /** Whether an IBAN or UK account number, as a statement gives it, is the operator's. */
   holds(account: string): boolean;
   checkName(payee: Payee): Promise<NameCheck>;
-  /** Hands payments over. After a crash the same batch, with the same ids, is handed over again. */
-  submit(batch: RailBatch): Promise<void>;
+  /** Prepares a batch where the bank cannot see it, and names that draft. Each call makes another. */
+  stage(batch: RailBatch): Promise<string>;
+  /** Hands a draft to the bank, unless it has gone already, and discards the batch's others. */
+  release(batchId: string, draft: string): Promise<void>;
   /** Absent on a rail whose news arrives only as statements. */
   enquire?(payee: Payee, sentAt: Date, now: Date): Promise<RailNews>;
 }

@@ -57,7 +57,8 @@ export const sandboxRail: BankRail = {
     return known ? compareNames(payee.name, known.name) : { result: 'unavailable' };
   },
 
-  async submit() {},
+  stage: async batch => batch.id,
+  async release() {},
 
   async enquire(payee, sentAt, now) {
     const script = lookUp(payee)?.script ?? (isAtFlorin(payee) ? NO_SUCH_ACCOUNT : SETTLES);

@@ -1,23 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Readable } from 'node:stream';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { configuredRail } from '#partners/bank-rail/configured-rail';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { house } from '#service/ledger/accounts';
 import { readBalance } from '#service/ledger/ledger.service';
 import { OPERATOR_IBAN, camt053, type Line } from '#testing/camt-053';
 import { succeed, type Customer } from '#testing/client';
+import { useFileBank } from '#testing/file-bank';
 import { useTestApi } from '#testing/test-api';
 import { importStatement } from './bank-statements.service';
 import { dispatchPayments } from './dispatch.service';
 
 const api = useTestApi();
-const folder = mkdtempSync(join(tmpdir(), 'florin-outbox-'));
+const { liveProcess, wait, duePayment } = useFileBank(api);
 let rita: Customer;
 beforeAll(async () => void (rita = await api.reviewer()));
-afterAll(() => rmSync(folder, { recursive: true }));
 
 const upload = (xml: string) =>
   rita.post('/admin/bank-statements', xml, { 'content-type': 'application/xml' });
@@ -37,92 +32,11 @@ async function accountHolder(currency = 'GBP') {
   return { ada, paidTo: await succeed(ada.post('/bank-accounts', { currency })) };
 }
 
-/** A live process on the same database, with its own outbox. */
-function liveProcess(outbox = join(folder, randomUUID())) {
-  const env = { BANK_OUTBOX_DIR: outbox, BANK_BIC: 'NWBKGB2L', BANK_IBANS: `GBP=${OPERATOR_IBAN}` };
-  const context = {
-    ...api.context,
-    config: { ...api.context.config, sandbox: undefined, env },
-  } as any;
-  const files = () =>
-    readdirSync(outbox).map(name => [name, readFileSync(join(outbox, name), 'utf8')]);
-  return { context, outbox, files };
-}
-
-/** Moves the clock without letting the sandbox's rail take anything. */
-const wait = (seconds: number) => (api.context.clock.offsetMs += seconds * 1000);
-
-async function duePayment(
-  to: object = { sortCode: '089999', accountNumber: '66374958' },
-  currency = 'GBP',
-) {
-  const ada = await api.customer({ balances: { [currency]: '1000' } });
-  const { id } = await succeed(ada.pay({ ...to, name: 'Zoë & Co' }, '200', { currency }));
-  wait(16);
-  const endToEndId = id.replaceAll('-', '');
-  return {
-    ada,
-    endToEndId,
-    debit: { amount: '200', mark: 'DBIT', endToEndId } as Line,
-    state: async () => [
-      (await succeed(ada.get(`/transfers/${id}`))).status,
-      await ada.balance(currency),
-    ],
-  };
-}
-
 async function sentPayment() {
   const payment = await duePayment();
   await dispatchPayments(liveProcess().context);
   return payment;
 }
-
-describe('payment files', () => {
-  it('are written once, however many processes dispatch', async () => {
-    const { endToEndId, state } = await duePayment();
-    const { context, outbox, files } = liveProcess();
-    await Promise.all([dispatchPayments(context), dispatchPayments(liveProcess(outbox).context)]);
-    wait(120);
-    await dispatchPayments(context);
-
-    expect(files()).toEqual([
-      [expect.stringMatching(/^\w{32}\.xml$/), expect.stringContaining(endToEndId)],
-    ]);
-    expect(files()[0]![1]).toContain('<Nm>Zoe + Co</Nm>');
-    expect(await state()).toEqual(['pending', '799.00']);
-  });
-
-  it('keep their ids and bytes when a crash follows the write', async () => {
-    await duePayment();
-    const crashing = liveProcess();
-    const rail = configuredRail(crashing.context)!;
-    const { submit } = rail;
-    rail.submit = batch => submit(batch).then(() => Promise.reject(new Error('crash')));
-    await expect(dispatchPayments(crashing.context)).rejects.toThrow('crash');
-
-    wait(61);
-    const restarted = liveProcess();
-    await dispatchPayments(restarted.context);
-    expect(restarted.files()).toEqual(crashing.files());
-  });
-
-  it('wait out an outbox that cannot be written', async () => {
-    const { endToEndId } = await duePayment();
-    const { context, outbox, files } = liveProcess();
-    writeFileSync(outbox, '');
-    await expect(dispatchPayments(context)).rejects.toThrow();
-    rmSync(outbox);
-    wait(61);
-    await dispatchPayments(context);
-    expect(files()[0]![1]).toContain(endToEndId);
-  });
-
-  it('leave out, and refund, a currency that the operator has no account in', async () => {
-    const { state } = await duePayment({ iban: 'DE89370400440532013000' }, 'EUR');
-    await dispatchPayments(liveProcess().context);
-    expect(await state()).toEqual(['failed', '1000.00']);
-  });
-});
 
 describe('a statement', () => {
   it('credits each booked entry once, across overlapping and simultaneous imports', async () => {

@@ -1,12 +1,14 @@
+import type { Db } from '@florin/database';
 import { DAY_MS, SECOND_MS, after } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { inTransaction } from '#lib/transaction';
-import type { BankRail } from '#partners/bank-rail/bank-rail';
+import type { BankRail, RailBatch } from '#partners/bank-rail/bank-rail';
 import { configuredRail } from '#partners/bank-rail/configured-rail';
 import { bookRefusal, bookReturn, bookSettlements } from './outcomes';
 import { toRailId } from './rail-ids';
 import {
+  chooseDraft,
   claimDueTransfers,
   findBatchPayments,
   findToEnquire,
@@ -48,11 +50,20 @@ const commitBatch = (context: Context, rail?: BankRail) =>
     return due.length === BATCH_SIZE;
   });
 
+/** One draft is chosen for good before any is released, so the bank gets a batch exactly once. */
 async function submitBatch({ db, clock }: Context, rail: BankRail) {
   const now = clock.now();
   const batch = await leaseBatch(db, now, after(now, RETRY_AFTER_MS));
   if (!batch) return false;
-  const payments = (await findBatchPayments(db, batch.id)).map(payment => ({
+  await rail.release(toRailId(batch.id), batch.draft ?? (await stageBatch(db, rail, batch)));
+  await inTransaction(db, tx =>
+    markSubmitted(tx, batch.id, rail.enquire ? now : null, OVERDUE_AFTER_MS),
+  );
+  return true;
+}
+
+async function stageBatch(db: Db, rail: BankRail, { id, createdAt }: Omit<RailBatch, 'payments'>) {
+  const payments = (await findBatchPayments(db, id)).map(payment => ({
     endToEndId: toRailId(payment.id),
     rail: payment.rail,
     payee: payment.payee,
@@ -61,11 +72,7 @@ async function submitBatch({ db, clock }: Context, rail: BankRail) {
     currency: payment.receivedAsset,
     reference: payment.reference,
   }));
-  await rail.submit({ id: toRailId(batch.id), createdAt: batch.createdAt, payments });
-  await inTransaction(db, tx =>
-    markSubmitted(tx, batch.id, rail.enquire ? now : null, OVERDUE_AFTER_MS),
-  );
-  return true;
+  return chooseDraft(db, id, await rail.stage({ id: toRailId(id), createdAt, payments }));
 }
 
 async function enquire(context: Context, rail: BankRail) {

@@ -63,8 +63,20 @@ export const leaseBatch = (db: Db, now: Date, retryAt: Date) =>
         .forNoKeyUpdate()
         .skipLocked(),
     )
-    .returning(['id', 'createdAt'])
+    .returning(['id', 'createdAt', 'draft'])
     .executeTakeFirst();
+
+/** Gives the batch's draft: this one, unless a process that outlived its lease got in first. */
+export async function chooseDraft(db: Db, batchId: string, offered: string) {
+  const { draft } = await db
+    .updateTable('railBatches')
+    .set({ draft: sql`coalesce(draft, ${offered})` })
+    .where('id', '=', batchId)
+    .returning('draft')
+    .$narrowType<{ draft: string }>()
+    .executeTakeFirstOrThrow();
+  return draft;
+}
 
 const payments = (db: Db) =>
   db
