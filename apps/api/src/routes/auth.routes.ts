@@ -19,6 +19,8 @@ export const authRoutes = [
   route(meApi.setPin, ({ context, caller, body, request }) =>
     setPin(context, caller, { ...body, confirmation: headerOf(request, 'confirmation') }),
   ),
-  route(meApi.addDeviceKey, ({ context, caller }) => addDeviceKey(context, caller)),
+  route(meApi.addDeviceKey, ({ context, caller, request }) =>
+    addDeviceKey(context, caller, headerOf(request, 'confirmation')),
+  ),
   route(meApi.removeDeviceKey, ({ context, caller }) => removeDeviceKey(context, caller)),
 ];

@@ -13,17 +13,21 @@ import { lockCredentials, updateCredentials } from './users.repository';
 
 const needed = (detail: string) => refuse('confirmation_required', detail);
 
+export function readConfirmation(header = '') {
+  const [kind = '', secret = ''] = header.split(/ +/);
+  return { kind: kind.toLowerCase(), secret };
+}
+
 /** Checks a `Confirmation` header: `pin 246810`, or `device KEY` where that is allowed. */
 export async function confirm(
   context: Context,
   caller: Caller,
-  header = '',
+  header: string | undefined,
   allowed: true | 'pin' = true,
 ): Promise<Outcome> {
-  const [kind = '', secret = ''] = header.split(/ +/);
-  if (kind.toLowerCase() === 'pin' && secret) return pinChecker(context)({ caller, pin: secret });
-  if (kind.toLowerCase() !== 'device' || allowed === 'pin')
-    return needed('Confirm this with your PIN.');
+  const { kind, secret } = readConfirmation(header);
+  if (kind === 'pin' && secret) return pinChecker(context)({ caller, pin: secret });
+  if (kind !== 'device' || allowed === 'pin') return needed('Confirm this with your PIN.');
   return digest(secret) === caller.deviceKeyHash
     ? ok()
     : needed('Biometrics are no longer set up here. Use your PIN.');

@@ -1,12 +1,13 @@
 import { PIN_LENGTH, isAcceptablePin, isWellFormedPin } from '@florin/contract';
-import { ok } from 'neverthrow';
+import type { Db, Row } from '@florin/database';
+import { err, ok } from 'neverthrow';
 import { MINUTE_MS } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { invalidField, refuse, type Outcome } from '#lib/refusal';
 import { digest, newSecret } from '#lib/secrets';
 import { inTransaction } from '#lib/transaction';
 import { notify } from '#service/notifications/notifications.service';
-import { confirm } from './confirmation.service';
+import { confirm, readConfirmation } from './confirmation.service';
 import { checkPassword } from './password';
 import {
   deleteDeviceKeysOf,
@@ -14,11 +15,15 @@ import {
   findSessionStart,
   updateSession,
 } from './sessions.repository';
-import type { Caller } from './sessions.service';
-import { slowHash } from './slow-hash';
+import { findCallers, type Caller } from './sessions.service';
+import { matchesSlowHash, slowHash } from './slow-hash';
 import { findUser, lockCredentials, updateCredentials } from './users.repository';
 
 const FRESH_SESSION_MS = 10 * MINUTE_MS;
+const JUST_CHANGED = refuse(
+  'confirmation_required',
+  'Your PIN or password has just changed. Try again.',
+);
 
 interface PinChange {
   pin: string;
@@ -39,11 +44,7 @@ export async function setPin(
   if (proof.isErr()) return proof;
 
   const pinHash = await slowHash(context, change.pin);
-  return inTransaction(context.db, async tx => {
-    const [current] = await lockCredentials(tx, [caller.id]);
-    if (current?.pinHash !== user.pinHash || current.passwordHash !== user.passwordHash) {
-      return refuse('confirmation_required', 'Your PIN or password has just changed. Try again.');
-    }
+  return unlessOvertaken(context, caller, user, async tx => {
     await updateCredentials(tx, caller.id, { pinHash, wrongPins: 0 });
     await deleteDeviceKeysOf(tx, caller.id);
     if (change.password !== undefined && user.pinHash) {
@@ -57,9 +58,29 @@ export async function setPin(
         },
       ]);
     }
-    return ok();
   });
 }
+
+/**
+ * Secrets are checked before the lock is taken, since that is slow. So `work` runs only if the
+ * session still stands and the secrets are still those that were checked.
+ */
+const unlessOvertaken = <T>(
+  { db }: Context,
+  caller: Caller,
+  checked: Pick<Row<'credentials'>, 'pinHash' | 'passwordHash'> | undefined,
+  work: (tx: Db) => Promise<T>,
+) =>
+  inTransaction(db, async (tx): Promise<Outcome<T>> => {
+    const [current] = await lockCredentials(tx, [caller.id]);
+    const [session] = await findCallers(tx, [caller.tokenHash]);
+    if (session?.isErr()) return err(session.error);
+    return checked &&
+      current?.pinHash === checked.pinHash &&
+      current.passwordHash === checked.passwordHash
+      ? ok(await work(tx))
+      : JUST_CHANGED;
+  });
 
 async function proveOwner(
   context: Context,
@@ -80,7 +101,17 @@ async function proveOwner(
     : refuse('confirmation_required', 'Enter your password to set a PIN.');
 }
 
-export async function addDeviceKey({ db }: Context, caller: Caller) {
+/** The route has confirmed this PIN, but it may have been changed since, and a key would outlive it. */
+export async function addDeviceKey(context: Context, caller: Caller, confirmation?: string) {
+  const user = await findUser(context.db, caller.id);
+  const { secret: pin } = readConfirmation(confirmation);
+  const isCurrent = user.pinHash && (await matchesSlowHash(context, user.pinHash, pin));
+  return unlessOvertaken(context, caller, isCurrent ? user : undefined, tx =>
+    issueDeviceKey(tx, caller),
+  );
+}
+
+export async function issueDeviceKey(db: Db, caller: Caller) {
   const deviceKey = newSecret();
   await updateSession(db, caller.tokenHash, { deviceKeyHash: digest(deviceKey) });
   return { deviceKey };

@@ -1,0 +1,87 @@
+import { describe, expect, it, vi } from 'vitest';
+import { orThrow } from '#lib/refusal';
+import { signedIn, succeed } from '#testing/client';
+import { useTestApi } from '#testing/test-api';
+import { addDeviceKey } from './pin.service';
+import { authenticate } from './sessions.service';
+import * as hashing from './slow-hash';
+
+const api = useTestApi();
+const [OLD_PIN, NEW_PIN] = ['246810', '135790'];
+const withPin = (pin: string) => ({ confirmation: `pin ${pin}` });
+const signIn = ({ email, password }) => api.anonymous.post('/auth/signin', { email, password });
+
+/** One user on two devices, the first of which has a device key. */
+async function twoDevices() {
+  const newcomer: any = await api.newcomer();
+  await succeed(newcomer.put('/me/pin', { pin: OLD_PIN }));
+  const key = await succeed(newcomer.post('/me/device-key', {}, withPin(OLD_PIN)));
+  const phone = signedIn(api.address, { ...newcomer, ...key });
+  return { phone, tablet: signedIn(api.address, await succeed(signIn(phone))) };
+}
+
+const recover = ({ phone: { email, recoveryCode } }) =>
+  succeed(api.anonymous.post('/auth/recover', { email, recoveryCode, password: 'a new password' }));
+
+/** Each takes away what the phone has proved, and is named with what the phone is then told. */
+const CHANGES: [string, string, (devices) => Promise<unknown>][] = [
+  [
+    'a change of PIN',
+    'confirmation_required',
+    ({ tablet }) => succeed(tablet.put('/me/pin', { pin: NEW_PIN }, withPin(OLD_PIN))),
+  ],
+  [
+    'a reset of the PIN by password',
+    'unauthenticated',
+    ({ phone, tablet }) =>
+      succeed(tablet.put('/me/pin', { pin: NEW_PIN, password: phone.password })),
+  ],
+  ['a recovery', 'unauthenticated', recover],
+  ['a sign-out', 'unauthenticated', ({ phone }) => succeed(phone.post('/auth/signout'))],
+  [
+    'five wrong PINs',
+    'session_locked',
+    ({ phone }) =>
+      Promise.all([1, 2, 3, 4, 5].map(() => phone.post('/auth/unlock', {}, withPin('000001')))),
+  ],
+];
+
+/** Lets something happen while the next slow hash is being worked out. */
+function during(step: 'slowHash' | 'matchesSlowHash', meanwhile: () => Promise<unknown>) {
+  const work: any = hashing[step];
+  const spy = vi.spyOn(hashing, step).mockImplementationOnce(async (...args) => {
+    spy.mockRestore();
+    await meanwhile();
+    return work(...args);
+  });
+}
+
+describe.each(CHANGES)('overtaken by %s', (_name, code, change) => {
+  it('a request for a device key gets none', async () => {
+    const devices = await twoDevices();
+    const caller = orThrow(await authenticate(api.context, devices.phone.token));
+    await change(devices);
+    expect(await addDeviceKey(api.context, caller, `pin ${OLD_PIN}`)).toMatchObject({
+      error: { code },
+    });
+  });
+
+  it('a change of PIN is not made', async () => {
+    const devices = await twoDevices();
+    during('slowHash', () => change(devices));
+    const reply = await devices.phone.put('/me/pin', { pin: '975310' }, withPin(OLD_PIN));
+    expect(reply.body.code).toBe(code);
+  });
+});
+
+it('starts no session with a password that a recovery replaces meanwhile', async () => {
+  const devices = await twoDevices();
+  during('matchesSlowHash', () => recover(devices));
+  expect((await signIn(devices.phone)).body.code).toBe('unauthenticated');
+});
+
+it('lets only one of two recoveries use a code', async () => {
+  const devices = await twoDevices();
+  during('slowHash', () => recover(devices));
+  await expect(recover(devices)).rejects.toThrow('unauthenticated');
+});
