@@ -5,6 +5,7 @@ import { Command } from 'commander';
 import type { Config } from '#lib/config';
 import { SANDBOX_PIN } from '#service/sandbox/customers.service';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from '#service/sandbox/demo/demo.service';
+import { IMPORT_A_LIST, canScreen } from '#service/sanctions/sanctions.service';
 import { start } from '#start';
 
 const GRACE_MS = 20_000;
@@ -25,6 +26,7 @@ export const serveCommand = (webBuild: URL) =>
       });
       if (process.env.npm_lifecycle_event) whenOrphaned(close);
       console.log(welcome(context.config, !apiOnly).join('\n'));
+      if (!(await canScreen(context))) console.warn(`\n${IMPORT_A_LIST}`);
     });
 
 /** npm passes a signal only to the shell that it started, which dies without passing it on. */

@@ -6,6 +6,12 @@ import { runFlorin, spawnFlorin } from './spawn-florin';
 
 export const OPERATOR_EUR_IBAN = 'IE29AIBK93115212345678';
 
+/** A sanctions list of one fictional person. */
+export const sanctionsFile = [
+  'Unique ID,Name 6,Name 1,Name 2,Name 3,Name 4,Name 5,Alias strength,Name non-latin script,Regime Name,Designation Type,D.O.B',
+  'F1,MORVANE,Edith,,,,,,,Fictional,Individual,',
+].join('\n');
+
 export const liveSettings = (databaseUrl: string, outbox: string) => ({
   MODE: 'live',
   DATABASE_URL: databaseUrl,
@@ -34,6 +40,7 @@ export async function operate(address: string, settings: Settings) {
   const reviewer = await newcomer();
   const { code, stderr } = await runFlorin(['make-reviewer', reviewer.email], settings);
   if (code !== 0) throw new Error(stderr);
+  await succeed(reviewer.post('/admin/sanctions/import', sanctionsFile));
   const book = (lines: Line[], iban?: string) =>
     succeed(reviewer.post('/admin/bank-statements', camt053(lines, { iban })));
 

@@ -1,4 +1,4 @@
-import type { Db, Row, Tables } from '@florin/database';
+import type { Db, Row, SanctionsMatch, Tables } from '@florin/database';
 import type { Updateable } from 'kysely';
 
 export type Check = Row<'kycChecks'>;
@@ -14,6 +14,22 @@ export const findLatestCheck = (db: Db, userId: string) =>
     .orderBy('submittedAt', 'desc')
     .orderBy('id', 'desc')
     .executeTakeFirst();
+
+export const findWaitingCheck = (db: Db, id: string) =>
+  db
+    .selectFrom('kycChecks')
+    .selectAll()
+    .where('id', '=', id)
+    .where('decidedAt', 'is', null)
+    .executeTakeFirst();
+
+export const recordMatch = (db: Db, id: string, screeningMatch: SanctionsMatch) =>
+  db
+    .updateTable('kycChecks')
+    .set({ result: 'review', screeningMatch })
+    .where('id', '=', id)
+    .where('decidedAt', 'is', null)
+    .execute();
 
 export const lockCheck = (tx: Db, id: string) =>
   tx.selectFrom('kycChecks').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();

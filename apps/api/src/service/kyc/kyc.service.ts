@@ -8,7 +8,7 @@ import { notFound, refuse, type Outcome } from '#lib/refusal';
 import { inTransaction, lockUsers } from '#lib/transaction';
 import { findUser, updateUser } from '#service/auth/users.repository';
 import { notify } from '#service/notifications/notifications.service';
-import { screenName } from '#service/sanctions/sanctions.service';
+import { canScreen, screenName } from '#service/sanctions/sanctions.service';
 import { spendTry, type Throttle } from '#service/throttle/throttle.service';
 import { homeCurrencyOf, isAdult, readDetails } from './details';
 import { findLatestCheck, insertCheck, lockCheck, updateCheck, type Check } from './kyc.repository';
@@ -37,7 +37,10 @@ export async function submitCheck(
   if (read.isErr()) return err(read.error);
   const [details, document, selfie] = read.value;
   const adult = isAdult(details.dob, londonDay(now));
-  const screeningMatch = (await screenName(context, details.legalName, details.dob)) ?? null;
+  // With no list yet the check can still wait, since approving it screens the name again.
+  const screeningMatch = (await canScreen(context))
+    ? ((await screenName(context, details.legalName, details.dob)) ?? null)
+    : null;
   const check: Check = {
     ...details,
     id: newId(),

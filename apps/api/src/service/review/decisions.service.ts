@@ -5,6 +5,7 @@ import type { Context } from '#lib/context';
 import { refuse, type Outcome, type Refusal } from '#lib/refusal';
 import { inTransaction } from '#lib/transaction';
 import { decideCheck } from '#service/kyc/kyc.service';
+import { screenAgain } from '#service/kyc/screening';
 import { askSender, decideTransfer } from '#service/transfers/lifecycle.service';
 import { openCase, type OpenCase } from './access';
 import { decisionOn, record } from './log.service';
@@ -27,8 +28,13 @@ interface Decision extends Which, Verdict {
   approve: boolean;
 }
 
-export const decide = (context: Context, { note, reason = 'unconfirmed', ...decision }: Decision) =>
-  act(
+export async function decide(
+  context: Context,
+  { note, reason = 'unconfirmed', ...decision }: Decision,
+) {
+  const screened = decision.approve ? await screenAgain(context, decision) : ok();
+  if (screened.isErr()) return err(screened.error);
+  return act(
     context,
     decision,
     { action: decision.approve ? 'approved' : 'rejected', note },
@@ -37,6 +43,7 @@ export const decide = (context: Context, { note, reason = 'unconfirmed', ...deci
         ? decideCheck(context, tx, { ...decision, reason: TOLD[reason] })
         : decideTransfer(context, tx, decision),
   );
+}
 
 export const ask = (context: Context, which: Which, text: string) =>
   act(context, which, { action: 'asked', note: text }, tx =>

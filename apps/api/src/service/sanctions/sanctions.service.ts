@@ -3,6 +3,7 @@ import type { SanctionsList } from '@florin/contract';
 import type { SanctionsMatch } from '@florin/database';
 import { perContext, type Context } from '#lib/context';
 import { orMalformed } from '#lib/import-file';
+import { RefusalError, type Refusal } from '#lib/refusal';
 import { FICTIONAL_LIST } from './fictional-list';
 import { readSanctionsFile } from './list-file';
 import { NameIndex } from './name-index';
@@ -10,9 +11,24 @@ import { findListSummary, findListedNames, replaceList } from './sanctions.repos
 
 const NAMES_BETWEEN_PAUSES = 500;
 
+export const IMPORT_A_LIST =
+  'There is no sanctions list, so nobody can be verified and no bank can be paid. Import one with: florin import-sanctions FILE';
+
+const CANNOT_SCREEN: Refusal = {
+  code: 'feature_unavailable',
+  detail: 'This service cannot make payments to bank details yet.',
+};
+
+/** The sandbox has a fictional list. A live service has none until its operator imports one. */
+export const canScreen = async ({ config, db }: Context) =>
+  Boolean(config.sandbox ?? (await findListSummary(db)));
+
 const cache = perContext((): { listId?: number; index?: Promise<NameIndex> } => ({}));
 
-/** Called outside any transaction. With a date of birth, a namesake of another age is cleared. */
+/**
+ * Called outside any transaction. With a date of birth, a namesake of another age is cleared. With
+ * no list it throws, so that no caller can take that for a clean name.
+ */
 export async function screenName(
   context: Context,
   name: string,
@@ -25,6 +41,7 @@ export async function screenName(
 /** Asks which list is current every time, so an import by another process counts at once. */
 async function currentIndex(context: Context) {
   const listId = (await findListSummary(context.db))?.id ?? 0;
+  if (!listId && !context.config.sandbox) throw new RefusalError(CANNOT_SCREEN);
   const cached = cache(context);
   if (!cached.index || listId > (cached.listId ?? 0)) {
     cached.listId = listId;
@@ -36,10 +53,9 @@ async function currentIndex(context: Context) {
   return cached.index;
 }
 
-async function buildIndex({ db, config }: Context, listId: number) {
-  const beforeAnyImport = config.sandbox ? FICTIONAL_LIST : [];
+async function buildIndex({ db }: Context, listId: number) {
   const index = new NameIndex();
-  for (const [at, listed] of (listId ? await findListedNames(db) : beforeAnyImport).entries()) {
+  for (const [at, listed] of (listId ? await findListedNames(db) : FICTIONAL_LIST).entries()) {
     index.add(listed);
     if (at % NAMES_BETWEEN_PAUSES === 0) await setImmediate();
   }

@@ -1,0 +1,26 @@
+import { ok } from 'neverthrow';
+import type { Context } from '#lib/context';
+import { refuse, type Outcome } from '#lib/refusal';
+import { IMPORT_A_LIST, canScreen, screenName } from '#service/sanctions/sanctions.service';
+import { findWaitingCheck, recordMatch } from './kyc.repository';
+
+/**
+ * Comes before an approval, since the list may have changed, or first arrived, while the check
+ * waited. A new match is put on the case and stops the approval once, so that it is seen.
+ */
+export async function screenAgain(
+  context: Context,
+  { id, reviewerId }: { id: string; reviewerId: string },
+): Promise<Outcome> {
+  const check = await findWaitingCheck(context.db, id);
+  // Reviewers cannot decide their own check, and must not learn of a match by trying.
+  if (!check || check.userId === reviewerId) return ok();
+  if (!(await canScreen(context))) return refuse('wrong_state', IMPORT_A_LIST);
+  const match = await screenName(context, check.legalName, check.dob);
+  if (!match || match.uniqueId === check.screeningMatch?.uniqueId) return ok();
+  await recordMatch(context.db, id, match);
+  return refuse(
+    'wrong_state',
+    `This name now matches ${match.listedName} (${match.uniqueId}) on the sanctions list. Approve it again only if this is someone else.`,
+  );
+}
