@@ -152,13 +152,14 @@ export const directDebitsApi = {
 export const BankExceptionKind = oneOf(['unmatched_credit', 'unmatched_debit', 'unsettled']);
 export type BankExceptionKind = Static<typeof BankExceptionKind>;
 
-export const BankAction = oneOf([
+export const BANK_ACTIONS = [
   'credit_customer',
   'fund_conversions',
   'dismiss',
   'confirm_paid',
   'refund',
-]);
+] as const;
+export const BankAction = oneOf(BANK_ACTIONS);
 export type BankAction = Static<typeof BankAction>;
 
 export const BankException = Type.Object({

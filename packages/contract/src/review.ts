@@ -1,4 +1,5 @@
 import { Type, type Static } from '@sinclair/typebox';
+import { BANK_ACTIONS } from './bank';
 import { endpoint } from './endpoint';
 import { KycDetails } from './kyc';
 import {
@@ -69,16 +70,23 @@ export const QueueCounts = Type.Object({
 });
 export type QueueCounts = Static<typeof QueueCounts>;
 
-export const CaseKind = oneOf(['kyc', 'transfer']);
-export type CaseKind = Static<typeof CaseKind>;
+const CASE_KINDS = ['kyc', 'transfer'] as const;
+export type CaseKind = (typeof CASE_KINDS)[number];
 
 export const LogEntry = Type.Object({
   id: Type.String(),
-  action: oneOf(['approved', 'rejected', 'asked', 'viewed_document', 'viewed_selfie']),
-  caseKind: CaseKind,
+  action: oneOf([
+    'approved',
+    'rejected',
+    'asked',
+    'viewed_document',
+    'viewed_selfie',
+    ...BANK_ACTIONS,
+  ]),
+  caseKind: oneOf([...CASE_KINDS, 'bank_exception']),
   caseId: Id,
   reviewerHandle: Type.String(),
-  customerHandle: Type.String(),
+  customerHandle: nullable(Type.String({ description: 'A bank exception may have no customer' })),
   note: nullable(Type.String()),
   at: Instant,
 });

@@ -14,10 +14,11 @@ import {
   listDirectDebits,
   setUpDirectDebit,
 } from '#service/direct-debits/direct-debits.service';
+import { decideException } from '#service/review/bank-decisions.service';
 import { describeList, importSanctions } from '#service/sanctions/sanctions.service';
 import { payIn } from '#service/sandbox/incoming-payment.service';
 import { importStatement } from '#service/settlement/bank-statements.service';
-import { listExceptions, resolveException } from '#service/settlement/exceptions.service';
+import { listExceptions } from '#service/settlement/exceptions.service';
 import {
   cancelStandingOrder,
   createStandingOrder,
@@ -61,7 +62,7 @@ export const bankRoutes: Route[] = [
   ),
   route(settlementApi.exceptions, ({ context, query }) => listExceptions(context, query)),
   route(settlementApi.resolve, ({ context, caller, params, body }) =>
-    resolveException(context, caller, params.id, body),
+    decideException(context, caller, params.id, body),
   ),
 
   route(sanctionsApi.get, ({ context }) => describeList(context)),

@@ -1,4 +1,4 @@
-import type { CaseKind, LogEntry } from '@florin/contract';
+import type { LogEntry } from '@florin/contract';
 import type { GeneratedAlways } from 'kysely';
 
 export interface ReviewTables {
@@ -6,10 +6,10 @@ export interface ReviewTables {
   reviewLog: {
     id: GeneratedAlways<number>;
     action: LogEntry['action'];
-    caseKind: CaseKind;
+    caseKind: LogEntry['caseKind'];
     caseId: string;
     reviewerId: string;
-    customerId: string;
+    customerId: string | null;
     /** A payment's payee, if they are a Florin user. */
     payeeId: string | null;
     note: string | null;

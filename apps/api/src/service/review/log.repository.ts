@@ -5,7 +5,7 @@ const entries = (db: Db) =>
   db
     .selectFrom('reviewLog')
     .innerJoin('users as reviewer', 'reviewer.id', 'reviewerId')
-    .innerJoin('users as customer', 'customer.id', 'customerId')
+    .leftJoin('users as customer', 'customer.id', 'customerId')
     .selectAll('reviewLog')
     .select(['reviewer.handle as reviewerHandle', 'customer.handle as customerHandle']);
 
@@ -34,7 +34,7 @@ interface Wanted {
 
 export function findEntries(db: Db, { readerId, caseId, before }: Wanted, count: number) {
   let query = entries(db)
-    .where('customerId', '<>', readerId)
+    .where('customerId', 'is distinct from', readerId)
     .where('payeeId', 'is distinct from', readerId);
   if (caseId) query = query.where('caseId', '=', caseId);
   if (before !== undefined) query = query.where('reviewLog.id', '<', before);

@@ -3,20 +3,19 @@ import type { Db } from '@florin/database';
 import type { Context } from '#lib/context';
 import { readCursor, rowsFor, toPage } from '#lib/paging';
 import type { Outcome } from '#lib/refusal';
-import type { OpenCase } from './access';
 import { appendEntry, findDecision, findEntries, type LogRow } from './log.repository';
 
 /** Written in the transaction of the deed itself, so that neither happens without the other. */
 export async function record(
   { clock }: Context,
   tx: Db,
-  opened: OpenCase,
+  subject: Pick<LogRow, 'caseKind' | 'caseId' | 'reviewerId' | 'customerId' | 'payeeId'>,
   action: LogEntry['action'],
   note?: string,
 ) {
   return present(
     await appendEntry(tx, {
-      ...opened,
+      ...subject,
       action,
       note: note?.trim() || null,
       createdAt: clock.now(),

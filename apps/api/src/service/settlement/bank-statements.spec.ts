@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { house } from '#service/ledger/accounts';
 import { readBalance } from '#service/ledger/ledger.service';
-import { OPERATOR_IBAN, camt053, type Line } from '#testing/camt-053';
+import { camt053, type Line } from '#testing/camt-053';
 import { succeed, type Customer } from '#testing/client';
 import { useFileBank } from '#testing/file-bank';
 import { useTestApi } from '#testing/test-api';
@@ -10,7 +10,7 @@ import { importStatement } from './bank-statements.service';
 import { dispatchPayments } from './dispatch.service';
 
 const api = useTestApi();
-const { liveProcess, wait, duePayment } = useFileBank(api);
+const { liveProcess, duePayment } = useFileBank(api);
 let rita: Customer;
 beforeAll(async () => void (rita = await api.reviewer()));
 
@@ -162,6 +162,28 @@ describe('money that matches nobody', () => {
     await book({ amount: '5000', currency: 'SGD' });
     await succeed(resolve('5000.00', { action: 'fund_conversions' }));
     expect(await readBalance(api.context.db, house('liquidity', 'SGD'))).toBe(500_000n);
+  });
+
+  it('puts each decision in the review log, but for the eyes of the customer', async () => {
+    const sam = await api.reviewer();
+    await book({ amount: '41' }, { amount: '42' });
+    const dismissed = await succeed(resolve('41.00', { action: 'dismiss', note: 'Interest' }));
+    await resolve('42.00', { action: 'credit_customer', handle: 'nobody_here' });
+    const paid = await succeed(resolve('42.00', { action: 'credit_customer', handle: sam.handle }));
+
+    const latest = async (reader: Customer) => (await succeed(reader.get('/admin/log'))).items;
+    const common = { caseKind: 'bank_exception', reviewerHandle: rita.handle };
+    expect((await latest(rita)).slice(0, 2)).toMatchObject([
+      { ...common, caseId: paid.id, action: 'credit_customer', customerHandle: sam.handle },
+      {
+        ...common,
+        caseId: dismissed.id,
+        action: 'dismiss',
+        customerHandle: null,
+        note: 'Interest',
+      },
+    ]);
+    expect((await latest(sam))[0].caseId).toBe(dismissed.id);
   });
 
   it.each(['open', 'resolved'])('is listed page by page while %s', async status => {

@@ -79,37 +79,43 @@ export const listExceptions = (
     return toPage(rows, limit, row => [row.resolvedAt ?? row.createdAt, row.id], present);
   });
 
-export const resolveException = (
+/** Also names the customer whose money it was, if any. On a refusal the caller must roll back. */
+export async function resolveException(
   context: Context,
+  tx: Db,
   reviewer: { id: string; handle: string },
   id: string,
   { action, note, handle }: BankResolution,
-) =>
-  inTransaction(context.db, async (tx): Promise<Outcome<BankException>> => {
-    const exception = await findException(tx, id);
-    if (!exception) return notFound('bank exception');
-    if (!ACTIONS[exception.kind].includes(action)) {
-      return invalidField('action', `This one takes ${ACTIONS[exception.kind].join(' or ')}.`);
-    }
-    // The payment is locked first, as it is when a statement settles it.
-    const payment = exception.transferId ? await lockPayment(tx, exception.transferId) : undefined;
-    if (payment?.senderId === reviewer.id) return OWN_CASE;
-    const resolution = { action, note, resolvedBy: reviewer.id, resolvedAt: context.clock.now() };
-    if (!(await markResolved(tx, 'id', [id], resolution))) {
-      return refuse('already_decided', 'This has already been resolved.');
-    }
+): Promise<Outcome<{ exception: BankException; customerId: string | null }>> {
+  const exception = await findException(tx, id);
+  if (!exception) return notFound('bank exception');
+  if (!ACTIONS[exception.kind].includes(action)) {
+    return invalidField('action', `This one takes ${ACTIONS[exception.kind].join(' or ')}.`);
+  }
+  // The payment is locked first, as it is when a statement settles it.
+  const payment = exception.transferId ? await lockPayment(tx, exception.transferId) : undefined;
+  if (payment?.senderId === reviewer.id) return OWN_CASE;
+  const resolution = { action, note, resolvedBy: reviewer.id, resolvedAt: context.clock.now() };
+  if (!(await markResolved(tx, 'id', [id], resolution))) {
+    return refuse('already_decided', 'This has already been resolved.');
+  }
 
-    if (payment) await endPayment(context, tx, payment, action);
-    if (action === 'credit_customer') {
-      const credited = await creditByHandle(context, tx, reviewer.id, exception, handle);
-      if (credited.isErr()) return err(credited.error);
-    }
-    if (action === 'fund_conversions') {
-      const money = { asset: exception.currency, amount: exception.amount };
-      await post(context, tx, [outOf('clearing', money), into('liquidity', money)]);
-    }
-    return ok(present({ ...exception, ...resolution, handle: reviewer.handle }));
+  let customerId = payment?.senderId ?? null;
+  if (payment) await endPayment(context, tx, payment, action);
+  if (action === 'credit_customer') {
+    const credited = await creditByHandle(context, tx, reviewer.id, exception, handle);
+    if (credited.isErr()) return err(credited.error);
+    customerId = credited.value;
+  }
+  if (action === 'fund_conversions') {
+    const money = { asset: exception.currency, amount: exception.amount };
+    await post(context, tx, [outOf('clearing', money), into('liquidity', money)]);
+  }
+  return ok({
+    exception: present({ ...exception, ...resolution, handle: reviewer.handle }),
+    customerId,
   });
+}
 
 const endPayment = (context: Context, tx: Db, payment: SentPayment, action: BankAction) =>
   action === 'refund'
@@ -122,7 +128,7 @@ async function creditByHandle(
   reviewerId: string,
   exception: Row<'bankExceptions'>,
   typed = '',
-): Promise<Outcome> {
+): Promise<Outcome<string>> {
   const to = normaliseRecipient({ handle: typed }).unwrapOr(undefined);
   const [customer] = to && 'handle' in to ? await findVerifiedByHandles(tx, [to.handle]) : [];
   if (!customer)
@@ -131,7 +137,7 @@ async function creditByHandle(
     });
   if (customer.id === reviewerId) return OWN_CASE;
   await creditCustomers(context, tx, [{ ...exception, userId: customer.id }]);
-  return ok();
+  return ok(customer.id);
 }
 
 const present = (row: Row<'bankExceptions'> & { handle: string | null }): BankException => ({

@@ -119,6 +119,8 @@ describe('a payment that the bank never confirms', () => {
 
     expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
     expect([(await transfer()).status, await ada.balance()]).toEqual([status, balance]);
+    const { items } = await succeed(rita.get('/admin/log'));
+    expect(items.filter(entry => entry.customerHandle === ada.handle)).toMatchObject([{ action }]);
   });
 
   it('cannot be refunded by its own sender', async () => {

@@ -1,5 +1,5 @@
 export type BankParams = {
   BankAccount: { currency?: 'GBP' | 'EUR' } | undefined;
   NewStandingOrder: { bankAccountId: string; currency: 'GBP' | 'EUR' };
-  BankExceptions: undefined;
+  BankExceptions: { status: 'open' | 'resolved' } | undefined;
 };

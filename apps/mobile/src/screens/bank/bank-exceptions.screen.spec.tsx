@@ -24,4 +24,8 @@ it('lets a reviewer whose own identity is unverified resolve an exception', asyn
   await type('Note', 'The payer confirmed the handle.');
   await tap('Resolve');
   await waitFor(async () => expect(await balanceOf(ada)).toBe('75.00'));
+
+  act(() => navigator.navigate('ReviewLog'));
+  await tap(new RegExp(`Bank exception for @${ada.user.handle}`));
+  expect(await screen.findByRole('button', { name: new RegExp(`^${payerName}`) })).toBeVisible();
 });

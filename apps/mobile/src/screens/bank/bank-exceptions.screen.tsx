@@ -12,12 +12,13 @@ import { MoneyText } from '@/components/shared/money-text.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
 import { showDate } from '@/locales/dates';
+import type { ScreenProps } from '@/navigation/routes';
 
 const STATUSES = ['open', 'resolved'] as const;
 
-export function BankExceptionsScreen() {
+export function BankExceptionsScreen({ route }: ScreenProps<'BankExceptions'>) {
   const { t } = useTranslation('bank');
-  const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
+  const [status, setStatus] = useState(route.params?.status ?? 'open');
   const [chosen, setChosen] = useState<BankException>();
   const exceptions = useApiPages(settlementApi.exceptions, { query: { status } });
 

@@ -17,6 +17,11 @@ const DOTS: Record<LogEntry['action'], DotState> = {
   asked: 'done',
   viewed_document: 'upcoming',
   viewed_selfie: 'upcoming',
+  credit_customer: 'positive',
+  fund_conversions: 'done',
+  dismiss: 'done',
+  confirm_paid: 'positive',
+  refund: 'failed',
 };
 
 const CASE_SCREENS = { kyc: 'ReviewCheck', transfer: 'ReviewTransfer' } as const;
@@ -26,20 +31,21 @@ export function LogScreen({ route, navigation }: ScreenProps<'ReviewLog'>) {
   const caseId = route.params?.caseId;
   const log = useApiPages(reviewApi.log, { query: { caseId } });
 
+  function openCase({ caseKind, caseId: id }: LogEntry) {
+    if (caseId && navigation.canGoBack()) navigation.goBack();
+    else if (caseKind === 'bank_exception')
+      navigation.push('BankExceptions', { status: 'resolved' });
+    else navigation.push(CASE_SCREENS[caseKind], { id });
+  }
+
   const renderEntry = (entry: LogEntry, index: number, entries: LogEntry[]) => (
     <RailItem state={DOTS[entry.action]} first={index === 0} last={index === entries.length - 1}>
-      <Pressable
-        role="button"
-        className="py-3 active:opacity-60"
-        onPress={() =>
-          caseId && navigation.canGoBack()
-            ? navigation.goBack()
-            : navigation.push(CASE_SCREENS[entry.caseKind], { id: entry.caseId })
-        }
-      >
+      <Pressable role="button" className="py-3 active:opacity-60" onPress={() => openCase(entry)}>
         <Text variant="strong">{t(`log.actions.${entry.action}`)}</Text>
         <Text variant="small">
-          {t(`log.${entry.caseKind}`, { customerHandle: entry.customerHandle })}
+          {entry.customerHandle
+            ? t(`log.${entry.caseKind}`, { customerHandle: entry.customerHandle })
+            : t('log.noCustomer')}
         </Text>
         <Text variant="small" tone="muted">
           {t('log.by', { reviewerHandle: entry.reviewerHandle, when: showDateTime(entry.at) })}
