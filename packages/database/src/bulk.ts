@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
-import type { Db } from './connect';
+import type { Db } from './db';
+import type { Statement } from './prepared';
 import type { Tables } from './tables';
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
@@ -32,15 +33,20 @@ export function rowsOf<T extends keyof Tables>(
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
 
-/** Inserts any number of rows, in order, with one statement. Each has the first row's keys. */
-export async function insertAll<T extends keyof Tables>(
+/** What inserts any number of rows, in order: one statement, or none. Each has the first row's keys. */
+export function insertsOf<T extends keyof Tables>(
+  table: T,
+  rows: readonly Insertable<Tables[T]>[],
+): Statement[] {
+  if (!rows[0]) return [];
+  const columns = sql.raw(Object.keys(rows[0]).map(snakeCase).join());
+  return [
+    sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${rowsOf(table, rows)}`,
+  ];
+}
+
+export const insertAll = <T extends keyof Tables>(
   db: Db,
   table: T,
   rows: readonly Insertable<Tables[T]>[],
-) {
-  if (!rows[0]) return;
-  const columns = sql.join(Object.keys(rows[0]).map(key => sql.ref(key)));
-  await sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${rowsOf(table, rows)}`.execute(
-    db,
-  );
-}
+) => db.write(insertsOf(table, rows));

@@ -1,16 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import {
-  CamelCasePlugin,
-  CompiledQuery,
-  Kysely,
-  PostgresDialect,
-  type PostgresDialectConfig,
-} from 'kysely';
 import pg from 'pg';
-import type { Tables } from './tables';
-
-/** The database, or a transaction on it. */
-export type Db = Kysely<Tables>;
+import { Db, type Mode, type Work } from './db';
+import { prepare, send, type Statement } from './prepared';
+import { Transaction } from './transaction';
 
 export interface Connection {
   db: Db;
@@ -34,38 +26,59 @@ types.setTypeParser(pg.types.builtins.DATE, String);
  * Queries here are many small index look-ups, which the planner's defaults for spinning disks turn
  * into scans. The timeout frees the locks of a host that vanishes in mid-transaction.
  */
-const SESSION_SETTINGS = CompiledQuery.raw(
-  `set random_page_cost = 1.1; set jit = off; set idle_in_transaction_session_timeout = '5min'`,
-);
+const SESSION_SETTINGS = `set random_page_cost = 1.1; set jit = off; set idle_in_transaction_session_timeout = '5min'`;
 
 export async function connect({ url, dataDir, poolSize = 10 }: Location): Promise<Connection> {
   if (url) {
-    const db = overPool(
-      { connectionString: url, max: poolSize, connectionTimeoutMillis: 5000, keepAlive: true },
-      {
-        onCreateConnection: async connection =>
-          void (await connection.executeQuery(SESSION_SETTINGS)),
-      },
+    const db = new Pooled(
+      poolOf({
+        connectionString: url,
+        max: poolSize,
+        connectionTimeoutMillis: 5000,
+        keepAlive: true,
+        onConnect: client => client.query(SESSION_SETTINGS),
+      }),
     );
-    return { db, close: () => db.destroy() };
+    return { db, close: () => db.close() };
   }
   const { openEmbedded } = await import('./embedded');
   const embedded = await openEmbedded(dataDir);
-  // Its queries never yield, so a queue of them would otherwise starve timers and sockets.
-  const db = overPool(
-    { ...embedded.poolConfig, connectionTimeoutMillis: 30_000 },
-    { onReserveConnection: () => setImmediate() },
-  );
-  return { db, close: () => db.destroy().then(embedded.close) };
+  const pool = poolOf({ ...embedded.poolConfig, connectionTimeoutMillis: 30_000 });
+  const db = new Pooled({
+    // Its queries never yield, so a queue of them would otherwise starve timers and sockets.
+    connect: () => pool.connect().then(client => setImmediate(client)),
+    end: () => pool.end(),
+  });
+  return { db, close: () => db.close().then(embedded.close) };
 }
 
-function overPool(config: pg.PoolConfig, hooks: Omit<PostgresDialectConfig, 'pool'>): Db {
-  const pool = new pg.Pool({ ...config, types });
+function poolOf(config: pg.PoolConfig) {
+  const pool = new pg.Pool({ ...config, types, pipeline: true });
   // A lost connection also fails its query. Unheard, the same error would end the process.
   const ignore = () => undefined;
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool, ...hooks }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+}
+
+class Pooled extends Db {
+  constructor(private readonly pool: { connect(): Promise<pg.PoolClient>; end(): Promise<void> }) {
+    super(pool);
+  }
+
+  async read<Row>(statement: Statement<Row>) {
+    const query = prepare(this, statement);
+    const client = await this.pool.connect();
+    return send<Row>(client, query).finally(() => client.release());
+  }
+
+  write(statements: readonly Statement[]) {
+    return this.atomically(async (_tx, writeLast) => writeLast(statements));
+  }
+
+  async atomically<T>(work: Work<T>, mode: Mode = '') {
+    return Transaction.run(await this.pool.connect(), work, mode);
+  }
+
+  close() {
+    return this.pool.end();
+  }
 }

@@ -1,5 +1,7 @@
 export * from './bulk';
 export * from './connect';
+export type { Db, Work } from './db';
 export * from './in-memory';
 export * from './migrate';
+export type { Statement } from './prepared';
 export type * from './tables';

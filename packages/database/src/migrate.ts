@@ -1,12 +1,12 @@
-import { Migrator, sql } from 'kysely';
-import type { Db } from './connect';
+import { Migrator, sql, type Kysely } from 'kysely';
+import type { Db } from './db';
 import { MIGRATIONS } from './migrations';
 
 /** Brings the schema up to date, all or nothing, and names the migrations that it ran. */
 export async function migrate(db: Db): Promise<string[]> {
   const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => [
     name,
-    { up: (tx: Db) => sql.raw(statements).execute(tx) },
+    { up: (tx: Kysely<unknown>) => sql.raw(statements).execute(tx) },
   ]);
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
   const { error, results = [] } = await new Migrator({

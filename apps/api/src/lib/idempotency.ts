@@ -1,4 +1,4 @@
-import { insertAll, type Db, type Row } from '@florin/database';
+import { insertsOf, type Db, type Row } from '@florin/database';
 import { sql } from 'kysely';
 import { ok } from 'neverthrow';
 import stringify from 'safe-stable-stringify';
@@ -33,27 +33,23 @@ export const operationOf = (
 export class Keys {
   private readonly fresh: Row<'operations'>[] = [];
 
-  private constructor(
-    private readonly tx: Db,
-    private readonly known: Map<string, Row<'operations'>>,
-  ) {}
+  private constructor(private readonly known: Map<string, Row<'operations'>>) {}
 
   static async claim(tx: Db, keys: readonly Key[]) {
-    await lockUsers(
-      tx,
-      keys.map(({ userId }) => userId),
-    );
-    return Keys.ofLockedUsers(tx, keys);
+    const userIds = keys.map(({ userId }) => userId);
+    const [, claimed] = await Promise.all([lockUsers(tx, userIds), Keys.ofLockedUsers(tx, keys)]);
+    return claimed;
   }
 
   static async ofLockedUsers(tx: Db, keys: readonly Key[]) {
     const userIds = keys.map(({ userId }) => userId);
-    const { rows } = await sql<Row<'operations'>>`
+    const rows = await tx.read(sql<Row<'operations'>>`
       select operations.* from unnest(${userIds}::uuid[], ${keys.map(({ key }) => key)}::text[]) as wanted (user_id, key),
       lateral (
-        select * from operations where user_id = wanted.user_id and key = wanted.key limit 1
-      ) as operations`.execute(tx);
-    return new Keys(tx, new Map(rows.map(row => [row.userId + row.key, row])));
+        select user_id, key, route, request_hash, response from operations
+        where user_id = wanted.user_id and key = wanted.key limit 1
+      ) as operations`);
+    return new Keys(new Map(rows.map(row => [row.userId + row.key, row])));
   }
 
   find({ userId, key }: Key) {
@@ -87,8 +83,8 @@ export class Keys {
     this.fresh.push(row);
   }
 
-  save() {
-    return insertAll(this.tx, 'operations', this.fresh);
+  writes() {
+    return insertsOf('operations', this.fresh);
   }
 }
 
@@ -98,24 +94,24 @@ export const once = <T>(
   operation: Operation,
   work: (tx: Db) => Promise<Outcome<T>>,
 ) =>
-  inTransaction(db, async (tx): Promise<Outcome<T>> => {
+  inTransaction(db, async (tx, writeLast): Promise<Outcome<T>> => {
     const keys = await Keys.claim(tx, [operation]);
     const earlier = keys.earlierAnswer<T>(operation);
     if (earlier) return earlier;
     const outcome = await work(tx);
     if (outcome.isOk()) keys.spend(operation, outcome.value);
-    await keys.save();
+    writeLast(keys.writes());
     return outcome;
   });
 
 /** Settles a call that got no answer. It takes the same key, so exactly one of the two wins. */
 export const abandon = ({ db }: Context, key: Key) =>
-  inTransaction(db, async tx => {
+  inTransaction(db, async (tx, writeLast) => {
     const keys = await Keys.claim(tx, [key]);
     const earlier = keys.find(key);
     if (earlier?.route)
       return { outcome: 'done' as const, route: earlier.route, result: earlier.response };
     if (!earlier) keys.spend({ ...key, route: null, requestHash: null }, null);
-    await keys.save();
+    writeLast(keys.writes());
     return { outcome: 'abandoned' as const };
   });

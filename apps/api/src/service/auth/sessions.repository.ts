@@ -5,24 +5,25 @@ export const insertSession = (tx: Db, session: Insertable<Tables['sessions']>) =
   tx.insertInto('sessions').values(session).execute();
 
 export const findSessions = (db: Db, tokenHashes: readonly string[]) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'id', 'userId')
-    .select([
-      'tokenHash',
-      'deviceKeyHash',
-      'locked',
-      'id',
-      'handle',
-      'legalName',
-      'country',
-      'homeCurrency',
-      'kycStatus',
-      'role',
-    ])
-    .where('tokenHash', '=', sql<string>`any(${tokenHashes})`)
-    .where('expiresAt', '>', new Date())
-    .execute();
+  db.read(
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'id', 'userId')
+      .select([
+        'tokenHash',
+        'deviceKeyHash',
+        'locked',
+        'id',
+        'handle',
+        'legalName',
+        'country',
+        'homeCurrency',
+        'kycStatus',
+        'role',
+      ])
+      .where('tokenHash', '=', sql<string>`any(${tokenHashes})`)
+      .where('expiresAt', '>', new Date()),
+  );
 
 export const findSessionStart = (db: Db, tokenHash: string) =>
   db

@@ -28,13 +28,8 @@ export interface Party extends Pick<Row<'users'>, 'id' | 'handle'> {
 }
 
 export const findVerifiedByHandles = (db: Db, handles: readonly string[]): Promise<Party[]> =>
-  db
-    .selectFrom('users')
-    .select(['id', 'handle', 'legalName'])
-    .where('handle', '=', sql<string>`any(${handles})`)
-    .where('kycStatus', '=', 'passed')
-    .$narrowType<{ legalName: string }>()
-    .execute();
+  db.read(sql<Party>`
+    select id, handle, legal_name from users where handle = any(${handles}) and kyc_status = 'passed'`);
 
 export const insertCredentials = (tx: Db, credentials: Insertable<Tables['credentials']>) =>
   tx.insertInto('credentials').values(credentials).execute();

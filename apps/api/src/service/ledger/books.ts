@@ -6,8 +6,8 @@ import { newId } from '#lib/ids';
 import { refuse, type Outcome } from '#lib/refusal';
 import { keyOf, type AccountRef } from './accounts';
 import {
-  insertAccounts,
-  applyEntries,
+  accountWrites,
+  entriesWrite,
   readAccounts,
   type Account,
   type NewEntry,
@@ -99,13 +99,17 @@ export class Books {
     return ok({ transactionId: entryIds[0] ?? postingId, entryIds });
   }
 
-  async save() {
-    if (this.entries.length === 0) return;
-    await insertAccounts(
-      this.tx,
-      this.unopened.filter(({ id }) => this.changes.has(id)),
-    );
-    await applyEntries(this.tx, this.changes, this.entries, this.now);
+  save() {
+    return this.tx.write(this.writes());
+  }
+
+  /** What `save` would send, for a caller who sends it with other statements. */
+  writes() {
+    if (this.entries.length === 0) return [];
+    return [
+      ...accountWrites(this.unopened.filter(({ id }) => this.changes.has(id))),
+      entriesWrite(this.changes, this.entries, this.now),
+    ];
   }
 
   private enter(postingId: string, { account: ref, change, line }: Leg) {

@@ -1,4 +1,4 @@
-import { insertAll, rowsOf, type Db, type Row, type Tables } from '@florin/database';
+import { insertsOf, rowsOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
 import type { AccountRef } from './accounts';
 
@@ -13,8 +13,8 @@ export type NewEntry = Omit<Insertable<Tables['entries']>, 'createdAt'>;
 /** Always in the order of their ids, so that two transactions never wait on each other. */
 const LOCK = sql`order by id for no key update`;
 
-export async function readAccounts(tx: Db, refs: readonly AccountRef[], lock: boolean) {
-  const { rows } = await sql<Account>`
+export const readAccounts = (tx: Db, refs: readonly AccountRef[], lock: boolean) =>
+  tx.read(sql<Account>`
     select id, owner_id, kind, asset, balance, may_go_negative from accounts
     where (owner_id, kind, asset) in (
       select * from unnest(
@@ -22,26 +22,23 @@ export async function readAccounts(tx: Db, refs: readonly AccountRef[], lock: bo
         ${refs.map(ref => ref.kind)}::text[],
         ${refs.map(ref => ref.asset)}::text[]
       )
-    ) ${lock ? LOCK : sql``}`.execute(tx);
-  return rows;
-}
+    ) ${lock ? LOCK : sql``}`);
 
-export const insertAccounts = (tx: Db, accounts: readonly Insertable<Tables['accounts']>[]) =>
-  insertAll(tx, 'accounts', accounts);
+export const accountWrites = (accounts: readonly Insertable<Tables['accounts']>[]) =>
+  insertsOf('accounts', accounts);
 
 /**
  * Locks the accounts, moves their balances and writes the entries in one statement, so the locks
  * are held for as little time as can be. Entries are never dated before an account's last, which
  * keeps them in order whatever a host's clock says.
  */
-export async function applyEntries(
-  tx: Db,
+export function entriesWrite(
   changes: Map<string, bigint>,
   entries: readonly NewEntry[],
   now: Date,
 ) {
   const ids = [...changes.keys()];
-  await sql`
+  return sql`
     with locked as (select posted_at from accounts where id = any(${ids}) ${LOCK}),
     moment as (select greatest(${now}, max(posted_at)) as at from locked),
     moved as (
@@ -58,7 +55,7 @@ export async function applyEntries(
       user_id, type, fee, counterparty, reference, rate, transfer_id
     from ${rowsOf('entries', entries)} with ordinality as new
     left join moved on moved.id = account_id
-    order by ordinality`.execute(tx);
+    order by ordinality`;
 }
 
 export const findAccounts = (db: Db, ownerId: string, kind: AccountRef['kind']) =>

@@ -1,5 +1,5 @@
 import type { Notification } from '@florin/contract';
-import { insertAll, type Db, type Row } from '@florin/database';
+import { insertsOf, type Db, type Row } from '@florin/database';
 import type { Context } from '#lib/context';
 import { readCursor, rowsFor, toPage } from '#lib/paging';
 import { findNotifications, markReadUpTo } from './notifications.repository';
@@ -11,10 +11,12 @@ export interface News extends Pick<Notification, 'type' | 'title' | 'body'> {
 }
 
 /** Adds to inboxes inside the caller's transaction, so news and its cause commit together. */
-export function notify({ clock }: Context, tx: Db, news: readonly News[]) {
+export const notify = (context: Context, tx: Db, news: readonly News[]) =>
+  tx.write(newsWrites(context, news));
+
+export function newsWrites({ clock }: Context, news: readonly News[]) {
   const createdAt = clock.now();
-  return insertAll(
-    tx,
+  return insertsOf(
     'notifications',
     news.map(({ userId, type, title, body, subject }) => ({
       userId,

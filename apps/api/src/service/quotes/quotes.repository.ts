@@ -1,4 +1,5 @@
 import type { Db, Row } from '@florin/database';
+import { sql } from 'kysely';
 
 export type Quote = Row<'quotes'>;
 
@@ -8,10 +9,10 @@ export const insertQuote = (db: Db, quote: Quote) =>
 export const findQuotes = async (db: Db, ids: readonly string[]) =>
   ids.length === 0 ? [] : db.selectFrom('quotes').selectAll().where('id', 'in', ids).execute();
 
-export async function markQuotesUsed(tx: Db, ids: readonly string[]) {
-  if (ids.length > 0)
-    await tx.updateTable('quotes').set({ used: true }).where('id', 'in', ids).execute();
-}
+export const usedQuoteWrites = (ids: readonly string[]) =>
+  ids.length === 0 ? [] : [sql`update quotes set used = true where id = any(${ids})`];
+
+export const markQuotesUsed = (tx: Db, ids: readonly string[]) => tx.write(usedQuoteWrites(ids));
 
 export const deleteUnusedQuotes = (db: Db, expiredBefore: Date) =>
   db

@@ -4,15 +4,15 @@ import { DAY_MS, SECOND_MS, after, later } from '#lib/clock';
 import type { Context } from '#lib/context';
 import type { Outcome } from '#lib/refusal';
 import { Books } from '#service/ledger/books';
-import { notify, type News } from '#service/notifications/notifications.service';
-import { markQuotesUsed } from '#service/quotes/quotes.repository';
+import { newsWrites, type News } from '#service/notifications/notifications.service';
+import { usedQuoteWrites } from '#service/quotes/quotes.repository';
 import { QUOTE_USED } from '#service/quotes/quotes.service';
 import { flagReasons, readDailyTotals } from './flagging';
 import { tellRecipient, tellSender } from './news';
 import type { Plan } from './plans';
 import { accountsOf, fromSender, hold, toRecipient } from './postings';
 import { presentTransfer } from './transfer-view';
-import { insertTransfers, type Sent, type TransferRow } from './transfers.repository';
+import { transferWrites, type Sent, type TransferRow } from './transfers.repository';
 
 /** The payments of one transaction: decided in turn, each seeing those before it, then saved. */
 export class PaymentRun {
@@ -22,20 +22,19 @@ export class PaymentRun {
 
   private constructor(
     private readonly context: Context,
-    private readonly tx: Db,
     private readonly books: Books,
     private readonly totals: Map<string, Sent>,
   ) {}
 
   /** The senders must already be locked. */
   static async open(context: Context, tx: Db, plans: readonly Plan[]) {
-    const totals = await readDailyTotals(
-      tx,
-      plans.map(plan => plan.order.sender.id),
-      context.clock.now(),
-    );
+    const senderIds = plans.map(plan => plan.order.sender.id);
     const accounts = plans.flatMap(({ order, terms }) => accountsOf(order.sender.id, terms));
-    return new PaymentRun(context, tx, await Books.openUnlocked(context, tx, accounts), totals);
+    const [totals, books] = await Promise.all([
+      readDailyTotals(tx, senderIds, context.clock.now()),
+      Books.openUnlocked(context, tx, accounts),
+    ]);
+    return new PaymentRun(context, books, totals);
   }
 
   pay(plan: Plan): Outcome<Transfer> {
@@ -63,11 +62,13 @@ export class PaymentRun {
   }
 
   /** The books go last, since they take the locks that other batches wait for. */
-  async save() {
-    await insertTransfers(this.tx, this.transfers);
-    await notify(this.context, this.tx, this.news);
-    await markQuotesUsed(this.tx, this.usedQuoteIds);
-    await this.books.save();
+  writes() {
+    return [
+      ...transferWrites(this.transfers),
+      ...newsWrites(this.context, this.news),
+      ...usedQuoteWrites(this.usedQuoteIds),
+      ...this.books.writes(),
+    ];
   }
 }
 

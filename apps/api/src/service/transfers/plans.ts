@@ -49,18 +49,16 @@ export async function planOrders(
   tx: Db,
   orders: readonly Order[],
 ): Promise<Outcome<Plan>[]> {
-  const payees = await findPayees(
-    tx,
-    orders.map(order => order.instruction.to),
-  );
-  const quotes = await findQuotes(
-    tx,
-    orders.flatMap(order => order.quoteId ?? []),
-  );
   const needsPrices = orders.some(
     ({ instruction }) => instruction.asset !== 'GBP' || converts(instruction),
   );
-  const prices = needsPrices ? await readPrices(context, tx) : undefined;
+  const recipients = orders.map(order => order.instruction.to);
+  const quoteIds = orders.flatMap(order => order.quoteId ?? []);
+  const [payees, quotes, prices] = await Promise.all([
+    findPayees(tx, recipients),
+    findQuotes(tx, quoteIds),
+    needsPrices ? readPrices(context, tx) : undefined,
+  ]);
 
   return orders.map((order, index) => {
     const { sender, quoteId } = order;

@@ -1,10 +1,10 @@
-import { insertAll, type Db, type Row, type Tables } from '@florin/database';
+import { insertsOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Updateable } from 'kysely';
 
 export type TransferRow = Row<'transfers'>;
 
-export const insertTransfers = (tx: Db, transfers: readonly TransferRow[]) =>
-  insertAll(tx, 'transfers', transfers);
+export const transferWrites = (transfers: readonly TransferRow[]) =>
+  insertsOf('transfers', transfers);
 
 export const findTransfer = (db: Db, id: string) =>
   db.selectFrom('transfers').selectAll().where('id', '=', id).executeTakeFirst();
@@ -39,8 +39,8 @@ export interface Sent {
 }
 
 /** Three index look-ups for each sender, however many payments they have made. */
-export async function findSentSince(db: Db, senderIds: readonly string[], since: Date) {
-  const { rows } = await sql<Sent>`
+export const findSentSince = (db: Db, senderIds: readonly string[], since: Date) =>
+  db.read(sql<Sent>`
     select sender as sender_id, coalesce(latest.running_gbp, 0) as running_gbp, latest.created_at as last_sent_at,
       coalesce(latest.running_gbp, 0) - coalesce(earlier.running_gbp, 0) - coalesce(void.gbp, 0) as recent_gbp
     from unnest(${senderIds}::uuid[]) as sender
@@ -55,9 +55,7 @@ export async function findSentSince(db: Db, senderIds: readonly string[], since:
     left join lateral (
       select sum(gbp_value) as gbp from transfers
       where sender_id = sender and created_at > ${since} and status in ('failed', 'rejected')
-    ) as void on true`.execute(db);
-  return rows;
-}
+    ) as void on true`);
 
 export const findLatestPayments = (db: Db, senderId: string, count: number) =>
   db

@@ -48,7 +48,8 @@ export async function send(
   if (order.isErr()) return err(order.error);
   const call = { operation, order: order.value };
   const { ifFree, inTurn } = queues(context);
-  const outcome = (await ifFree(call)) ?? (await ifFree(call)) ?? (await inTurn(call));
+  const outcome =
+    (await ifFree(call)) ?? (await ifFree(call)) ?? ((await inTurn(call)) as Outcome<Transfer>);
   return countIfNobody(context, sender.id, outcome);
 }
 
@@ -62,7 +63,7 @@ export async function sendWithin(
   if (planned.isErr()) return err(planned.error);
   const run = await PaymentRun.open(context, tx, [planned.value]);
   const paid = run.pay(planned.value);
-  await run.save();
+  await tx.write(run.writes());
   return paid;
 }
 
@@ -83,50 +84,40 @@ interface Call {
  */
 const queues = perContext(context => ({
   ifFree: batcher({ maxSize: 250, concurrency: 2 }, (calls: Call[]) =>
-    inTransaction(context.db, async tx => {
-      const busy = await lockFreeUsers(tx, calls.map(senderOf));
-      const outcomes = await sendAll(
-        context,
-        tx,
-        calls.filter(call => !busy.has(senderOf(call))),
-      );
-      return calls.map(call => (busy.has(senderOf(call)) ? undefined : outcomes.shift()));
-    }),
+    sendAll(context, calls, lockFreeUsers),
   ),
-  inTurn: batcher({ maxSize: 250 }, (calls: Call[]) =>
-    inTransaction(context.db, async tx => {
-      await lockUsers(tx, calls.map(senderOf));
-      return sendAll(context, tx, calls);
-    }),
-  ),
+  inTurn: batcher({ maxSize: 250 }, (calls: Call[]) => sendAll(context, calls, waitForTurns)),
 }));
 
-const senderOf = (call: Call) => call.operation.userId;
+const waitForTurns: typeof lockFreeUsers = (tx, userIds) =>
+  lockUsers(tx, userIds).then(() => new Set());
 
-async function sendAll(context: Context, tx: Db, calls: Call[]) {
-  if (calls.length === 0) return [];
-  const keys = await Keys.ofLockedUsers(
-    tx,
-    calls.map(call => call.operation),
-  );
-  const plans = await planOrders(
-    context,
-    tx,
-    calls.map(call => call.order),
-  );
-  const run = await PaymentRun.open(
-    context,
-    tx,
-    plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])),
-  );
-  const outcomes = calls.map(
-    ({ operation }, index) =>
-      keys.earlierAnswer<Transfer>(operation) ??
-      (plans[index] as Outcome<Plan>)
-        .andThen(plan => run.pay(plan))
-        .andTee(response => keys.spend(operation, response)),
-  );
-  await keys.save();
-  await run.save();
-  return outcomes;
+/** Three round trips, however many payments. A call whose sender was busy gets no outcome. */
+function sendAll(context: Context, calls: Call[], takeTurns: typeof lockFreeUsers) {
+  const operations = calls.map(call => call.operation);
+  const orders = calls.map(call => call.order);
+  const senderIds = orders.map(order => order.sender.id);
+  return inTransaction(context.db, async (tx, writeLast) => {
+    // The turns come first, so that the reads see all that their last holders committed.
+    const [busy, keys, plans] = await Promise.all([
+      takeTurns(tx, senderIds),
+      Keys.ofLockedUsers(tx, operations),
+      planOrders(context, tx, orders),
+    ]);
+    const run = await PaymentRun.open(
+      context,
+      tx,
+      plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])),
+    );
+    const outcomes = operations.map((operation, index) =>
+      busy.has(operation.userId)
+        ? undefined
+        : (keys.earlierAnswer<Transfer>(operation) ??
+          (plans[index] as Outcome<Plan>)
+            .andThen(plan => run.pay(plan))
+            .andTee(response => keys.spend(operation, response))),
+    );
+    writeLast([...keys.writes(), ...run.writes()]);
+    return outcomes;
+  });
 }

@@ -18,13 +18,12 @@ import { requireAsset } from '#lib/features';
 import { newId } from '#lib/ids';
 import { notFound } from '#lib/refusal';
 import { wallet } from '#service/ledger/accounts';
-import { findAccounts, insertAccounts } from '#service/ledger/ledger.repository';
+import { accountWrites, findAccounts } from '#service/ledger/ledger.repository';
 import { percentChange, readPrices, type PriceBoard } from '#service/prices/prices.service';
 
 export const openWallets = (tx: Db, userId: string) =>
-  insertAccounts(
-    tx,
-    STARTING_ASSETS.map(asset => ({ id: newId(), ...wallet(userId, asset) })),
+  tx.write(
+    accountWrites(STARTING_ASSETS.map(asset => ({ id: newId(), ...wallet(userId, asset) }))),
   );
 
 /** One of the user's own wallets. */

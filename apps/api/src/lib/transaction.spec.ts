@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import { err } from 'neverthrow';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { useTestApi } from '#testing/test-api';
+import { inTransaction } from './transaction';
+
+const api = useTestApi();
+const db = () => api.context.db;
+const add = n => sql`insert into numbers values (${n})`;
+const stored = async () =>
+  (await db().read(sql`select n from numbers order by n`)).map(row => row.n);
+
+beforeEach(async () => {
+  await sql`drop table if exists numbers; create table numbers (n integer primary key)`.execute(
+    db(),
+  );
+});
+
+it('runs reads in the order asked, and the last writes after all else', async () => {
+  const seen = await inTransaction(db(), async (tx, writeLast) => {
+    writeLast([sql`insert into numbers select max(n) + 1 from numbers`]);
+    const [, rows] = await Promise.all([tx.read(add(7)), tx.read(sql`select n from numbers`)]);
+    return rows;
+  });
+  expect(seen).toEqual([{ n: 7 }]);
+  expect(await stored()).toEqual([7, 8]);
+});
+
+it.each([
+  ['the database refuses one', add(1), /duplicate key/],
+  ['one cannot be sent', add({ cannotBeJson: 1n }), /BigInt/],
+])('keeps none of the writes that go with the commit if %s', async (_, bad, cause) => {
+  const attempt = inTransaction(db(), async (tx, writeLast) => {
+    await tx.write([add(1)]);
+    writeLast([add(2), bad, sql`insert into numbers values (3)`]);
+  });
+  await expect(attempt).rejects.toThrow(cause);
+  expect(await stored()).toEqual([]);
+
+  // The third was first met in a failed transaction, and so was never prepared.
+  await db().write([sql`insert into numbers values (3)`]);
+  expect(await stored()).toEqual([3]);
+});
+
+it('does not report a commit after a failure that the work swallowed', async () => {
+  const attempt = inTransaction(db(), tx => tx.write([add(1), add(1)]).catch(() => 'carried on'));
+  await expect(attempt).rejects.toThrow('rolled back');
+});
+
+it('undoes only the nested work that refuses or fails', async () => {
+  await inTransaction(db(), async tx => {
+    await inTransaction(tx, async (_, writeLast) => writeLast([add(1)]));
+    await inTransaction(tx, (inner, writeLast) => {
+      writeLast([add(2)]);
+      return inner.write([add(3)]).then(() => err('refused'));
+    });
+    const failing = inTransaction(tx, async (_, writeLast) => writeLast([add(4), add(1)]));
+    await expect(failing).rejects.toThrow('duplicate key');
+    await tx.write([add(5)]);
+  });
+  expect(await stored()).toEqual([1, 5]);
+});
+
+it('refuses to be used once it has ended', async () => {
+  const tx = await inTransaction(db(), async tx => tx);
+  await expect(tx.read(add(1))).rejects.toThrow('has ended');
+  await expect(tx.write([add(1)])).rejects.toThrow('has ended');
+  await expect(add(1).execute(tx)).rejects.toThrow('has ended');
+  expect(await stored()).toEqual([]);
+});
+
+it('stops scanning a table that was empty when its statement was planned', async () => {
+  await sql`analyze numbers`.execute(db());
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const scans = await inTransaction(db(), async tx => {
+    const lookUp = () => tx.read(sql`select n from numbers where n = ${1}`);
+    const byIndex = sql`select idx_scan from pg_stat_xact_user_tables where relname = 'numbers'`;
+    for (let times = 0; times < 10; times += 1) await lookUp();
+    await sql`insert into numbers select generate_series(1, 20000)`.execute(tx);
+    const [before] = await tx.read(byIndex);
+    vi.advanceTimersByTime(3_600_000);
+    await lookUp();
+    return (await tx.read(byIndex))[0].idxScan - before.idxScan;
+  });
+  expect(scans).toBe(1);
+});

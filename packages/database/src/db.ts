@@ -1,0 +1,30 @@
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { camelCase, type Statement } from './prepared';
+import type { Tables } from './tables';
+
+export type Mode = '' | 'isolation level repeatable read, read only';
+
+/**
+ * The database, or a transaction on it. Kysely's own `execute` has each query planned afresh and
+ * costs a round trip. The methods here avoid both, and are for what every payment runs.
+ */
+export abstract class Db extends Kysely<Tables> {
+  constructor(pool: PostgresPool) {
+    super({ dialect: new PostgresDialect({ pool }), plugins: [camelCase] });
+  }
+
+  /** A transaction runs its reads in the order they were asked for, so they can be awaited together. */
+  abstract read<Row>(statement: Statement<Row>): Promise<Row[]>;
+
+  /** Runs the statements in order, and keeps all or none. */
+  abstract write(statements: readonly Statement[]): Promise<void>;
+
+  /** Keeps what `work` did if it returns, and none of it if it throws. Nested, it is a savepoint. */
+  abstract atomically<T>(work: Work<T>, mode?: Mode): Promise<T>;
+}
+
+/**
+ * What is passed to `writeLast` is sent once the work has returned, together with the commit, so
+ * its locks are freed without waiting for this process.
+ */
+export type Work<T> = (tx: Db, writeLast: (statements: readonly Statement[]) => void) => Promise<T>;
