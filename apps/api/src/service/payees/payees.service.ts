@@ -39,7 +39,7 @@ export async function lookUpPayee(
   if (recipient.isErr()) return err(recipient.error);
   const listed = await listPayees(context, userId);
   if (!listed.some(payee => isDeepStrictEqual(payee.to, recipient.value))) {
-    const allowed = await countLookUp(context, userId);
+    const allowed = await countLookUp(context, userId, recipient.value);
     if (allowed.isErr()) return err(allowed.error);
   }
   const [found] = await findPayees(context.db, [recipient.value]);

@@ -13,7 +13,7 @@ import {
   type AccountQuery,
 } from '#service/bank-accounts/arrangements.repository';
 import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
-import { countIfNobody } from '#service/transfers/look-ups';
+import { countAnswer } from '#service/transfers/look-ups';
 import { planOrders, type Plan } from '#service/transfers/plans';
 import { readOrder } from '#service/transfers/transfers.service';
 import { countActiveOrders, insertOrder, updateOrder } from './standing-orders.repository';
@@ -39,7 +39,7 @@ async function draft(
   const [plan] = (await planOrders(context, db, [order.value])) as [Outcome<Plan>];
   const payee = order.value.instruction.to;
 
-  return (await countIfNobody(context, caller.id, plan)).map(({ terms }) => ({
+  return (await countAnswer(context, caller.id, payee, plan)).map(({ terms }) => ({
     id: newId(),
     userId: caller.id,
     bankAccountId: account.id,

@@ -13,10 +13,8 @@ export interface Throttle {
   what: string;
 }
 
-/** Counts one try, before it is made, and refuses it if the limit is spent. Goes by real time. */
-export async function spendTry(db: Db, throttle: Throttle, who: string): Promise<Outcome> {
-  const now = new Date();
-  const { tries, resetsAt } = await db
+const addTry = (db: Db, throttle: Throttle, who: string, now: Date) =>
+  db
     .insertInto('throttles')
     .values({ key: keyOf(throttle, who), tries: 1, resetsAt: after(now, throttle.perMs) })
     .onConflict(conflict =>
@@ -27,12 +25,21 @@ export async function spendTry(db: Db, throttle: Throttle, who: string): Promise
     )
     .returningAll()
     .executeTakeFirstOrThrow();
+
+/** Counts one try, before it is made, and refuses it if the limit is spent. Goes by real time. */
+export async function spendTry(db: Db, throttle: Throttle, who: string): Promise<Outcome> {
+  const now = new Date();
+  const { tries, resetsAt } = await addTry(db, throttle, who, now);
   if (tries <= throttle.tries) return ok();
   const retryAfter = secondsUntil(resetsAt, now);
   const minutes = Math.ceil(retryAfter / 60);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
   return refuse('rate_limited', `Too many ${throttle.what}. Try again in ${wait}.`, { retryAfter });
 }
+
+/** Counts one try, and says whether it began the throttle's period. */
+export const isFirstTry = async (db: Db, throttle: Throttle, who: string) =>
+  (await addTry(db, throttle, who, new Date())).tries === 1;
 
 export async function forgiveTries(db: Db, throttle: Throttle, who: string) {
   await db.deleteFrom('throttles').where('key', '=', keyOf(throttle, who)).execute();

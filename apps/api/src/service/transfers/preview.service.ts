@@ -10,7 +10,7 @@ import { debit } from '#service/ledger/legs';
 import { readPrices, type PriceBoard } from '#service/prices/prices.service';
 import { issueQuote, priceConversion, type Conversion } from '#service/quotes/quotes.service';
 import { gbpValueOf } from './flagging';
-import { countIfNobody } from './look-ups';
+import { countAnswer } from './look-ups';
 import { findPayees, type Payee } from './payee';
 import {
   termsOf,
@@ -39,7 +39,7 @@ export async function preview(
     readBalance(db, wallet(senderId, request.currency)),
     readPrices(context, db),
   ]);
-  const priced = (await countIfNobody(context, senderId, payee as Outcome<Payee>))
+  const answer = (payee as Outcome<Payee>)
     .andThen(found => courseOf(context, senderId, instruction.value, found))
     .andThen(course =>
       fixedAmount(course, request, balance).andThen(amount =>
@@ -47,6 +47,7 @@ export async function preview(
       ),
     )
     .andThrough(({ terms }) => checkFunds(senderId, terms, balance));
+  const priced = await countAnswer(context, senderId, instruction.value.to, answer);
   if (priced.isErr()) return err(priced.error);
 
   const { terms, conversion } = priced.value;
