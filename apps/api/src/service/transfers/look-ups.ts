@@ -81,9 +81,3 @@ async function hasDealtWith(db: Db, userId: string, to: Recipient) {
     where payee::jsonb @> ${json(addressOf(to))}::jsonb limit 1`.execute(db);
   return rows.length > 0;
 }
-
-/** A payment counts as a look-up when it finds nobody. */
-export async function countIfNobody<T>({ db }: Context, userId: string, outcome: Outcome<T>) {
-  if (outcome.isOk() || outcome.error.code !== 'recipient_not_found') return outcome;
-  return (await spendTry(db, LOOK_UPS, userId)).andThen(() => outcome);
-}

@@ -8,7 +8,7 @@ import { readAmount, type Outcome } from '#lib/refusal';
 import { inTransaction, lockFreeUsers, lockUsers } from '#lib/transaction';
 import type { Caller } from '#service/auth/sessions.service';
 import { screenName } from '#service/sanctions/sanctions.service';
-import { countIfNobody } from './look-ups';
+import { countIfRefused } from './look-ups';
 import { PaymentRun } from './payment-run';
 import { planOrders, type Order, type Plan } from './plans';
 import { readInstruction } from './terms';
@@ -50,7 +50,7 @@ export async function send(
   const { ifFree, inTurn } = queues(context);
   const outcome =
     (await ifFree(call)) ?? (await ifFree(call)) ?? ((await inTurn(call)) as Outcome<Transfer>);
-  return countIfNobody(context, sender.id, outcome);
+  return countIfRefused(context, sender.id, order.value.instruction.to, outcome);
 }
 
 /** Makes one payment inside the caller's transaction, which has locked the sender. */
