@@ -26,6 +26,9 @@ declare module 'fastify' {
   }
 }
 
+/** A client can hold its body back until after a sign-out, so an older caller is looked up again. */
+export const CALLER_FRESH_MS = 250;
+
 const isForm = ({ consumes }: Endpoint) => consumes?.startsWith('multipart/');
 const isFile = (endpoint: Endpoint) => endpoint.consumes !== undefined && !isForm(endpoint);
 
@@ -57,8 +60,16 @@ export function mount(app: FastifyInstance, context: Context, limit: RateLimiter
         request.body ??= isFile(endpoint) ? Readable.from([]) : {};
         done();
       },
-      handler: async (request, reply) =>
-        send(reply, endpoint, await answer(context, route, request)),
+      async handler(request, reply) {
+        if (request.caller && reply.elapsedTime > CALLER_FRESH_MS) {
+          const current = (await identify(context, endpoint, request)).andThrough(caller =>
+            authorise(context, endpoint, caller),
+          );
+          if (current.isErr()) return sendProblem(reply, current.error);
+          request.caller = current.value;
+        }
+        return send(reply, endpoint, await answer(context, route, request));
+      },
     });
 
   if (!endpoint.consumes) return serve(app);

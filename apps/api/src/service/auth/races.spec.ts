@@ -1,10 +1,16 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { orThrow } from '#lib/refusal';
+import { CALLER_FRESH_MS } from '#routes/http/mount';
 import { signedIn, succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 import { addDeviceKey } from './pin.service';
 import { authenticate } from './sessions.service';
 import * as hashing from './slow-hash';
+import { updateUser } from './users.repository';
 
 const api = useTestApi();
 const [OLD_PIN, NEW_PIN] = ['246810', '135790'];
@@ -71,6 +77,25 @@ describe.each(CHANGES)('overtaken by %s', (_name, code, change) => {
     during('slowHash', () => change(devices));
     const reply = await devices.phone.put('/me/pin', { pin: '975310' }, withPin(OLD_PIN));
     expect(reply.body.code).toBe(code);
+  });
+
+  it('a call whose body was held back is not confirmed by the old device key', async () => {
+    const devices = await twoDevices();
+    const { id, token, deviceKey } = devices.phone;
+    await updateUser(api.context.db, id, { kycStatus: 'passed', legalName: 'Sam Example' });
+    const headers = {
+      authorization: `Bearer ${token}`,
+      confirmation: `device ${deviceKey}`,
+      'content-type': 'application/json',
+      'idempotency-key': 'held',
+    };
+    const call = request(`${api.address}/transfers`, { method: 'POST', headers });
+    const answered = once(call, 'response');
+    call.flushHeaders();
+    await sleep(2 * CALLER_FRESH_MS);
+    await change(devices);
+    call.end(JSON.stringify({ to: { handle: 'someone' }, amount: '1', currency: 'GBP' }));
+    expect(await json((await answered)[0])).toMatchObject({ code });
   });
 });
 
