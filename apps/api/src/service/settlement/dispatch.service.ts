@@ -3,7 +3,7 @@ import { DAY_MS, SECOND_MS, after } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { inTransaction } from '#lib/transaction';
-import type { BankRail, RailBatch } from '#partners/bank-rail/bank-rail';
+import type { BankRail, RailBatch, RailNews } from '#partners/bank-rail/bank-rail';
 import { configuredRail } from '#partners/bank-rail/configured-rail';
 import { bookRefusal, bookReturn, bookSettlements } from './outcomes';
 import { toRailId } from './rail-ids';
@@ -14,9 +14,10 @@ import {
   findToEnquire,
   insertBatch,
   leaseBatch,
-  lockPayment,
+  lockPayments,
   markSubmitted,
-  updatePayments,
+  setEnquiries,
+  type SentPayment,
 } from './rail-payments.repository';
 import { explainReturn } from './return-reasons';
 
@@ -79,17 +80,39 @@ async function enquire(context: Context, rail: BankRail) {
   if (!rail.enquire) return false;
   const now = context.clock.now();
   const waiting = await findToEnquire(context.db, now, BATCH_SIZE);
-  for (const { id, payee, dispatchAt } of waiting) {
-    const { outcome, askAgainAt = null } = await rail.enquire(payee, dispatchAt, now);
+  const news = new Map<string, RailNews>();
+  for (const { id, payee, dispatchAt } of waiting)
+    news.set(id, await rail.enquire(payee, dispatchAt, now));
+  // A refund locks its sender's wallet, so each has a short transaction of its own.
+  const ids = [...news.keys()];
+  const isRefund = (id: string) => (news.get(id)?.outcome?.kind ?? 'settled') !== 'settled';
+  const groups = [ids.filter(id => !isRefund(id)), ...ids.filter(isRefund).map(id => [id])];
+  for (const group of groups.filter(({ length }) => length > 0)) {
     await inTransaction(context.db, async tx => {
-      const payment = await lockPayment(tx, id);
-      if (!payment?.enquireAt || payment.enquireAt > now) return;
-      await updatePayments(tx, [id], { enquireAt: askAgainAt });
-      if (!outcome || payment.status === 'failed') return;
-      if (outcome.kind === 'settled') await bookSettlements(context, tx, [payment]);
-      else if (outcome.kind === 'returned') await bookReturn(context, tx, payment, outcome.reason);
-      else await bookRefusal(context, tx, payment, explainReturn(outcome.reason));
+      // Another process may have asked about one meanwhile.
+      const payments = (await lockPayments(tx, group))
+        .filter(({ enquireAt }) => enquireAt && enquireAt <= now)
+        .map(payment => ({ ...payment, ...news.get(payment.id) }));
+      await bookNews(context, tx, payments);
     });
   }
   return waiting.length === BATCH_SIZE;
+}
+
+async function bookNews(context: Context, tx: Db, payments: (SentPayment & RailNews)[]) {
+  await setEnquiries(
+    tx,
+    payments.map(({ id, askAgainAt = null }) => ({ transferId: id, enquireAt: askAgainAt })),
+  );
+  const open = payments.filter(({ status }) => status !== 'failed');
+  await bookSettlements(
+    context,
+    tx,
+    open.filter(({ outcome }) => outcome?.kind === 'settled'),
+  );
+  for (const { outcome, ...payment } of open) {
+    if (outcome?.kind === 'returned') await bookReturn(context, tx, payment, outcome.reason);
+    if (outcome?.kind === 'refused')
+      await bookRefusal(context, tx, payment, explainReturn(outcome.reason));
+  }
 }

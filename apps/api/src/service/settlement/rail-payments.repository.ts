@@ -1,4 +1,4 @@
-import { insertAll, type Db, type Tables } from '@florin/database';
+import { insertAll, rowsOf, type Db, type Row, type Tables } from '@florin/database';
 import type { FiatAsset } from '@florin/money';
 import { sql, type Updateable } from 'kysely';
 import type { Payee } from '#partners/bank-rail/bank-rail';
@@ -110,6 +110,14 @@ export async function markSubmitted(
 
 export const findToEnquire = (db: Db, now: Date, limit: number) =>
   payments(db).where('enquireAt', '<=', now).orderBy('enquireAt').limit(limit).execute();
+
+export const setEnquiries = (
+  tx: Db,
+  next: Pick<Row<'railPayments'>, 'transferId' | 'enquireAt'>[],
+) =>
+  sql`update rail_payments set enquire_at = new.enquire_at
+      from ${rowsOf('railPayments', next)} as new
+      where rail_payments.transfer_id = new.transfer_id`.execute(tx);
 
 export const claimOverdue = (tx: Db, now: Date, limit: number) =>
   payments(tx)

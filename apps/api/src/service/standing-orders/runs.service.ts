@@ -1,56 +1,96 @@
-import type { Row } from '@florin/database';
+import type { Db } from '@florin/database';
 import { toDecimal } from '@florin/money';
+import { batcher } from '#lib/batcher';
 import { londonDay } from '#lib/clock';
 import type { Context } from '#lib/context';
+import type { Outcome } from '#lib/refusal';
 import { inTransaction, lockUsers } from '#lib/transaction';
-import { findUser } from '#service/auth/users.repository';
-import { notify } from '#service/notifications/notifications.service';
+import { notify, type News } from '#service/notifications/notifications.service';
+import type { Order } from '#service/transfers/plans';
 import { readOrder, sendWithin } from '#service/transfers/transfers.service';
-import { dateAfter } from './schedule';
-import { claimRun, findDueOrders, updateOrder } from './standing-orders.repository';
+import { earliestRuns, type Run } from './schedule';
+import {
+  findDueOrders,
+  lockOrders,
+  moveOrdersOn,
+  type DueOrder,
+} from './standing-orders.repository';
 
-const ORDERS_AT_A_TIME = 200;
+const RUNS_AT_A_TIME = 500;
 
-/** Makes every payment that is due, including any whose day passed while Florin was stopped. */
+/** One order's share of a batch. */
+interface Turn {
+  order: DueOrder;
+  runs: Run<DueOrder>[];
+  payment: Outcome<Order>;
+}
+
+/** Makes every payment that is due, oldest first, including any missed while Florin was stopped. */
 export async function runStandingOrders(context: Context) {
-  for (let progressed = true; progressed;) {
-    progressed = false;
-    for (const order of await findDueOrders(
-      context.db,
-      londonDay(context.clock.now()),
-      ORDERS_AT_A_TIME,
-    )) {
-      try {
-        await run(context, order);
-        progressed = true;
-      } catch (err) {
-        context.log.error({ err, standingOrderId: order.id }, 'A standing order failed');
-      }
+  const today = londonDay(context.clock.now());
+  const take = batcher({ maxSize: RUNS_AT_A_TIME }, (turns: Turn[]) =>
+    inTransaction(context.db, tx => payAll(context, tx, turns)).then(() => turns),
+  );
+  // One that cannot be run waits for the job's next turn, and holds no other up.
+  const stuckIds: string[] = [];
+  const setAside = (standingOrderId: string) => (err: unknown) => {
+    stuckIds.push(standingOrderId);
+    context.log.error({ err, standingOrderId }, 'A standing order failed');
+  };
+
+  for (;;) {
+    const due = await findDueOrders(context.db, today, stuckIds, RUNS_AT_A_TIME);
+    if (due.length === 0) return;
+    const turns: Turn[] = [];
+    for (const [order, runs] of earliestRuns(due, today, RUNS_AT_A_TIME)) {
+      await paymentOf(context, order).then(
+        payment => turns.push({ order, runs, payment }),
+        setAside(order.id),
+      );
     }
+    await Promise.all(turns.map(turn => take(turn).catch(setAside(turn.order.id))));
   }
 }
 
-/** The payment and the move to the next date commit together, so each date pays at most once. */
-async function run(context: Context, order: Row<'standingOrders'>) {
-  const { userId, payee: to, currency, reference } = order;
-  const request = { to, amount: toDecimal(order.amount, currency), currency, reference };
-  const payment = await readOrder(context, await findUser(context.db, userId), request);
-
-  await inTransaction(context.db, async tx => {
-    await lockUsers(tx, [userId]);
-    if (!(await claimRun(tx, order, dateAfter(order.nextDate, order.firstDate, order.frequency))))
-      return;
-    const sent = payment.isOk() ? await sendWithin(context, tx, payment.value) : payment;
-    if (sent.isOk()) return;
-    await updateOrder(tx, order, { lastProblem: sent.error.detail });
-    await notify(context, tx, [
-      {
-        userId,
-        type: 'standing_order_failed',
-        title: `Your standing order to ${order.payeeName} was not paid`,
-        body: sent.error.detail,
-        subject: { kind: 'bank_account', id: order.bankAccountId },
-      },
-    ]);
-  });
+function paymentOf(context: Context, order: DueOrder) {
+  const { userId: id, handle, legalName, payee: to, currency, reference } = order;
+  const amount = toDecimal(order.amount, currency);
+  return readOrder(context, { id, handle, legalName }, { to, amount, currency, reference });
 }
+
+/** The payments and the moves to the next dates commit together, so each date pays at most once. */
+async function payAll(context: Context, tx: Db, turns: Turn[]) {
+  const orders = turns.map(({ order }) => order);
+  await lockUsers(
+    tx,
+    orders.map(({ userId }) => userId),
+  );
+  const nextDates = await lockOrders(tx, orders);
+  const runs = turns
+    .filter(({ order }) => nextDates.get(order.id) === order.nextDate)
+    .flatMap(({ runs, payment }) => runs.map(run => ({ ...run, payment })))
+    .sort((a, b) => a.place - b.place);
+  if (runs.length === 0) return;
+
+  const payable = runs.flatMap(({ payment }) => (payment.isOk() ? [payment.value] : []));
+  const sent = await sendWithin(context, tx, payable);
+  const results = runs.map(({ order, nextDate, payment }) => {
+    const outcome = payment.isOk() ? sent.shift() : payment;
+    return { order, nextDate, lastProblem: outcome?.isErr() ? outcome.error.detail : null };
+  });
+  const latest = new Map(results.map(({ order: { id }, ...state }) => [id, { id, ...state }]));
+  await moveOrdersOn(tx, [...latest.values()]);
+  await notify(
+    context,
+    tx,
+    results.flatMap(({ order, lastProblem }) => (lastProblem ? notPaid(order, lastProblem) : [])),
+  );
+}
+
+const notPaid = ({ userId, payeeName, bankAccountId }: DueOrder, body: string): News => ({
+  userId,
+  type: 'standing_order_failed',
+  title: `Your standing order to ${payeeName} was not paid`,
+  body,
+  subject: { kind: 'bank_account', id: bankAccountId },
+});

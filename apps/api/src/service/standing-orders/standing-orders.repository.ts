@@ -1,5 +1,5 @@
-import { json, type Db, type Row, type Tables } from '@florin/database';
-import type { Updateable } from 'kysely';
+import { json, rowsOf, type Db, type Row, type Tables } from '@florin/database';
+import { sql, type Updateable } from 'kysely';
 
 export const insertOrder = (tx: Db, order: Omit<Row<'standingOrders'>, 'status' | 'lastProblem'>) =>
   tx
@@ -29,22 +29,39 @@ export const updateOrder = (
     .returningAll()
     .executeTakeFirst();
 
-export const findDueOrders = (db: Db, today: string, limit: number) =>
+export type DueOrder = Awaited<ReturnType<typeof findDueOrders>>[number];
+
+export const findDueOrders = (db: Db, today: string, exceptIds: string[], limit: number) =>
   db
     .selectFrom('standingOrders')
-    .selectAll()
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('standingOrders')
+    .select(['handle', 'legalName'])
     .where('status', '=', 'active')
     .where('nextDate', '<=', today)
+    .where('standingOrders.id', '<>', sql<string>`all(${exceptIds})`)
     .orderBy('nextDate')
-    .orderBy('id')
+    .orderBy('standingOrders.id')
     .limit(limit)
     .execute();
 
-/** Moves the order on from the date that it had. Of all who try, one is given the row. */
-export const claimRun = (tx: Db, { id, nextDate }: Row<'standingOrders'>, following: string) =>
-  tx
-    .updateTable('standingOrders')
-    .set({ nextDate: following, lastProblem: null })
-    .where(eb => eb.and({ id, nextDate, status: 'active' }))
-    .returning('id')
-    .executeTakeFirst();
+/** Holds off a cancellation or another process, and gives the next date of each that is active. */
+export async function lockOrders(tx: Db, orders: { id: string }[]) {
+  const active = await tx
+    .selectFrom('standingOrders')
+    .select(['id', 'nextDate'])
+    .where('id', '=', sql<string>`any(${orders.map(({ id }) => id)})`)
+    .where('status', '=', 'active')
+    .forNoKeyUpdate()
+    .execute();
+  return new Map(active.map(({ id, nextDate }) => [id, nextDate]));
+}
+
+export const moveOrdersOn = (
+  tx: Db,
+  orders: Pick<Row<'standingOrders'>, 'id' | 'nextDate' | 'lastProblem'>[],
+) =>
+  sql`update standing_orders set next_date = new.next_date, last_problem = new.last_problem
+      from ${rowsOf('standingOrders', orders)} as new where standing_orders.id = new.id`.execute(
+    tx,
+  );

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { inLondon, londonDay } from '#lib/clock';
 import { succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
@@ -51,6 +51,27 @@ it('skips a payment when funds are short, says so once, and pays the next', asyn
   await succeed(ada.post('/sandbox/deposits', { asset: 'GBP', amount: '1' }));
   await api.advance(7 * DAY + 3600);
   expect([await ada.balance(), (await latest()).lastProblem]).toEqual(['0.50', null]);
+});
+
+it('catches up on ten years in date order, many dates to a transaction', async () => {
+  const { ada, create } = await payer('5220');
+  const bob = await api.customer();
+  const orders = [];
+  for (let count = 0; count < 11; count += 1)
+    orders.push(
+      await succeed(
+        create(count % 2 ? { amount: '0.50' } : { amount: '1', to: { handle: bob.handle } }),
+      ),
+    );
+  const transactions = vi.spyOn(api.context.db, 'atomically');
+  await api.advance(3650 * DAY);
+  await api.advance(16);
+  expect(transactions.mock.calls.length).toBeLessThan(100);
+  transactions.mockRestore();
+
+  // Each costs £1, so the money lasts for 474 whole weeks and the first six orders of the next.
+  expect([await ada.balance(), await bob.balance()]).toEqual(['0.00', `${474 * 6 + 3}.00`]);
+  for (const { id } of orders) await succeed(ada.post(`/standing-orders/${id}/cancel`));
 });
 
 it('is flagged like any other payment', async () => {

@@ -53,18 +53,17 @@ export async function send(
   return countIfRefused(context, sender.id, order.value.instruction.to, outcome);
 }
 
-/** Makes one payment inside the caller's transaction, which has locked the sender. */
-export async function sendWithin(
-  context: Context,
-  tx: Db,
-  order: Order,
-): Promise<Outcome<Transfer>> {
-  const [planned] = (await planOrders(context, tx, [order])) as [Outcome<Plan>];
-  if (planned.isErr()) return err(planned.error);
-  const run = await PaymentRun.open(context, tx, [planned.value]);
-  const paid = run.pay(planned.value);
+/** Makes payments in turn inside the caller's transaction, which has locked their senders. */
+export async function sendWithin(context: Context, tx: Db, orders: readonly Order[]) {
+  const plans = await planOrders(context, tx, orders);
+  const run = await PaymentRun.open(
+    context,
+    tx,
+    plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])),
+  );
+  const outcomes = plans.map(planned => planned.andThen(plan => run.pay(plan)));
   await tx.write(run.writes());
-  return paid;
+  return outcomes;
 }
 
 export const countOpenPayments = async ({ db }: Context) => ({
