@@ -19,3 +19,4 @@ await build({
   },
 });
 copyFileSync('../../packages/token/src/florin-token.sol', 'dist/florin-token.sol');
+copyFileSync('src/service/kyc/photo-worker.js', 'dist/photo-worker.js');
