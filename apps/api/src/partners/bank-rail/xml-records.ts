@@ -1,5 +1,6 @@
 import { SaxesParser } from 'saxes';
 import { MalformedFile } from '#lib/import-file';
+import { pacedBytes } from '#lib/long-work';
 
 export interface XmlElement {
   name: string;
@@ -73,7 +74,7 @@ export async function readXmlRecords(
   });
 
   const decoder = new TextDecoder();
-  for await (const chunk of source) {
+  for await (const chunk of pacedBytes(source)) {
     const text = decoder.decode(chunk, { stream: true });
     const damaged = text.indexOf('\uFFFD');
     parser.write(damaged < 0 ? text : text.slice(0, damaged));

@@ -1,12 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
 import type { OfferCategory } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { perContext, type Context } from '#lib/context';
+import { inBatches, paced } from '#lib/long-work';
 import { currentRevision, findOffersChangedSince, findPartners } from './catalogue.repository';
-import { availabilityOf, toListing, type Listing, type Partner } from './listing';
+import { availabilityOf, toListing, type Listing, type Partner, type StoredOffer } from './listing';
 import { squash } from './sheet/cells';
 
-const OFFERS_BETWEEN_PAUSES = 500;
+const OFFERS_A_READ = 1000;
 
 /** The whole catalogue as it stood at one revision. It never changes once made. */
 export class Catalogue {
@@ -71,10 +71,11 @@ export class Catalogue {
   async caughtUp(db: Db, revision: number): Promise<Catalogue> {
     if (revision <= this.revision) return this;
     const offers = new Map(this.offers);
-    for (const [index, offer] of (await findOffersChangedSince(db, this.revision)).entries()) {
-      if ((index + 1) % OFFERS_BETWEEN_PAUSES === 0) await setImmediate();
-      offers.set(offer.id, toListing(offer));
-    }
+    const changed = inBatches<StoredOffer>(OFFERS_A_READ, last =>
+      findOffersChangedSince(db, this.revision, OFFERS_A_READ, last),
+    );
+    for await (const batch of changed)
+      for await (const offer of paced(batch)) offers.set(offer.id, toListing(offer));
     // Read second, so that they include the partner of any offer committed meanwhile.
     const partners = await findPartners(db);
     return new Catalogue(revision, offers, new Map(partners.map(each => [each.id, each])));

@@ -13,8 +13,25 @@ export async function raiseRevision(tx: Db) {
   return (await raised.returning('revision').executeTakeFirstOrThrow()).revision;
 }
 
-export const findOffersChangedSince = (db: Db, revision: number) =>
-  db.selectFrom('marketOffers').selectAll().where('revision', '>', revision).execute();
+/** In the order of change, so that whatever is committed between two reads is still to come. */
+export const findOffersChangedSince = (
+  db: Db,
+  revision: number,
+  count: number,
+  last?: Pick<Row<'marketOffers'>, 'revision' | 'id'>,
+) =>
+  db
+    .selectFrom('marketOffers')
+    .selectAll()
+    .where(
+      last
+        ? sql<boolean>`(revision, id) > (${last.revision}, ${last.id})`
+        : sql<boolean>`revision > ${revision}`,
+    )
+    .orderBy('revision')
+    .orderBy('id')
+    .limit(count)
+    .execute();
 
 export const findPartners = (db: Db) =>
   db

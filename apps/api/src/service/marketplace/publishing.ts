@@ -1,4 +1,5 @@
 import {
+  OFFER_CATEGORIES,
   OFFER_FIELDS,
   OFFER_KINDS,
   TIER_FIELDS,
@@ -60,20 +61,29 @@ const BANNED = /\b(pay-?day|crypto\w*|bitcoin|ethereum|peer.to.peer|p2p|innovati
 /** The FCA counts credit from this APR up as high-cost short-term credit. */
 const PAYDAY_APR = 100;
 
+const FOREIGN_FIELDS = new Map(
+  OFFER_CATEGORIES.map(category => [
+    category,
+    OFFER_FIELDS.filter(field => !fieldsOfCategory(category).includes(field)),
+  ]),
+);
+
 const problem = (field: OfferField, message: string): FieldProblem[] => [{ field, message }];
 
 /** What even a draft may not hold: facts of another category, which would be silently ignored. */
 export function shapeProblems(fields: OfferFields): FieldProblem[] {
   const { category, kind } = fields;
   const kinds: readonly OfferKind[] = OFFER_KINDS[category];
-  const own = fieldsOfCategory(category);
+  const foreign = FOREIGN_FIELDS.get(category) ?? [];
   return [
     ...(kind && !kinds.includes(kind)
       ? problem('kind', `For ${category} offers, use one of: ${kinds.join(', ')}.`)
       : []),
-    ...OFFER_FIELDS.filter(field => fields[field] !== undefined && !own.includes(field)).flatMap(
-      field => problem(field, `This does not apply to ${category} offers. Leave it empty.`),
-    ),
+    ...foreign
+      .filter(field => fields[field] !== undefined)
+      .flatMap(field =>
+        problem(field, `This does not apply to ${category} offers. Leave it empty.`),
+      ),
   ];
 }
 

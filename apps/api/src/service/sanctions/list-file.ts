@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import type { ListedName } from '@florin/database';
 import { CsvError, parse, type Info } from 'csv-parse';
 import { MalformedFile } from '#lib/import-file';
+import { pacedBytes } from '#lib/long-work';
 
 const GIVEN_NAMES = ['Name 1', 'Name 2', 'Name 3', 'Name 4', 'Name 5'] as const;
 const COLUMNS = [
@@ -31,11 +32,13 @@ function refuse(line: number, why: string): never {
 export async function readSanctionsFile(source: AsyncIterable<Uint8Array>): Promise<ListedName[]> {
   const { head, whole } = await peek(source);
   // The separator is whatever stands beside a known heading, since spreadsheets change it.
-  const [, after, before] =
-    /unique.?id[" ]*([,;\t|])|([,;\t|])[" ]*unique.?id/i.exec(head.replaceAll('\0', '')) ?? [];
-  const delimiter = after ?? before ?? refuse(1, 'there is no header row with "Unique ID".');
+  const heading =
+    /unique.?id[" ]*([,;\t|])|([,;\t|])[" ]*unique.?id/i.exec(head) ??
+    refuse(1, 'there is no header row with "Unique ID".');
   const parser = parse({
-    delimiter,
+    delimiter: heading[1] ?? heading[2],
+    // The parser makes an Error for each row that is wider than the first, so titles are skipped.
+    from_line: head.slice(0, heading.index).split(/\r\n|[\r\n]/).length,
     bom: true,
     info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -44,7 +47,7 @@ export async function readSanctionsFile(source: AsyncIterable<Uint8Array>): Prom
     max_record_size: MAX_ROW_BYTES,
   });
   try {
-    return await pipeline(whole, parser, collectNames);
+    return await pipeline(pacedBytes(whole), parser, collectNames);
   } catch (error) {
     if (error instanceof CsvError) refuse(Number(error.lines), `${error.message.split(':')[0]}.`);
     throw error;
@@ -63,7 +66,7 @@ async function peek(source: AsyncIterable<Uint8Array>) {
     yield head;
     yield* { [Symbol.asyncIterator]: () => chunks };
   }
-  return { head: head.toString('latin1', 0, HEAD_BYTES), whole: whole() };
+  return { head: head.toString('latin1', 0, HEAD_BYTES).replaceAll('\0', ''), whole: whole() };
 }
 
 async function collectNames(rows: AsyncIterable<{ record: string[]; info: Info }>) {

@@ -1,15 +1,13 @@
-import { setImmediate } from 'node:timers/promises';
 import type { SanctionsList } from '@florin/contract';
 import type { SanctionsMatch } from '@florin/database';
 import { perContext, type Context } from '#lib/context';
 import { orMalformed } from '#lib/import-file';
+import { paced } from '#lib/long-work';
 import { RefusalError, type Refusal } from '#lib/refusal';
 import { FICTIONAL_LIST } from './fictional-list';
 import { readSanctionsFile } from './list-file';
 import { NameIndex } from './name-index';
 import { findListSummary, findListedNames, replaceList } from './sanctions.repository';
-
-const NAMES_BETWEEN_PAUSES = 500;
 
 export const IMPORT_A_LIST =
   'There is no sanctions list, so nobody can be verified and no bank can be paid. Import one with: florin import-sanctions FILE';
@@ -55,10 +53,8 @@ async function currentIndex(context: Context) {
 
 async function buildIndex({ db }: Context, listId: number) {
   const index = new NameIndex();
-  for (const [at, listed] of (listId ? await findListedNames(db) : FICTIONAL_LIST).entries()) {
-    index.add(listed);
-    if (at % NAMES_BETWEEN_PAUSES === 0) await setImmediate();
-  }
+  const names = listId ? await findListedNames(db) : FICTIONAL_LIST;
+  for await (const listed of paced(names)) index.add(listed);
   return index;
 }
 

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { readCell } from './cells';
+import { cellReader } from './cells';
 
 const read = (field: any, text: string, decimalComma = false) =>
-  readCell(field, text, { decimalComma });
+  cellReader({ decimalComma })(field, text);
 
 it.each([
   ['apr', '6.9', '6.9'],

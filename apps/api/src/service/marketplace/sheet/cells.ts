@@ -19,6 +19,7 @@ export interface CellStyle {
 }
 
 const MAX_RATE = 2000;
+const VALUES_REMEMBERED = 1000;
 
 /** Case, spaces and punctuation never tell one name from another. */
 export const squash = (name: string) =>
@@ -33,12 +34,25 @@ export const tidyText = (text: string) =>
     .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
     .trim();
 
-export function readCell(field: OfferField, typed: string, style: CellStyle): Reading {
+/** Reads the cells of one sheet. A column mostly repeats a few values, so each is read once. */
+export function cellReader(style: CellStyle = { decimalComma: false }) {
+  const columns: Partial<Record<OfferField, Map<string, Reading>>> = {};
+  return (field: OfferField, typed: string) => {
+    const known = (columns[field] ??= new Map<string, Reading>());
+    const reading = known.get(typed) ?? readCell(field, typed, style);
+    if (known.size < VALUES_REMEMBERED) known.set(typed, reading);
+    return reading;
+  };
+}
+
+function readCell(field: OfferField, typed: string, style: CellStyle): Reading {
   if (typed.length > MAX_CELL_LENGTH) return err('This is far too long for one cell.');
   const text = typed && tidyText(typed);
   if (text === '') return ok(undefined);
   if (text.includes('\uFFFD')) {
-    return err('A character here could not be read. Save the sheet as “CSV UTF-8”.');
+    return err(
+      'A character such as £ or é was lost here, because the file is not UTF-8. Save it as “CSV UTF-8”, not as plain “CSV”.',
+    );
   }
   const schema = schemaOfField(field);
   switch (typeOfField(field)) {

@@ -7,7 +7,7 @@ import {
   type OfferFields,
 } from '@florin/contract';
 import { err, ok, type Result } from 'neverthrow';
-import { readCell, type CellStyle } from './cells';
+import { cellReader } from './cells';
 
 const IDENTITY = ['code', 'partner', 'title', 'category'] as const;
 
@@ -15,13 +15,13 @@ const IDENTITY = ['code', 'partner', 'title', 'category'] as const;
 export function readOfferCells(
   cells: OfferCells,
   current: OfferFields | undefined,
-  style: CellStyle = { decimalComma: false },
+  readCell = cellReader(),
 ): Result<OfferFields, FieldProblem[]> {
   const fields: Record<string, unknown> = {};
   const problems: FieldProblem[] = [];
   for (const field of OFFER_FIELDS) {
     const cell = cells[field];
-    const reading = cell === undefined ? ok(current?.[field]) : readCell(field, cell, style);
+    const reading = cell === undefined ? ok(current?.[field]) : readCell(field, cell);
     if (reading.isErr()) problems.push({ field, message: reading.error });
     else if (reading.value !== undefined) fields[field] = reading.value;
     else if (field === 'status') fields.status = current?.status ?? 'draft';

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   MAX_CELL_LENGTH,
   type FieldProblem,
@@ -6,26 +5,26 @@ import {
   type OfferFields,
   type SheetProblem,
 } from '@florin/contract';
+import { paced } from '#lib/long-work';
 import type { Catalogue } from '#service/marketplace/catalogue-cache';
 import { editorOf, type Edit } from '#service/marketplace/offer-edit';
-import { tidyText } from './cells';
+import { cellReader, tidyText } from './cells';
 import { readOfferCells } from './offer-cells';
 import type { Sheet } from './sheet';
 
 const MAX_LISTED = 500;
-const ROWS_BETWEEN_PAUSES = 200;
 
 /** What a sheet would do to a catalogue. A preview and the import itself both rest on this. */
 export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: string) {
   const editor = editorOf(catalogue, today);
+  const reader = cellReader(sheet.style);
   const rowOfCode = new Map<string, number>();
   const items: OfferFields[] = [];
   const edits: (Edit & { row: number })[] = [];
   const problems: SheetProblem[] = [];
   let [problemCount, unchanged] = [0, 0];
 
-  for (const [index, { row, cells, stray }] of sheet.rows.entries()) {
-    if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+  for await (const { row, cells, stray } of paced(sheet.rows)) {
     const refuse = (found: (FieldProblem | { field: null; message: string })[]) => {
       problemCount += found.length;
       for (const { field, message } of found.slice(0, MAX_LISTED - problems.length)) {
@@ -47,7 +46,7 @@ export async function planSheet(sheet: Sheet, catalogue: Catalogue, today: strin
       continue;
     }
     const before = editor.withCode(code);
-    const read = readOfferCells(cells, before?.fields, sheet.style);
+    const read = readOfferCells(cells, before?.fields, reader);
     if (read.isErr()) {
       refuse(read.error);
       continue;

@@ -4,6 +4,7 @@ import { Value } from '@sinclair/typebox/value';
 import { Result, err, ok } from 'neverthrow';
 import { londonDay } from '#lib/clock';
 import type { Context } from '#lib/context';
+import { paced } from '#lib/long-work';
 import { invalidField, type Outcome } from '#lib/refusal';
 import { readCatalogue } from '#service/marketplace/catalogue-cache';
 import { changeCatalogue } from '#service/marketplace/catalogue-writer';
@@ -53,5 +54,7 @@ export async function importSheet(
 
 export async function exportSheet(context: Context) {
   const offers = [...(await readCatalogue(context)).offers.values()].map(offer => offer.fields);
-  return Readable.from(writeSheet(offers.sort((a, b) => (a.code < b.code ? -1 : 1))));
+  return Readable.from(paced(writeSheet(offers.sort((a, b) => (a.code < b.code ? -1 : 1)))), {
+    objectMode: false,
+  });
 }

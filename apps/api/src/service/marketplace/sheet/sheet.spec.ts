@@ -18,12 +18,25 @@ const eachCell = (rows: Rows, change: (cell: string, column: string) => string) 
   rows.map((row, at) => (at === 0 ? row : row.map((cell, i) => change(cell, rows[0]![i]!))));
 const isPounds = (column: string) => /Amount|From|Income|Total|Monthly$/.test(column);
 const inLocale = (cell: string, locale: string) => Number(cell).toLocaleString(locale);
+const withUnits = (rows: Rows) =>
+  eachCell(rows, (cell, column) => {
+    if (cell && isPounds(column)) return `£${inLocale(cell, 'en-GB')}`;
+    if (cell && /^(apr|aer)$|Rate$/.test(column)) return `${cell}%`;
+    return cell.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3/$2/$1');
+  });
+const unicodeText = (rows: Rows) =>
+  Buffer.from(
+    stringify(rows, {
+      bom: true,
+      delimiter: '\t',
+      record_delimiter: 'windows',
+      quoted_match: /[,\n]/,
+    }),
+    'utf16le',
+  );
 
 it.each<[string, (rows: Rows) => string | Buffer]>([
-  [
-    'tabs in UTF-16',
-    rows => Buffer.from(`\uFEFF${stringify(rows, { delimiter: '\t' })}`, 'utf16le'),
-  ],
+  ['Excel’s “Unicode text”', rows => unicodeText([['Offers, in £'], [], ...withUnits(rows)])],
   [
     'old Mac line ends, all quoted',
     rows => stringify(rows, { record_delimiter: 'mac', quoted: true }),
@@ -52,17 +65,7 @@ it.each<[string, (rows: Rows) => string | Buffer]>([
         { delimiter: ';' },
       ),
   ],
-  [
-    '£, % and UK dates',
-    rows =>
-      stringify(
-        eachCell(rows, (cell, column) => {
-          if (cell && isPounds(column)) return `£${inLocale(cell, 'en-GB')}`;
-          if (cell && /^(apr|aer)$|Rate$/.test(column)) return `${cell}%`;
-          return cell.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3/$2/$1');
-        }),
-      ),
-  ],
+  ['£, % and UK dates', rows => stringify(withUnits(rows))],
 ])('reads an export saved again with %s', async (_, saveAgain) => {
   const clean = await exported();
   const { items } = await preview(clean);
@@ -96,6 +99,23 @@ it('saves all of a sheet or none, and nothing the second time', async () => {
   expect((await market.kept('savings-10')).fields).toMatchObject({ aer: '4.70', fixedMonths: 12 });
 });
 
+it('reads any letter in UTF-16, and numbers rows as the spreadsheet does', async () => {
+  // Each of these letters has a byte that is a tab, a line end, a space or a quotation mark.
+  const title = '† ĉ Ċ č Ġ Ģ ≤ “£5”, "x"';
+  const sheet = unicodeText([
+    ['Ċč\r\noffers'],
+    [],
+    ['code', 'title', 'apr\n(%)'],
+    ['LOAN-02', title, '6.9'],
+    [],
+    ['LOAN-03', 'Loan', 'lots'],
+  ]);
+  expect(await preview(sheet)).toMatchObject({
+    items: [{ title }],
+    problems: [{ row: 6, column: 'apr' }],
+  });
+});
+
 it('exports text as text, and reads it back unchanged', async () => {
   const words = { title: '=1+1', summary: `'@Żółć; "gas", <b>&` };
   await succeed(market.edit('loan-02', words));
@@ -114,7 +134,12 @@ it.each([
   ['code,apr\n,%\nLOAN-02,6.9', 2, 'code', /units/],
   ['code,partner\nLOAN-02,Nobody', 2, 'partner', /no partner called “Nobody”/],
   ['code,partner,category\nNEW,Tarnwold,loan', 2, 'title', /needs a title/],
-  [Buffer.from('code,minAmount\nLOAN-02,£3000', 'latin1'), 2, 'minAmount', /CSV UTF-8/],
+  [
+    Buffer.from('code,minAmount\nLOAN-02,£3000', 'latin1'),
+    2,
+    'minAmount',
+    /£.*not UTF-8.*CSV UTF-8/,
+  ],
 ])('finds the problem in %j', async (sheet, row, column, message) => {
   expect((await preview(sheet)).problems).toMatchObject([
     { row, column, message: expect.stringMatching(message) },
@@ -136,4 +161,11 @@ it.each([
   ['too many bytes', Buffer.alloc(MAX_SHEET_BYTES + 1, 'a'), 'too_large', /./],
 ])('refuses %s', async (_, sheet, code, detail) => {
   expect((await send(sheet)).body).toMatchObject({ code, detail: expect.stringMatching(detail) });
+});
+
+it('keeps every offer of a sheet that takes several reads to load', async () => {
+  const rows = Array.from({ length: 2100 }, (_, index) => `MANY-${index},Tarnwold,Saver,savings`);
+  const sheet = ['code,partner,title,category', ...rows].join('\n');
+  expect(await succeed(send(sheet))).toMatchObject({ saved: true, created: 2100 });
+  expect(await preview(await exported())).toMatchObject({ problems: [], unchanged: 2140 });
 });

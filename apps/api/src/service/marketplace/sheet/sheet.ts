@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import {
   MAX_SHEET_ROWS,
   OFFER_FIELDS,
@@ -9,9 +8,10 @@ import {
   type OfferField,
   type OfferFields,
 } from '@florin/contract';
-import { CsvError, parse, type Info } from 'csv-parse';
+import { CsvError, parse, type Info, type Options } from 'csv-parse';
 import { ok } from 'neverthrow';
 import { BYTE_ORDER_MARK, csvLines, unguardText } from '#lib/csv';
+import { pacedBytes } from '#lib/long-work';
 import { refuse, type Outcome } from '#lib/refusal';
 import { squash, type CellStyle } from './cells';
 
@@ -30,13 +30,13 @@ export interface Sheet {
 
 interface Header {
   delimiter: string;
-  row: number;
+  /** Where the parser stood at its end. */
+  info: Info;
   names: string[];
   fields: (OfferField | undefined)[];
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 8 * 1024;
 const MAX_ROW_BYTES = 64 * 1024;
 /** As many as a spreadsheet has. */
 const MAX_COLUMNS = 16_384;
@@ -52,23 +52,13 @@ const fieldOfHeading = (name: string) =>
 const invalid = (detail: string) => refuse('invalid_file', detail);
 const filled = (cell: string | undefined) => Boolean(cell?.trim());
 
-/** Other calls are served between chunks, so a large sheet holds nobody up. */
-async function* chunksOf(bytes: Buffer) {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
-    await setImmediate();
-  }
-}
-
 const recordsOf = (
   bytes: Buffer,
-  delimiter: string,
-  to?: number,
+  options: Options,
 ): AsyncIterable<{ record: string[]; info: Info }> =>
-  Readable.from(chunksOf(bytes)).pipe(
+  Readable.from(pacedBytes([bytes])).pipe(
     parse({
-      delimiter,
-      to,
+      ...options,
       bom: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       ltrim: true,
@@ -78,8 +68,6 @@ const recordsOf = (
       ignore_last_delimiters: MAX_COLUMNS,
       skip_empty_lines: true,
       info: true,
-      // A wrong delimiter can upset the quotes, which must not end the search for the header.
-      skip_records_with_error: to !== undefined,
     }),
   );
 
@@ -92,8 +80,10 @@ async function findHeader(bytes: Buffer) {
   const known = (header?: Header) => header?.fields.filter(Boolean).length ?? 1;
   for (const delimiter of DELIMITERS) {
     const start = bytes.subarray(0, MAX_ROW_BYTES);
-    for await (const { record: names, info } of recordsOf(start, delimiter, HEADER_WITHIN_ROWS)) {
-      const header = { delimiter, row: rowOf(info), names, fields: names.map(fieldOfHeading) };
+    // A wrong delimiter can upset the quotes, which must not end the search.
+    const options = { delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true };
+    for await (const { record: names, info } of recordsOf(start, options)) {
+      const header = { delimiter, info, names, fields: names.map(fieldOfHeading) };
       if (known(header) > known(best)) best = header;
     }
   }
@@ -108,10 +98,13 @@ export async function readSheet(bytes: Buffer): Promise<Outcome<Sheet>> {
     );
   }
   if (!header.fields.includes('code')) {
-    return invalid(`Row ${header.row} has no code column, which says which offer each row is.`);
+    return invalid(
+      `Row ${rowOf(header.info)} has no code column, which says which offer each row is.`,
+    );
   }
   const repeated = header.fields.find((field, at) => field && header.fields.indexOf(field) < at);
-  if (repeated) return invalid(`Row ${header.row} has two ${repeated} columns. Remove one.`);
+  if (repeated)
+    return invalid(`Row ${rowOf(header.info)} has two ${repeated} columns. Remove one.`);
 
   return (await readRows(bytes, header)).map(rows => ({
     rows,
@@ -122,10 +115,13 @@ export async function readSheet(bytes: Buffer): Promise<Outcome<Sheet>> {
 
 async function readRows(bytes: Buffer, header: Header): Promise<Outcome<SheetRow[]>> {
   const rows: SheetRow[] = [];
+  const cellsOf = cellsUnder(header);
+  // The parser makes an Error for each row that is wider than the first, so titles are skipped.
+  const options = { delimiter: header.delimiter, from_line: header.info.lines + 1 };
   try {
-    for await (const { record, info } of recordsOf(bytes, header.delimiter)) {
-      const row = rowOf(info);
-      const cells = row > header.row ? cellsOf(record, header) : {};
+    for await (const { record, info } of recordsOf(bytes, options)) {
+      const row = header.info.records + rowOf(info);
+      const cells = cellsOf(record);
       if (holdsOffer(cells)) {
         rows.push({ row, cells, stray: record.slice(header.names.length).find(filled) });
       }
@@ -143,12 +139,16 @@ async function readRows(bytes: Buffer, header: Header): Promise<Outcome<SheetRow
   return ok(rows);
 }
 
-function cellsOf(record: string[], { fields }: Header) {
-  const cells: OfferCells = {};
-  fields.forEach((field, at) => {
-    if (field) cells[field] = unguardText(record[at] ?? '');
-  });
-  return cells;
+function cellsUnder({ fields }: Header) {
+  // Copies of one object share its shape. Built key by key, each would be six times the size.
+  const blank: OfferCells = Object.fromEntries(fields.filter(Boolean).map(field => [field, '']));
+  return (record: string[]) => {
+    const cells = { ...blank };
+    fields.forEach((field, at) => {
+      if (field && record[at]) cells[field] = unguardText(record[at]);
+    });
+    return cells;
+  };
 }
 
 function holdsOffer(cells: OfferCells) {
