@@ -1,6 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Db } from './db';
-import type { Statement } from './prepared';
+import type { Statement } from './statement';
 import type { Tables } from './tables';
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);

@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
 import { Db, type Mode, type Work } from './db';
-import { prepare, send, type Statement } from './prepared';
+import { inOneTrip } from './round-trip';
+import { queryOf, type Statement } from './statement';
 import { Transaction } from './transaction';
 
 export interface Connection {
@@ -53,7 +54,7 @@ export async function connect({ url, dataDir, poolSize = 10 }: Location): Promis
 }
 
 function poolOf(config: pg.PoolConfig) {
-  const pool = new pg.Pool({ ...config, types, pipeline: true });
+  const pool = new pg.Pool({ ...config, types });
   // A lost connection also fails its query. Unheard, the same error would end the process.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', client => client.on('error', ignore));
@@ -65,9 +66,10 @@ class Pooled extends Db {
   }
 
   async read<Row>(statement: Statement<Row>) {
-    const query = prepare(this, statement);
+    const query = queryOf(this, statement);
     const client = await this.pool.connect();
-    return send<Row>(client, query).finally(() => client.release());
+    const [rows] = await inOneTrip(client, [query]).finally(() => client.release());
+    return rows as Row[];
   }
 
   write(statements: readonly Statement[]) {

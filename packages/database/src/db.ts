@@ -1,6 +1,8 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
-import { camelCase, type Statement } from './prepared';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type { Statement } from './statement';
 import type { Tables } from './tables';
+
+const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 
 export type Mode = '' | 'isolation level repeatable read, read only';
 
@@ -10,10 +12,10 @@ export type Mode = '' | 'isolation level repeatable read, read only';
  */
 export abstract class Db extends Kysely<Tables> {
   constructor(pool: PostgresPool) {
-    super({ dialect: new PostgresDialect({ pool }), plugins: [camelCase] });
+    super({ dialect: new PostgresDialect({ pool }), plugins });
   }
 
-  /** A transaction runs its reads in the order they were asked for, so they can be awaited together. */
+  /** A transaction's reads that are asked for together run in that order, in one round trip. */
   abstract read<Row>(statement: Statement<Row>): Promise<Row[]>;
 
   /** Runs the statements in order, and keeps all or none. */

@@ -3,5 +3,5 @@ export * from './connect';
 export type { Db, Work } from './db';
 export * from './in-memory';
 export * from './migrate';
-export type { Statement } from './prepared';
+export type { Statement } from './statement';
 export type * from './tables';

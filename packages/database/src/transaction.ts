@@ -1,41 +1,43 @@
 import type { PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import { Db, type Mode, type Work } from './db';
-import { pipe } from './pipeline';
-import { prepare, send, type Statement } from './prepared';
+import { inOneTrip } from './round-trip';
+import { queryOf, type Query, type Statement } from './statement';
 
-/** A transaction on one connection, which sends statements without waiting for earlier answers. */
+interface Trip {
+  queries: Query[];
+  answers: Promise<unknown[][]>;
+}
+
+/** A transaction on one connection. Statements that are asked for together travel together. */
 export class Transaction extends Db {
-  private readonly begun: Promise<unknown>;
+  /** Each trip follows the last, and fails as it did, so nothing runs after a failure. */
+  private lastTrip: Promise<unknown> = Promise.resolve();
+  private boarding: Trip | undefined;
   private ended = false;
 
-  private constructor(
-    private readonly held: pg.PoolClient,
-    mode: Mode,
-  ) {
+  private constructor(private readonly client: pg.PoolClient) {
     const forKysely = {
-      query: (text: string, values: unknown[]) =>
-        this.begun.then(() => pipe(this.client, { text, values })),
+      query: (text: string, values: unknown[]) => this.inTurn(() => client.query(text, values)),
       release: () => undefined,
     } as unknown as PostgresPoolClient;
     super({ connect: async () => forKysely, end: async () => undefined });
-    this.begun = pipe(held, `begin ${mode}`);
   }
 
   /** Takes the connection over, and gives it back to its pool at the end. */
-  static async run<T>(connection: pg.PoolClient, work: Work<T>, mode: Mode) {
-    const tx = new Transaction(connection, mode);
+  static async run<T>(client: pg.PoolClient, work: Work<T>, mode: Mode) {
+    const tx = new Transaction(client);
     let broken = false;
     try {
-      const [result] = await Promise.all([tx.perform(work, 'commit'), tx.begun]);
-      return result;
+      // Not awaited, so that it travels with the first reads. If it fails, so does all that follows.
+      tx.send([{ text: `begin ${mode}` }]).catch(() => undefined);
+      return await tx.perform(work, 'commit');
     } catch (error) {
-      tx.ended = true;
-      await connection.query('rollback').catch(() => (broken = true));
+      await tx.undo('rollback').catch(() => (broken = true));
       throw error;
     } finally {
       tx.ended = true;
-      connection.release(broken);
+      client.release(broken);
     }
   }
 
@@ -44,23 +46,20 @@ export class Transaction extends Db {
   }
 
   async read<Row>(statement: Statement<Row>) {
-    const [, rows] = await Promise.all([
-      this.begun,
-      send<Row>(this.client, prepare(this, statement)),
-    ]);
-    return rows;
+    return (await this.send([queryOf(this, statement)])) as Row[];
   }
 
   async write(statements: readonly Statement[]) {
-    await this.sendAll(statements);
+    if (statements.length > 0) await this.send(this.queriesOf(statements));
   }
 
   async atomically<T>(work: Work<T>) {
-    await this.sendAll([], 'savepoint nested');
+    // Awaited, so that the savepoint is known to exist before anything rolls back to it.
+    await this.send([{ text: 'savepoint nested' }]);
     try {
       return await this.perform(work, 'release savepoint nested');
     } catch (error) {
-      await this.sendAll([], 'rollback to savepoint nested; release savepoint nested');
+      await this.undo('rollback to savepoint nested', 'release savepoint nested');
       throw error;
     }
   }
@@ -68,27 +67,44 @@ export class Transaction extends Db {
   private async perform<T>(work: Work<T>, ending: string) {
     const last: Statement[] = [];
     const result = await work(this, statements => last.push(...statements));
-    // PostgreSQL answers a commit with a rollback if any statement failed, even one that was caught.
-    if ((await this.sendAll(last, ending))?.command === 'ROLLBACK')
-      throw new Error('The transaction was rolled back, because one of its statements failed');
+    await this.send([...this.queriesOf(last), { text: ending }]);
     return result;
   }
 
-  /** Waits for `begin` first: were it to fail, each statement would commit by itself. */
-  private async sendAll(statements: readonly Statement[], command?: string) {
-    const queries = statements.map(statement => prepare(this, statement));
-    await this.begun;
-    const { client } = this;
-    const [, answer] = await Promise.all([
-      Promise.all(queries.map(query => send(client, query))),
-      command === undefined ? undefined : pipe(client, command),
-    ]);
-    return answer;
+  private undo(...commands: string[]) {
+    this.boarding = undefined;
+    this.lastTrip = this.lastTrip.catch(() => undefined);
+    return this.send(commands.map(text => ({ text })));
   }
 
-  /** Once it has ended, the connection may be in someone else's transaction. */
-  private get client() {
-    if (this.ended) throw new Error('The transaction has ended');
-    return this.held;
+  private queriesOf(statements: readonly Statement[]) {
+    return statements.map(statement => queryOf(this, statement));
+  }
+
+  /** Puts the queries on the next trip, and gives the last one's rows. */
+  private async send(queries: Query[]) {
+    const trip = (this.boarding ??= this.nextTrip());
+    const count = trip.queries.push(...queries);
+    return (await trip.answers)[count - 1];
+  }
+
+  private nextTrip(): Trip {
+    const queries: Query[] = [];
+    const answers = this.inTurn(() => {
+      if (this.boarding?.queries === queries) this.boarding = undefined;
+      return inOneTrip(this.client, queries);
+    });
+    return { queries, answers };
+  }
+
+  private inTurn<T>(trip: () => Promise<T>) {
+    this.boarding = undefined;
+    const done = this.lastTrip.then(() => {
+      // By now the connection may be in someone else's transaction.
+      if (this.ended) throw new Error('The transaction has ended');
+      return trip();
+    });
+    this.lastTrip = done;
+    return done;
   }
 }

@@ -14,6 +14,11 @@ export class Clock {
   }
 }
 
+/** Takes up the database's offset, unless that was read before a later move. */
+export function catchUp(clock: Clock, offsetMs: number) {
+  clock.offsetMs = Math.max(clock.offsetMs, offsetMs);
+}
+
 export const after = (time: Date, ms: number) => new Date(time.getTime() + ms);
 
 export const later = (a: Date, b: Date | null | undefined) => (b && b > a ? b : a);

@@ -37,12 +37,11 @@ export function mount(app: FastifyInstance, context: Context, limit: RateLimiter
   const { endpoint, bodyLimit = MAX_JSON_BYTES } = route;
 
   async function admit(request: FastifyRequest, reply: FastifyReply) {
-    const [identified] = await Promise.all([
-      identify(context, endpoint, request),
-      followClock(context),
-    ]);
+    const identified = await identify(context, endpoint, request);
     if (identified.isErr()) return sendProblem(reply, identified.error);
     request.caller = identified.value;
+    // Looking a token up reads the clock too.
+    if (!request.caller) await followClock(context);
     const admitted = (await limit(endpoint, request)).andThen(() =>
       authorise(context, endpoint, request.caller),
     );

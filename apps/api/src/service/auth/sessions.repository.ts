@@ -1,29 +1,23 @@
-import type { Db, Tables } from '@florin/database';
+import type { Db, Row, Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
 
 export const insertSession = (tx: Db, session: Insertable<Tables['sessions']>) =>
   tx.insertInto('sessions').values(session).execute();
 
+type Session = Pick<Row<'sessions'>, 'tokenHash' | 'deviceKeyHash' | 'locked'> &
+  Pick<
+    Row<'users'>,
+    'id' | 'handle' | 'legalName' | 'country' | 'homeCurrency' | 'kycStatus' | 'role'
+  >;
+
+/** The sandbox's clock comes along, which spares each signed-in call a query of its own for it. */
 export const findSessions = (db: Db, tokenHashes: readonly string[]) =>
-  db.read(
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'id', 'userId')
-      .select([
-        'tokenHash',
-        'deviceKeyHash',
-        'locked',
-        'id',
-        'handle',
-        'legalName',
-        'country',
-        'homeCurrency',
-        'kycStatus',
-        'role',
-      ])
-      .where('tokenHash', '=', sql<string>`any(${tokenHashes})`)
-      .where('expiresAt', '>', new Date()),
-  );
+  db.read(sql<Session & Pick<Row<'instance'>, 'clockOffsetMs'>>`
+    select token_hash, device_key_hash, locked,
+      id, handle, legal_name, country, home_currency, kyc_status, role,
+      (select clock_offset_ms from instance)
+    from sessions join users on id = user_id
+    where token_hash = any(${tokenHashes}) and expires_at > ${new Date()}`);
 
 export const findSessionStart = (db: Db, tokenHash: string) =>
   db

@@ -1,0 +1,25 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- pg's types leave this file out
+/// <reference path="./pg-utils.d.ts" />
+import type { Kysely, RawBuilder } from 'kysely';
+import pgUtils from 'pg/lib/utils.js';
+import type { Tables } from './tables';
+
+/** Each connection prepares it, so its text must not vary with its values. */
+export type Statement<Row = unknown> = RawBuilder<Row>;
+
+/** A statement as it is sent. Without a name it is not kept, and can give no rows. */
+export interface Query {
+  name?: string;
+  text: string;
+  values?: (string | Buffer | null)[];
+}
+
+const names = new Map<string, string>();
+
+/** Does all that can fail on this side, so that a group of statements is sent whole or not at all. */
+export function queryOf(db: Kysely<Tables>, statement: Statement): Query {
+  const { sql: text, parameters } = statement.compile(db);
+  const name = names.get(text) ?? `florin_${names.size}`;
+  names.set(text, name);
+  return { name, text, values: parameters.map(value => pgUtils.prepareValue(value)) };
+}
