@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { MAX_KEY_LENGTH, type Endpoint } from '@florin/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Err, Ok, ok } from 'neverthrow';
+import { catchUp } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { operationOf } from '#lib/idempotency';
 import { invalidField, type Outcome, type Refusal } from '#lib/refusal';
@@ -40,8 +41,8 @@ export function mount(app: FastifyInstance, context: Context, limit: RateLimiter
     const identified = await identify(context, endpoint, request);
     if (identified.isErr()) return sendProblem(reply, identified.error);
     request.caller = identified.value;
-    // Looking a token up reads the clock too.
-    if (!request.caller) await followClock(context);
+    if (request.caller) catchUp(context.clock, request.caller.clockOffsetMs);
+    else await followClock(context);
     const admitted = (await limit(endpoint, request)).andThen(() =>
       authorise(context, endpoint, request.caller),
     );

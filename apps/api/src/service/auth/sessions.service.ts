@@ -1,7 +1,7 @@
 import type { Db } from '@florin/database';
 import { ok } from 'neverthrow';
 import { batcher } from '#lib/batcher';
-import { DAY_MS, after, catchUp } from '#lib/clock';
+import { DAY_MS, after } from '#lib/clock';
 import { perContext, type Context } from '#lib/context';
 import { refuse, type Outcome } from '#lib/refusal';
 import { digest, newSecret } from '#lib/secrets';
@@ -48,12 +48,8 @@ export async function findCallers(
   });
 }
 
-const lookUp = perContext(({ db, clock }) =>
-  batcher({ maxSize: 500 }, async (tokenHashes: string[]) => {
-    const callers = await findCallers(db, tokenHashes);
-    for (const caller of callers) if (caller.isOk()) catchUp(clock, caller.value.clockOffsetMs);
-    return callers;
-  }),
+const lookUp = perContext(({ db }) =>
+  batcher({ maxSize: 500 }, (tokenHashes: string[]) => findCallers(db, tokenHashes)),
 );
 
 /** Always asks the database, so that a sign-out or lock holds at once in every process. */
