@@ -11,7 +11,7 @@ import { findLoanIdsToCheck, findLoans, updateLoans } from './loans.repository';
 import { collect, lockPool } from './pool';
 import { savePool } from './pool.repository';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 250;
 
 async function freshPrices(context: Context, db: Db): Promise<Priced[]> {
   const board = await readPrices(context, db);
