@@ -40,6 +40,7 @@ export class Pdf {
   onNewPage?: () => void;
   private readonly typesetter: Typesetter;
   private readonly bytes: Promise<Buffer>;
+  private readonly smallPrint: Line[];
   private pages = 0;
   private bottom = A4.height;
 
@@ -58,13 +59,17 @@ export class Pdf {
     });
     this.bytes = buffer(this.doc);
     this.typesetter = new Typesetter(this.doc);
+    const { smallPrint, warning = '' } = issuer;
+    this.smallPrint = this.linesOf({ ...SMALL_PRINT, text: `${smallPrint} ${warning}` });
     this.startPage();
     this.letterhead();
   }
 
   /** Columns side by side. A column is one cell, or several above each other. */
   row(columns: (Cell | Cell[])[], { padding = 0, ruled, fill }: RowLayout = {}) {
-    const set = columns.map(column => [column].flat().flatMap(cell => this.linesOf(cell)));
+    const set = columns.map(column =>
+      Array.isArray(column) ? column.flatMap(cell => this.linesOf(cell)) : this.linesOf(column),
+    );
     const height = Math.max(...set.map(heightOf)) + 2 * padding;
     this.makeRoom(height);
     if (fill) this.doc.roundedRect(MARGIN, this.y, PAGE_WIDTH, height, 4).fill(COLORS[fill]);
@@ -108,10 +113,8 @@ export class Pdf {
     this.pages += 1;
     if (this.pages % PAGES_REMEMBERED === 0) this.typesetter.forgetShapes();
     this.y = MARGIN;
-    const { smallPrint, warning = '' } = this.issuer;
-    const footer = [`${this.title} · Page ${this.pages}`, `${smallPrint} ${warning}`].flatMap(
-      text => this.linesOf({ ...SMALL_PRINT, text }),
-    );
+    const number = this.linesOf({ ...SMALL_PRINT, text: `${this.title} · Page ${this.pages}` });
+    const footer = [...number, ...this.smallPrint];
     const top = A4.height - MARGIN * 0.75 - heightOf(footer);
     this.drawLines(footer, top);
     this.bottom = top - 16;
@@ -132,23 +135,28 @@ export class Pdf {
   }
 
   private linesOf(cell: Cell): Line[] {
-    const { text, x = 0, width = PAGE_WIDTH - x } = cell;
-    if (!text) return [];
-    return this.typesetter.wrap(text, cell, width).map(line => ({ ...cell, text: line, x, width }));
+    if (!cell.text) return [];
+    return this.typesetter.wrap(cell.text, cell, widthOf(cell)).map(text => ({ text, cell }));
   }
 
   private drawLines(lines: Line[], top: number) {
     let y = top;
-    for (const line of lines) {
-      const { text, x, width, size, align, color = 'ink' } = line;
-      const indent = align ? width - this.typesetter.measure(text, line) : 0;
+    for (const { text, cell } of lines) {
+      const { x = 0, size, align, color = 'ink' } = cell;
+      const indent = align ? widthOf(cell) - this.typesetter.measure(text, cell) : 0;
       this.doc.fillColor(COLORS[color]);
-      this.typesetter.draw(text, line, MARGIN + x + indent, y + size * 1.07);
+      this.typesetter.draw(text, cell, MARGIN + x + indent, y + size * 1.07);
       y += size * LEADING;
     }
   }
 }
 
-type Line = Cell & { x: number; width: number };
+interface Line {
+  text: string;
+  cell: Cell;
+}
 
-const heightOf = (lines: Line[]) => lines.reduce((height, { size }) => height + size * LEADING, 0);
+const widthOf = ({ x = 0, width = PAGE_WIDTH - x }: Cell) => width;
+
+const heightOf = (lines: Line[]) =>
+  lines.reduce((height, { cell }) => height + cell.size * LEADING, 0);

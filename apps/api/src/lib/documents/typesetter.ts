@@ -20,14 +20,14 @@ const graphemes = new Intl.Segmenter();
 const lettersOf = (text: string) => Array.from(graphemes.segment(text), each => each.segment);
 
 /** What Manrope is known to have, so that most text needs no closer look. */
-const ORDINARY = /^[ -~£€−·\u00A0]*$/;
-const RIGHT_TO_LEFT: PDFKit.Mixins.OpenTypeFeatures[] = ['rtla'];
+const ORDINARY = /^[ -~£€−·\u00A0À-ÿ‘’“”]*$/;
+const LEFT_TO_RIGHT: PDFKit.Mixins.TextOptions = { lineBreak: false, baseline: 'alphabetic' };
+const RIGHT_TO_LEFT: PDFKit.Mixins.TextOptions = { ...LEFT_TO_RIGHT, features: ['rtla'] };
 
 /** Sets any text in a PDF, which by itself knows one font at a time and one direction. */
 export class Typesetter {
   /** Whether some text had to be spelt in Latin letters. */
   hasRespelt = false;
-  private readonly fonts: Partial<Record<Face, Font>> = {};
 
   constructor(private readonly doc: PDFKit.PDFDocument) {}
 
@@ -51,20 +51,18 @@ export class Typesetter {
   }
 
   measure(line: string, type: Type) {
-    return this.runsOf(line, type).reduce((width, run) => width + this.widthOf(run, type), 0);
+    return this.runsOf(line, type).reduce(
+      (width, run) => width + this.select(run, type).widthOfString(run.text, optionsOf(run)),
+      0,
+    );
   }
 
   /** Draws one of `wrap`'s lines. */
   draw(line: string, type: Type, left: number, baseline: number) {
     let x = left;
     for (const run of this.runsOf(line, type)) {
-      const width = this.widthOf(run, type);
-      this.doc.text(run.text, x, baseline, {
-        ...optionsOf(run),
-        lineBreak: false,
-        baseline: 'alphabetic',
-      });
-      x += width;
+      // With no line breaks, pdfkit leaves `x` at the end of what it drew.
+      ({ x } = this.select(run, type).text(run.text, x, baseline, optionsOf(run)));
     }
   }
 
@@ -116,37 +114,37 @@ export class Typesetter {
 
   private faceFor(letter: string, type: Type) {
     return facesOf(type).find(face =>
-      [...letter].every(part => this.font(face).hasGlyphForCodePoint(part.codePointAt(0) ?? 0)),
+      [...letter].every(part => fontOf(face).hasGlyphForCodePoint(part.codePointAt(0) ?? 0)),
     );
   }
 
-  /** Also leaves the run's face and size selected. */
-  private widthOf(run: Run, { size }: Type) {
-    this.font(run.face);
-    return this.doc.font(run.face, size).widthOfString(run.text, optionsOf(run));
-  }
-
-  private font(face: Face) {
-    const known = this.fonts[face];
-    if (known) return known;
-    const font = create(fontFile(face)) as Font;
-    const layout = font.layout.bind(font);
-    // Manrope's ligatures would turn a typed "<3" into a heart and "->" into an arrow.
-    font.layout = (text, asked) =>
-      layout(
-        text,
-        { liga: false, calt: false, tnum: true },
-        undefined,
-        undefined,
-        asked ? 'rtl' : 'ltr',
-      );
+  private select({ face }: Run, { size }: Type) {
     // pdfkit takes an opened font, which its published types do not say.
-    this.doc.registerFont(face, font as never);
-    return (this.fonts[face] = font);
+    return this.doc.registerFont(face, fontOf(face) as never).font(face, size);
   }
+}
+
+const opened: Partial<Record<Face, Font>> = {};
+
+/** Shared by every document, since decoding its tables is most of the work of a short one. */
+const fontOf = (face: Face) => (opened[face] ??= openFont(face));
+
+function openFont(face: Face) {
+  const font = create(fontFile(face)) as Font;
+  const layout = font.layout.bind(font);
+  // Manrope's ligatures would turn a typed "<3" into a heart and "->" into an arrow.
+  font.layout = (text, asked) =>
+    layout(
+      text,
+      { liga: false, calt: false, tnum: true },
+      undefined,
+      undefined,
+      asked ? 'rtl' : 'ltr',
+    );
+  return font;
 }
 
 const facesOf = ({ bold }: Type) =>
   bold ? (['bold', 'boldFallback'] as const) : (['medium', 'mediumFallback'] as const);
 
-const optionsOf = ({ backwards }: Run) => (backwards ? { features: RIGHT_TO_LEFT } : {});
+const optionsOf = ({ backwards }: Run) => (backwards ? RIGHT_TO_LEFT : LEFT_TO_RIGHT);

@@ -5,10 +5,11 @@ import { toDecimal } from '@florin/money';
 import type { Context } from '#lib/context';
 import { BYTE_ORDER_MARK, csvLines, type CsvCell } from '#lib/csv';
 import { STATUS_NAMES, kindOf } from '#lib/documents/wording';
+import { inBatches, paced } from '#lib/long-work';
 import { findEntries, positionOf, type Entry, type Selection } from './activity.repository';
 import { readFilter } from './activity.service';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
 const headingsFor = (zone: string) => [
   `Date (${zone})`,
@@ -39,12 +40,13 @@ async function* csvOf(db: Db, selection: Selection & { zone: string }) {
     timeZone: selection.zone,
   });
   yield BYTE_ORDER_MARK + csvLines([headingsFor(selection.zone)]);
-  let last: Entry | undefined;
-  do {
-    const entries = await findEntries(db, selection, BATCH_SIZE, last && positionOf(last));
-    yield csvLines(entries.map(entry => [times.format(entry.createdAt), ...cellsOf(entry)]));
-    last = entries[BATCH_SIZE - 1];
-  } while (last);
+  const read = (last?: Entry) => findEntries(db, selection, BATCH_SIZE, last && positionOf(last));
+  for await (const entries of inBatches(BATCH_SIZE, read)) {
+    const rows: CsvCell[][] = [];
+    for await (const entry of paced(entries))
+      rows.push([times.format(entry.createdAt), ...cellsOf(entry)]);
+    yield csvLines(rows);
+  }
 }
 
 function cellsOf(entry: Entry): CsvCell[] {

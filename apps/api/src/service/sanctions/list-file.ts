@@ -130,7 +130,7 @@ function namesInRow(cell: (column: Column) => string): ListedName[] {
   const surname = cell('Name 6');
   const name = [...GIVEN_NAMES.map(cell), surname].filter(Boolean).join(' ');
   return [
-    { ...shared, name, surname },
-    { ...shared, name: cell('Name non-latin script'), surname: '' },
+    { name, surname, ...shared },
+    { name: cell('Name non-latin script'), surname: '', ...shared },
   ].filter(listed => listed.name);
 }

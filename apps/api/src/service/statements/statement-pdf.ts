@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { LABEL, PAGE_WIDTH, Pdf, type Cell } from '#lib/documents/pdf';
+import { paced } from '#lib/long-work';
 import {
   COLUMN_NAMES,
   NOTHING_MOVED,
@@ -37,11 +37,7 @@ export async function statementPdf(statement: Statement) {
     );
   pdf.onNewPage();
   for await (const batch of lines) {
-    for (const line of batch) {
-      pdf.row(cellsOf(line), { padding: 5, ruled: true });
-      // Payments go on while a long statement is written.
-      await setImmediate();
-    }
+    for await (const line of paced(batch)) pdf.row(cellsOf(line), { padding: 5, ruled: true });
   }
   for (const { label, value } of summary.slice(-1)) {
     const closing = { size: 9, bold: true };
@@ -97,15 +93,16 @@ function writeSummary(pdf: Pdf, summary: Fact[]) {
 
 function cellsOf(line: StatementLine): (Cell | Cell[])[] {
   // A very large figure shrinks, since one that wrapped could be misread.
-  const figure = (text: string) => ({ text, size: Math.min(9, 118 / text.length) });
+  const sizeOf = (figure: string) => Math.min(9, 118 / figure.length);
+  // The spreads come last: adding keys to a copy is several times slower.
   return [
-    { ...DATE, text: line.date, size: 9 },
+    { text: line.date, size: 9, ...DATE },
     [
-      { ...DESCRIPTION, text: line.description, size: 9, bold: true },
-      { ...DESCRIPTION, text: line.detail, size: 8, color: 'muted' },
+      { text: line.description, size: 9, bold: true, ...DESCRIPTION },
+      { text: line.detail, size: 8, color: 'muted', ...DESCRIPTION },
     ],
-    { ...OUT, ...figure(line.moneyOut) },
-    { ...IN, ...figure(line.moneyIn), color: 'positive' },
-    { ...BALANCE, ...figure(line.balance) },
+    { text: line.moneyOut, size: sizeOf(line.moneyOut), ...OUT },
+    { text: line.moneyIn, size: sizeOf(line.moneyIn), color: 'positive', ...IN },
+    { text: line.balance, size: sizeOf(line.balance), ...BALANCE },
   ];
 }

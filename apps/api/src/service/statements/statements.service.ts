@@ -5,6 +5,7 @@ import { err, ok } from 'neverthrow';
 import { HOUR_MS, inLondon } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { STATUS_NAMES, issuerOf, kindOf } from '#lib/documents/wording';
+import { inBatches } from '#lib/long-work';
 import { invalidField, refuse, type Outcome } from '#lib/refusal';
 import { inSnapshot } from '#lib/transaction';
 import type { Caller } from '#service/auth/sessions.service';
@@ -30,6 +31,12 @@ const LONG_STATEMENTS: Throttle = {
   what: 'long statements',
 };
 const FULL_DATE = 'd MMMM yyyy';
+// One for each line, and many times faster than Luxon.
+const SHORT_DATE = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'short',
+  timeZone: 'Europe/London',
+});
 
 type BankAccount = Row<'bankAccounts'>;
 
@@ -106,11 +113,12 @@ const detailsOf = ({ currency, sortCode, accountNumber, iban }: BankAccount) =>
 
 /** A wallet's entries are only ever appended, so the first `count` are those that were totalled. */
 async function* linesOf(db: Db, period: Period, count: number) {
-  let last: StatementEntry | undefined;
-  for (let left = count; left > 0; left -= BATCH_SIZE) {
-    const entries = await findLines(db, period, Math.min(left, BATCH_SIZE), last);
-    last = entries.at(-1);
-    yield entries.flatMap(linesOfEntry);
+  let left = count;
+  const read = (last?: StatementEntry) => findLines(db, period, BATCH_SIZE, last);
+  for await (const entries of inBatches(BATCH_SIZE, read)) {
+    yield entries.slice(0, left).flatMap(linesOfEntry);
+    left -= BATCH_SIZE;
+    if (left <= 0) return;
   }
 }
 
@@ -118,7 +126,7 @@ async function* linesOf(db: Db, period: Period, count: number) {
 function linesOfEntry(entry: StatementEntry): StatementLine[] {
   const { asset, change, fee, balanceAfter, counterparty, status } = entry;
   const line = (description: string, detail: unknown[], amount: bigint, balance: bigint) => ({
-    date: inLondon(entry.createdAt).toFormat('d MMM'),
+    date: SHORT_DATE.format(entry.createdAt),
     description,
     detail: detail.filter(Boolean).join(' · '),
     moneyOut: amount < 0n ? formatAmount(amount, asset) : '',
