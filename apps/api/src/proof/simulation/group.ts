@@ -3,15 +3,21 @@ import type { Context } from '#lib/context';
 import { abandon, operationOf, type Operation } from '#lib/idempotency';
 import { newId } from '#lib/ids';
 import type { Outcome } from '#lib/refusal';
+import { openBankAccount } from '#service/bank-accounts/bank-accounts.service';
+import { findAccounts } from '#service/ledger/ledger.repository';
 import type { Dice } from './dice';
-import type { Market } from './market';
+import type { Lenders } from './lenders';
+import type { Coin, Fiat, Market } from './market';
 import type { Person } from './person';
 
 /** What all groups share. */
 export interface World {
   context: Context;
   market: Market;
+  lenders: Lenders;
   reviewerIds: string[];
+  /** Pence and cents that customers' own bank cards have been charged, and not refunded. */
+  charged: bigint;
   /** Calls made to the services. */
   operations: number;
   /** How often each kind of thing has happened, to show what a run has covered. */
@@ -48,6 +54,16 @@ export class Group {
     assert.equal(codeOf(outcome), code, `${what} gave ${codeOf(outcome)}, not ${code}`);
     note(this.world, `${what}: ${code}`);
     return outcome.unwrapOr(undefined);
+  }
+
+  async walletOf({ user }: Person, coin: Coin) {
+    const wallets = await findAccounts(this.world.context.db, user.id, 'wallet');
+    return wallets.find(({ asset }) => asset === coin)?.id ?? '';
+  }
+
+  async bankAccountOf({ user }: Person, coin: Fiat) {
+    const outcome = await this.count(openBankAccount(this.world.context, user.id, coin));
+    return this.expect('bank account', outcome, 'ok')?.id ?? '';
   }
 
   /** Makes a money call as an unreliable network might. It must still happen exactly once. */

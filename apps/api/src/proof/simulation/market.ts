@@ -3,6 +3,9 @@
 export const COINS = ['GBP', 'EUR', 'ETH', 'FLN'] as const;
 export type Coin = (typeof COINS)[number];
 
+export const FIATS = ['GBP', 'EUR'] as const;
+export type Fiat = (typeof FIATS)[number];
+
 export interface Sum {
   coin: Coin;
   amount: bigint;
@@ -16,6 +19,13 @@ const LONDON_DATE = new Intl.DateTimeFormat('en-CA', { timeZone: 'Europe/London'
 
 export const halfUp = (top: bigint, bottom: bigint) => (2n * top + bottom) / (2n * bottom);
 export const least = (a: bigint, b: bigint) => (a < b ? a : b);
+
+/** The same day some months on, or the last of a month that is too short. Both are counts of days. */
+export function monthsAfter(day: number, months: number) {
+  const date = new Date(day * DAY);
+  const [year, month] = [date.getUTCFullYear(), date.getUTCMonth() + months];
+  return Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)) / DAY;
+}
 
 /** The time and the prices that everyone shares. They change only between rounds. */
 export class Market {
@@ -32,12 +42,5 @@ export class Market {
   /** London's date, as a count of days. */
   get today() {
     return Date.parse(LONDON_DATE.format(this.now)) / DAY;
-  }
-
-  /** The same day some months on, or the last of a month that is too short. */
-  monthsOn(months: number) {
-    const date = new Date(this.today * DAY);
-    const [year, month] = [date.getUTCFullYear(), date.getUTCMonth() + months];
-    return Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)) / DAY;
   }
 }

@@ -15,7 +15,7 @@ const ukBank = (accountNumber: string, bounce?: Bank['bounce']): Bank => ({
   bounce,
 });
 
-const BANKS: Bank[] = [
+export const BANKS: Bank[] = [
   ukBank('10000001'),
   ukBank('10000002'),
   ukBank('10000003', 'refused'),
@@ -45,10 +45,13 @@ export function someSum({ dice, world: { market } }: Group, person: Person, coin
   return { coin, amount: amount < 2n ? 2n : amount };
 }
 
+export const addressOf = (payee: Person | Bank) =>
+  payee instanceof Person ? { handle: payee.user.handle } : payee.to;
+
 const request = (group: Group, person: Person, payee: Person | Bank, { coin, amount }: Sum) =>
   group.deliver(person, operation =>
     send(group.world.context, person.user, operation, {
-      to: payee instanceof Person ? { handle: payee.user.handle } : payee.to,
+      to: addressOf(payee),
       amount: toDecimal(amount, coin),
       currency: coin,
       recipientCurrency: payee instanceof Person ? coin : payee.takes,
@@ -71,7 +74,7 @@ async function pay(group: Group, person: Person, payee: Person | Bank, sum: Sum)
   compare(group, await request(group, person, payee, sum), expected);
 }
 
-const friendOf = ({ dice, people }: Group, person: Person) =>
+export const friendOf = ({ dice, people }: Group, person: Person) =>
   dice.pick(people.filter(other => other !== person));
 
 export const payFriend = (group: Group, person: Person) =>

@@ -1,9 +1,10 @@
 import type { To } from '@florin/contract';
-import { DAY, HOUR, halfUp, least, type Coin, type Market, type Sum } from './market';
+import type { Lenders } from './lenders';
+import { DAY, HOUR, halfUp, least, type Coin, type Fiat, type Market, type Sum } from './market';
 
 export interface Bank {
   to: To;
-  takes: Coin;
+  takes: Fiat;
   bounce?: 'refused' | 'returned';
 }
 
@@ -38,6 +39,16 @@ export interface HeldQuote {
   used: boolean;
 }
 
+export interface StandingOrder {
+  id: string;
+  payee: Person | Bank;
+  sum: Sum;
+  frequency: 'weekly' | 'monthly';
+  firstDay: number;
+  /** How many of its dates have passed, paid or not. */
+  runs: number;
+}
+
 const DAILY_LIMIT = 10_000_00n;
 
 /** The model of one customer: what they should have, by the rules as the manual gives them. */
@@ -46,10 +57,14 @@ export class Person {
   payments: Payment[] = [];
   loan?: Loan;
   quote?: HeldQuote;
+  card?: { coin: Coin; frozen: boolean };
+  mandate?: { id: string; coin: Fiat };
+  readonly standingOrders: StandingOrder[] = [];
 
   constructor(
     readonly user: { id: string; handle: string; legalName: string | null },
     private readonly market: Market,
+    private readonly lenders: Lenders,
   ) {}
 
   has({ coin, amount }: Sum) {
@@ -115,6 +130,7 @@ export class Person {
   repay(loan: Loan, amount: bigint) {
     const interest = least(amount, this.owed(loan) - loan.principal);
     loan.interestPaid += interest;
+    this.lenders.share(interest);
     loan.principal -= amount - interest;
     this.balances.GBP -= amount;
     if (loan.principal === 0n) this.closeLoan(loan, 0n);
@@ -157,6 +173,7 @@ export class Person {
       ? loan.collateral
       : market.convert({ coin: 'GBP', amount: owed }, 'ETH', 'up');
     this.balances.GBP += worthOf(sold) - least(owed, worthOf(sold));
+    this.lenders.share(owed - loan.principal);
     this.closeLoan(loan, sold);
     return underwater ? 'loan liquidated' : 'loan settled after its term';
   }

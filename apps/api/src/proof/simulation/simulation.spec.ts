@@ -14,7 +14,7 @@ afterEach(async () => {
 const run = (plan = {}) => simulate(api.context, { seed: 1, operations: 1000, groups: 8, ...plan });
 
 it('keeps every balance and every flag as the model has them', { timeout: 300_000 }, async () => {
-  const { seen } = await run({ operations: 2000, evenly: true });
+  const { seen } = await run({ operations: 2500, groups: 4, evenly: true });
   const mustMeet = [
     'payment completed',
     'payment flagged',
@@ -28,6 +28,19 @@ it('keeps every balance and every flag as the model has them', { timeout: 300_00
     'exchange: quote_expired',
     'repayment: ok',
     'loan liquidated',
+    'stake refunded',
+    'stake returned with interest',
+    'standing order sent',
+    'standing order undoable',
+    'standing order skipped',
+    'direct debit: ok',
+    'direct debit: wrong_state',
+    'card purchase: ok',
+    'card purchase: unavailable',
+    'card spend: ok',
+    'converted card spend: ok',
+    'converted card spend: card_declined',
+    'card raced direct debit',
     'sent twice at once',
     'sent racing abandon',
     'abandoned key: operation_abandoned',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import Big from 'big.js';
+import { sql } from 'kysely';
 import { runDueWork } from '#jobs/runner';
 import type { Context } from '#lib/context';
 import { orThrow } from '#lib/refusal';
@@ -8,10 +9,13 @@ import { recordPrice } from '#service/prices/prices.service';
 import { addCustomer } from '#service/sandbox/customers.service';
 import { diceFor, type Dice } from './dice';
 import { Group, note, type World } from './group';
+import { Lenders } from './lenders';
 import { COINS, DAY, HOUR, Market } from './market';
 import { payBank, payEachOther, payFriend, payInBurst, review, undo } from './payment-steps';
 import { Person } from './person';
-import { borrowOrRepay, confirmQuote, deposit, takeQuote } from './wallet-steps';
+import { buyCrypto, spendTwoWays, useCard, useDirectDebit } from './spending-steps';
+import { followStandingOrders, orderOrCancel } from './standing-order-steps';
+import { borrowOrRepay, confirmQuote, deposit, lend, takeQuote } from './wallet-steps';
 
 const GROUP_SIZE = 3;
 const STEPS_A_ROUND = 12;
@@ -27,6 +31,12 @@ const STEPS: [number, (group: Group, person: Person) => unknown][] = [
   [4, takeQuote],
   [5, confirmQuote],
   [3, borrowOrRepay],
+  [1, lend],
+  [2, orderOrCancel],
+  [2, useDirectDebit],
+  [3, useCard],
+  [1, spendTwoWays],
+  [1, buyCrypto],
   [2, deposit],
   [4, group => group.replay?.()],
 ];
@@ -60,7 +70,15 @@ export async function simulate(real: Context, plan: Plan) {
   const market = new Market();
   // Time stands still within a round, so every deadline is exact.
   const context = { ...real, clock: { offsetMs: 0, now: () => new Date(market.now) } };
-  const world: World = { context, market, reviewerIds: [], operations: 0, seen: new Map() };
+  const world: World = {
+    context,
+    market,
+    lenders: new Lenders(market),
+    reviewerIds: [],
+    charged: 0n,
+    operations: 0,
+    seen: new Map(),
+  };
   try {
     await play(world, plan);
     return world;
@@ -84,11 +102,12 @@ async function play(world: World, { seed, operations, groups: count, evenly, onP
       }
     });
     await moveOn(world, fate);
-    for (const event of people.flatMap(person => person.catchUp())) note(world, event);
+    await catchUp(world, people);
     await compareBalances(world, people);
     if (world.operations >= Math.min(operations, audited + operations / AUDITS)) {
       const { problems } = await audit(world.context);
       assert.ok(problems.length === 0, `The audit found: ${problems[0]}`);
+      await compareCharges(world);
       audited = world.operations;
     }
     onProgress?.(world.operations);
@@ -108,7 +127,7 @@ async function gather(world: World, seed: number, count: number) {
   const groups: Group[] = [];
   for (let stream = 1; stream <= count; stream += 1) {
     const users = await Promise.all(Array.from({ length: GROUP_SIZE }, () => join('customer')));
-    const people = users.map(user => new Person(user, world.market));
+    const people = users.map(user => new Person(user, world.market, world.lenders));
     groups.push(new Group(world, diceFor(seed, stream), people));
   }
   await together(groups, async group => {
@@ -132,6 +151,26 @@ async function moveOn(world: World, fate: Dice) {
   market.prices.ETH = BigInt(crashes ? fate.between(600e4, 1200e4) : fate.between(1700e4, 2400e4));
   await publishPrices(world);
   await runDueWork(world.context);
+}
+
+/** Does in the model what the jobs have just done, in their order. */
+async function catchUp(world: World, people: Person[]) {
+  await followStandingOrders(world, people);
+  const events = [
+    ...world.lenders.decide(),
+    ...people.flatMap(person => person.catchUp()),
+    ...world.lenders.payOut(),
+  ];
+  for (const event of events) note(world, event);
+}
+
+async function compareCharges({ context, charged }: World) {
+  const { found } = await context.db
+    .selectFrom('sandboxCardCharges')
+    .select(sql<bigint>`coalesce(sum(amount), 0)`.as('found'))
+    .where('status', '=', 'charged')
+    .executeTakeFirstOrThrow();
+  assert.ok(found === charged, `Cards were charged ${found} where the model has ${charged}`);
 }
 
 async function compareBalances({ context }: World, people: Person[]) {

@@ -31,7 +31,7 @@ process.env.TEST_DATABASE_URL ??= postgres?.url;
 // Imported late, since it reads that setting as it loads.
 const { emptyDatabase } = await import('#testing/test-database');
 const database = await emptyDatabase();
-const { context, close } = await openContext(readConfig({ ...database.env, LOG_LEVEL: 'warn' }));
+const { context, close } = await openContext(readConfig({ ...database.env, LOG_LEVEL: 'error' }));
 try {
   const { operations, seen } = await simulate(context, {
     ...plan,

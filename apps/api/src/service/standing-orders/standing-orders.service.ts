@@ -7,7 +7,6 @@ import type { Context } from '#lib/context';
 import { once, type Operation } from '#lib/idempotency';
 import { newId } from '#lib/ids';
 import { invalidField, notFound, refuse, type Outcome } from '#lib/refusal';
-import type { Caller } from '#service/auth/sessions.service';
 import {
   pageOfArrangements,
   type AccountQuery,
@@ -15,7 +14,7 @@ import {
 import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
 import { countAnswer } from '#service/transfers/look-ups';
 import { planOrders, type Plan } from '#service/transfers/plans';
-import { readOrder } from '#service/transfers/transfers.service';
+import { readOrder, type Sender } from '#service/transfers/transfers.service';
 import { countActiveOrders, insertOrder, updateOrder } from './standing-orders.repository';
 
 const MAX_ACTIVE_ORDERS = 100;
@@ -26,7 +25,7 @@ type Draft = Omit<Row<'standingOrders'>, 'status' | 'lastProblem'>;
 /** Checks all that a payment would, except for funds, which matter only on the day. */
 async function draft(
   context: Context,
-  caller: Caller,
+  caller: Sender,
   request: NewStandingOrder,
 ): Promise<Outcome<Draft>> {
   const { db, clock } = context;
@@ -66,7 +65,7 @@ function checkFirstDate({ clock }: Context, { firstDate }: Draft): Outcome {
 
 export const previewStandingOrder = async (
   context: Context,
-  caller: Caller,
+  caller: Sender,
   request: NewStandingOrder,
 ) =>
   (await draft(context, caller, request))
@@ -75,7 +74,7 @@ export const previewStandingOrder = async (
 
 export async function createStandingOrder(
   context: Context,
-  caller: Caller,
+  caller: Sender,
   operation: Operation,
   request: NewStandingOrder,
 ) {

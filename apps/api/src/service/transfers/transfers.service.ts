@@ -14,7 +14,7 @@ import { planOrders, type Order, type Plan } from './plans';
 import { readInstruction } from './terms';
 import { countWithStatus } from './transfers.repository';
 
-type Sender = Pick<Caller, 'id' | 'handle' | 'legalName'>;
+export type Sender = Pick<Caller, 'id' | 'handle' | 'legalName'>;
 
 /** Reads a request and screens its payee. It calls out, so it comes before any transaction. */
 export async function readOrder(
