@@ -17,5 +17,6 @@ export * from './sandbox';
 export * from './service';
 export * from './shapes';
 export * from './token';
+export * from './transaction-names';
 export * from './transfers';
 export * from './wallets';

@@ -1,32 +1,8 @@
-import type { TransactionStatus, TransactionType } from '@florin/contract';
+import { KIND_NAMES, kindOf } from '@florin/contract';
 import { inLondon } from '#lib/clock';
 import type { Config } from '#lib/config';
 
-const TYPE_NAMES: Record<TransactionType, string> = {
-  p2p_out: 'Payment sent',
-  p2p_in: 'Payment received',
-  exchange: 'Exchange',
-  card_buy: 'Bought with card',
-  card_spend: 'Card payment',
-  deposit: 'Money added',
-  loan_disbursal: 'Loan paid out',
-  repayment: 'Loan repayment',
-  fee: 'Fee',
-  collateral: 'Collateral',
-  liquidation: 'Liquidation',
-  investment: 'Savings and investments',
-};
-
-export const kindOf = (entry: { type: TransactionType; transferId?: string | null }) =>
-  entry.type === 'deposit' && entry.transferId ? 'Refund' : TYPE_NAMES[entry.type];
-
-export const STATUS_NAMES: Record<TransactionStatus, string> = {
-  completed: 'Completed',
-  pending: 'Pending',
-  flagged: 'In review',
-  failed: 'Failed',
-  rejected: 'Rejected',
-};
+export const kindNameOf = (entry: Parameters<typeof kindOf>[0]) => KIND_NAMES[kindOf(entry)];
 
 /** What every document says of who issued it. */
 export interface Issuer {

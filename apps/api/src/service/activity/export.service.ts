@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
-import type { ActivityFilter } from '@florin/contract';
+import { STATUS_NAMES, type ActivityFilter } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { toDecimal } from '@florin/money';
 import type { Context } from '#lib/context';
 import { BYTE_ORDER_MARK, csvLines, type CsvCell } from '#lib/csv';
-import { STATUS_NAMES, kindOf } from '#lib/documents/wording';
+import { kindNameOf } from '#lib/documents/wording';
 import { inBatches, paced } from '#lib/long-work';
 import { findEntries, positionOf, type Entry, type Selection } from './activity.repository';
 import { readFilter } from './activity.service';
@@ -53,7 +53,7 @@ function cellsOf(entry: Entry): CsvCell[] {
   const { asset, change, fee, balanceAfter, rate } = entry;
   const figures = [change + fee, fee, change, balanceAfter];
   return [
-    kindOf(entry),
+    kindNameOf(entry),
     STATUS_NAMES[entry.status],
     entry.counterparty,
     entry.reference,

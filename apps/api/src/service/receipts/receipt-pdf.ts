@@ -1,9 +1,9 @@
-import type { Receipt, TimelineStep } from '@florin/contract';
+import { STATUS_NAMES, type Receipt, type TimelineStep } from '@florin/contract';
 import { abs, formatMoney, toMinor, type Asset } from '@florin/money';
 import QRCode from 'qrcode';
 import { COLORS } from '#lib/documents/look';
 import { LABEL, Pdf } from '#lib/documents/pdf';
-import { STATUS_NAMES, kindOf, showMoment, type Issuer } from '#lib/documents/wording';
+import { kindNameOf, showMoment, type Issuer } from '#lib/documents/wording';
 
 const QR_SIZE = 84;
 
@@ -27,7 +27,7 @@ export function receiptPdf(receipt: Receipt, issuer: Issuer, url?: string) {
   pdf.row([
     [
       {
-        text: isProof ? kindOf(receipt) : 'Payment not completed',
+        text: isProof ? kindNameOf(receipt) : 'Payment not completed',
         size: 12,
         bold: true,
         color: 'muted',

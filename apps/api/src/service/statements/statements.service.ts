@@ -1,10 +1,11 @@
+import { STATUS_NAMES } from '@florin/contract';
 import { formatIban, formatSortCode } from '@florin/banking';
 import type { Db, Row } from '@florin/database';
 import { formatAmount, formatMoney } from '@florin/money';
 import { err, ok } from 'neverthrow';
 import { HOUR_MS, inLondon } from '#lib/clock';
 import type { Context } from '#lib/context';
-import { STATUS_NAMES, issuerOf, kindOf } from '#lib/documents/wording';
+import { issuerOf, kindNameOf } from '#lib/documents/wording';
 import { inBatches } from '#lib/long-work';
 import { invalidField, refuse, type Outcome } from '#lib/refusal';
 import { inSnapshot } from '#lib/transaction';
@@ -133,7 +134,7 @@ function linesOfEntry(entry: StatementEntry): StatementLine[] {
     moneyIn: amount > 0n ? formatAmount(amount, asset) : '',
     balance: formatAmount(balance, asset),
   });
-  const kind = kindOf(entry);
+  const kind = kindNameOf(entry);
   const name = counterparty ?? kind;
   const detail = [
     counterparty && kind,

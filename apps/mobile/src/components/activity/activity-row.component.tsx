@@ -1,4 +1,4 @@
-import type { Transaction } from '@florin/contract';
+import { kindOf, type Transaction } from '@florin/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,7 +9,7 @@ import { RailItem, type DotState } from '@/components/shared/timeline.component'
 import { showDay } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
 import type { ActivityParams } from '@/navigation/params/activity';
-import { STATUS_TONES, hasFee, isMoneyOut, isUnderWay, isVoid, kindOf } from './transaction-look';
+import { STATUS_TONES, hasFee, isMoneyOut, isUnderWay, isVoid } from './transaction-look';
 
 interface Props {
   transaction: Transaction;

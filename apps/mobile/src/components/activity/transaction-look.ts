@@ -17,7 +17,3 @@ export const isVoid = ({ status }: Transaction) => STATUS_TONES[status] === 'neg
 export const isMoneyOut = ({ amount }: Transaction) => amount.startsWith('-');
 
 export const hasFee = ({ fee }: Transaction) => !isZero(fee);
-
-/** Its words are `kinds.<kind>`. */
-export const kindOf = ({ type, transferId }: Transaction) =>
-  type === 'deposit' && transferId ? 'refund' : type;

@@ -1,3 +1,5 @@
+import { KIND_NAMES, STATUS_NAMES } from '@florin/contract';
+
 export const activity = {
   title: 'Activity',
   walletTitle: '{{asset}} activity',
@@ -45,27 +47,10 @@ export const activity = {
     since: 'From {{from}}',
     until: 'Until {{to}}',
   },
-  kinds: {
-    p2p_out: 'Payment sent',
-    p2p_in: 'Payment received',
-    exchange: 'Exchange',
-    card_buy: 'Bought with card',
-    card_spend: 'Card payment',
-    deposit: 'Money added',
-    loan_disbursal: 'Loan paid out',
-    repayment: 'Loan repayment',
-    fee: 'With a fee',
-    collateral: 'Collateral',
-    liquidation: 'Liquidation',
-    investment: 'Savings and investments',
-    refund: 'Refund',
-  },
+  // A fee is part of an entry, so as a filter it finds the entries that bore one.
+  kinds: { ...KIND_NAMES, fee: 'With a fee' },
   states: {
-    completed: 'Completed',
-    pending: 'Pending',
-    flagged: 'In review',
-    failed: 'Failed',
-    rejected: 'Rejected',
+    ...STATUS_NAMES,
     undone: 'Undone',
     returned: 'Returned',
     created: 'Created',

@@ -1,11 +1,11 @@
-import { receiptsApi, type Receipt } from '@florin/contract';
+import { kindOf, receiptsApi, type Receipt } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
 import { ActivityRows } from '@/components/activity/activity-row.component';
 import { ReceiptActions } from '@/components/activity/receipt-actions.component';
 import { ReceiptFacts } from '@/components/activity/receipt-facts.component';
-import { STATUS_TONES, isUnderWay, isVoid, kindOf } from '@/components/activity/transaction-look';
+import { STATUS_TONES, isUnderWay, isVoid } from '@/components/activity/transaction-look';
 import { NothingHere } from '@/components/frame/gate.component';
 import { PaymentProgress } from '@/components/send/payment-progress.component';
 import { Badge } from '@/components/shared/badge.component';
