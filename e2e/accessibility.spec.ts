@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test, type Api, type Customer, type Phone } from './harness';
 import { demoCustomer } from './harness/demo';
 import { doubleText, findBlemishes } from './harness/inspect';
-import { ANY_PHOTO, newcomer } from './harness/newcomer';
+import { applicant, submitCheck } from './harness/newcomer';
 import { review } from './harness/paying';
 
 test.use({ demoData: true });
@@ -66,13 +65,6 @@ const pay = (api: Api, from: Customer, amount: string) =>
 
 const firstOffer = async (api: Api, who: Customer, category: string) =>
   (await api.call(who, `GET /market-offers?category=${category}`)).items[0];
-
-async function applicant(api: Api) {
-  const { email, handle, password, pin } = newcomer();
-  const { token, user } = await api.call(null, 'POST /auth/signup', { email, handle, password });
-  await api.call({ token, pin: '' }, 'PUT /me/pin', { pin });
-  return { token, user: { ...user, hasPin: true }, email, password, pin };
-}
 
 test('signed out, locked and unverified', async ({ api, app }) => {
   const me = await applicant(api);
@@ -201,17 +193,7 @@ test('the reviewer’s screens', async ({ api, app }) => {
   const [reviewer, max] = [await api.customer({ role: 'reviewer' }), await wealthy(api)];
   const flagged = await pay(api, max, '1234567.89');
   const offer = await firstOffer(api, max, 'loan');
-  const form = new FormData();
-  const details = {
-    legalName: LONG_NAME,
-    dob: '1990-03-14',
-    country: 'GB',
-    address: '1 Mill Lane, Leeds',
-  };
-  for (const [name, value] of Object.entries(details)) form.append(name, value);
-  const photo = new Blob([await readFile(ANY_PHOTO)], { type: 'image/png' });
-  for (const name of ['document', 'selfie']) form.append(name, photo, `${name}.png`);
-  const check = await api.call(await applicant(api), 'POST /kyc', form);
+  const check = await submitCheck(api, LONG_NAME);
 
   await tour(app, reviewer, {
     queue: 'review',

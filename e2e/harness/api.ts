@@ -19,10 +19,10 @@ export function apiOf({ url, sandboxKey }: Server) {
     body?: unknown,
   ): Promise<any> {
     const [method, path] = route.split(' ');
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const reply = await fetch(url + path, {
       method,
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+      body: isJson ? JSON.stringify(body) : (body as FormData | Blob | undefined),
       headers: {
         'Sandbox-Key': sandboxKey,
         'Idempotency-Key': randomUUID(),

@@ -8,7 +8,7 @@ export { expect };
 export type { Api, Customer } from './api';
 export type { Phone } from './phone';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Collects what must never happen: a call to another host, a crash, a blocked resource. */
 function watch(context: BrowserContext, url: string, faults: string[]) {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import type { Api } from './api';
 import type { Phone } from './phone';
 
 export const ANY_PHOTO = fileURLToPath(
@@ -9,6 +11,24 @@ export const ANY_PHOTO = fileURLToPath(
 export function newcomer() {
   const handle = `new_${randomUUID().slice(0, 8)}`;
   return { handle, email: `${handle}@example.com`, password: 'three plain words', pin: '246810' };
+}
+
+/** Someone who has signed up and chosen a PIN, and is not verified. */
+export async function applicant(api: Api) {
+  const { email, handle, password, pin } = newcomer();
+  const { token, user } = await api.call(null, 'POST /auth/signup', { email, handle, password });
+  await api.call({ token, pin: '' }, 'PUT /me/pin', { pin });
+  return { token, user: { ...user, hasPin: true }, email, password, pin };
+}
+
+/** Puts a new applicant's identity check in the reviewers' queue. */
+export async function submitCheck(api: Api, legalName: string) {
+  const form = new FormData();
+  const details = { legalName, dob: '1990-03-14', country: 'GB', address: '1 Mill Lane, Leeds' };
+  for (const [name, value] of Object.entries(details)) form.append(name, value);
+  const photo = new Blob([await readFile(ANY_PHOTO)], { type: 'image/png' });
+  for (const name of ['document', 'selfie']) form.append(name, photo, `${name}.png`);
+  return api.call(await applicant(api), 'POST /kyc', form);
 }
 
 /** From a fresh install to the start of onboarding. Gives the recovery code. */

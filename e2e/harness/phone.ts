@@ -36,7 +36,7 @@ export function phoneOf(page: Page, url: string) {
     visit: (path = '') => page.goto(`${url}/app/${path}`),
 
     /** Opens the app at a link's path, signed in and unlocked. */
-    async open(customer: Customer, path = '') {
+    async open(customer: Pick<Customer, 'token' | 'user' | 'pin'>, path = '') {
       const session = JSON.stringify({ token: customer.token, user: customer.user });
       await page.goto(`${url}/health`);
       await page.evaluate(stored => {

@@ -1,26 +1,19 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '@florin/api/testing/local-postgres';
 
 interface Options {
   /** The repository. */
   root: string;
   apiOnly?: boolean;
   demoData?: boolean;
+  settings?: Record<string, string>;
 }
 
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
-/** The real API on an in-memory database, serving the app's web build. */
-export async function startServer({ root, apiOnly = false, demoData = false }: Options) {
+/** The real API serving the app's web build, on an in-memory database unless `settings` name one. */
+export async function startServer({ root, apiOnly = false, demoData = false, settings }: Options) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const sandboxKey = randomUUID();
@@ -35,6 +28,7 @@ export async function startServer({ root, apiOnly = false, demoData = false }: O
       DATA_DIR: 'memory://',
       SANDBOX_KEY: sandboxKey,
       DEMO_DATA: String(demoData),
+      ...settings,
     },
   });
   const exited = once(child, 'exit');

@@ -63,6 +63,7 @@ export function Screen({
 
   return (
     <View
+      testID="screen"
       className="flex-1 bg-ground"
       style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
     >
