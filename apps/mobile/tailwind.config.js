@@ -7,8 +7,14 @@ module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is its own font file, so `font-bold` names a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is its own font file, so `font-bold` names a family.
+    fontWeight: false,
+    // React Native for Web resets its own elements.
+    preflight: false,
+  },
+  // Otherwise every element declares some fifty variables, and is slow to style.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(tokens) },
     fontFamily: { medium: [FONTS.medium], bold: [FONTS.bold] },

@@ -18,9 +18,14 @@ focusManager.setEventListener(setFocused => {
   return () => watching.remove();
 });
 
+const firstPageOnly = (data: { pages?: unknown[]; pageParams?: unknown[] }) =>
+  data.pages && data.pageParams
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+
 /** Each session has its own client, so nothing of one user's can reach the next. */
-export const createQueryClient = () =>
-  new QueryClient({
+export function createQueryClient() {
+  const client = new QueryClient({
     defaultOptions: {
       queries: {
         gcTime: DAY_MS,
@@ -30,6 +35,14 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  // A list opens again at its top, and would first read every page that it had ever shown.
+  client.getQueryCache().subscribe(({ type, query }) => {
+    const { data } = query.state;
+    if (type === 'observerRemoved' && query.getObserversCount() === 0 && data?.pages?.length > 1)
+      query.setState({ data: firstPageOnly(data) });
+  });
+  return client;
+}
 
 /** Android reads no stored value over 2 MB, so only the freshest queries are kept. */
 function serialize({ clientState, ...stored }: PersistedClient) {
@@ -46,11 +59,6 @@ function serialize({ clientState, ...stored }: PersistedClient) {
     }));
   return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
 }
-
-const firstPageOnly = (data: { pages?: unknown[]; pageParams?: unknown[] }) =>
-  data.pages && data.pageParams
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
 
 export function offlineCopyFor({
   token,

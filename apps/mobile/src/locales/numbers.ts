@@ -11,6 +11,14 @@ export const showMoney = (amount: bigint | string, asset: Asset, { signed = fals
     signed,
   });
 
+const ANY_NUMBER = { maximumSignificantDigits: 8 };
+/** Each is slow to make, and the app has only a few. */
+const formats = new Map<string, Intl.NumberFormat>();
+
 /** A rate, price or percentage, which is only ever shown. Amounts go through `showMoney`. */
-export const showNumber = (value: string | number, options?: Intl.NumberFormatOptions) =>
-  new Intl.NumberFormat(LOCALE, options ?? { maximumSignificantDigits: 8 }).format(Number(value));
+export function showNumber(value: string | number, options: Intl.NumberFormatOptions = ANY_NUMBER) {
+  const key = JSON.stringify(options);
+  const format = formats.get(key) ?? new Intl.NumberFormat(LOCALE, options);
+  formats.set(key, format);
+  return format.format(Number(value));
+}

@@ -1,16 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Gate } from '@/components/frame/gate.component';
+import { BuiltAhead, Page } from '@/components/frame/page.component';
 import { TabBar } from '@/components/frame/tab-bar.component';
-import { Deferred } from '@/components/shared/deferred.component';
 import { useAccess } from '@/hooks/useAccess';
 import type { TabParams } from '@/navigation/routes';
 import { ActivityScreen } from './activity/activity.screen';
@@ -47,13 +44,6 @@ const TABS = [
   { name: 'Profile', label: 'tabs.profile', icon: User, screen: ProfileScreen, needs: {} },
 ] as const;
 
-/** A browser would go on painting a tab that was left, and let the keyboard wander into it. */
-const TabPage = ({ children }: { children: ReactNode }) => (
-  <View className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>
-    {children}
-  </View>
-);
-
 export function MainTabs() {
   const { t } = useTranslation();
   const accessTo = useAccess();
@@ -64,20 +54,20 @@ export function MainTabs() {
 
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
       tabBar={bar => <TabBar {...bar} tabs={tabs} />}
     >
-      {tabs.map(({ name, screen, needs }) => (
+      {tabs.map(({ name, screen, needs }, place) => (
         <Tab.Screen
           key={name}
           name={name}
           component={screen}
           layout={({ children }) => (
-            <TabPage>
-              <Gate needs={needs}>
-                {name === 'Wallets' ? children : <Deferred>{children}</Deferred>}
-              </Gate>
-            </TabPage>
+            <Page>
+              <BuiltAhead turn={Math.max(place, 1)}>
+                <Gate needs={needs}>{children}</Gate>
+              </BuiltAhead>
+            </Page>
           )}
         />
       ))}

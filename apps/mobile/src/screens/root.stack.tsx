@@ -2,8 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ConfirmationSheet } from '@/components/frame/confirmation-sheet.component';
 import { Gate } from '@/components/frame/gate.component';
+import { Page } from '@/components/frame/page.component';
 import { useLiveUpdates } from '@/hooks/home/useLiveUpdates';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useUnconfirmed } from '@/hooks/useUnconfirmed';
@@ -17,12 +19,19 @@ import { MainTabs } from './main.tab';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+// Otherwise the web's stack takes the size from a covered screen. `Page` hides it instead.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 const areaScreens = Object.entries(ROUTES).map(([name, { component, access, feature }]) => (
   <Stack.Screen
     key={name}
     name={name as keyof AreaParams}
     component={component as ComponentType}
-    layout={({ children }) => <Gate needs={{ access, feature }}>{children}</Gate>}
+    layout={({ children }) => (
+      <Page>
+        <Gate needs={{ access, feature }}>{children}</Gate>
+      </Page>
+    )}
   />
 ));
 
@@ -48,8 +57,12 @@ export function RootStack() {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Navigator screenOptions={{ headerShown: false, animation, presentation }}>
+        <Stack.Screen
+          name="Tabs"
+          component={MainTabs}
+          layout={({ children }) => <Page>{children}</Page>}
+        />
         {areaScreens}
       </Stack.Navigator>
       {ready && <Watchers />}

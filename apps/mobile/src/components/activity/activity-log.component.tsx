@@ -66,7 +66,7 @@ export function ActivityLog({ asset }: { asset?: Asset }) {
     >
       <ActivityFilters activity={activity} withWallets={!asset} />
       <PagedList
-        key={activity.listKey}
+        listKey={activity.listKey}
         query={log}
         keyOf={transaction => transaction.id}
         renderItem={renderEntry}

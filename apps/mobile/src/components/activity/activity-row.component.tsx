@@ -1,5 +1,6 @@
 import { kindOf, type Transaction } from '@florin/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/shared/badge.component';
@@ -27,7 +28,7 @@ function dotOf(transaction: Transaction): DotState {
   return isMoneyOut(transaction) ? 'plain' : 'positive';
 }
 
-export function ActivityRow({ transaction, when, first, last }: Props) {
+export const ActivityRow = memo(function ActivityRow({ transaction, when, first, last }: Props) {
   const { t } = useTranslation('activity');
   const { dispatch } = useNavigation();
   const { id, asset, amount, counterparty, reference, status } = transaction;
@@ -78,7 +79,7 @@ export function ActivityRow({ transaction, when, first, last }: Props) {
       </RailItem>
     </Pressable>
   );
-}
+});
 
 /** A few transactions on one rail, each with its day. */
 export const ActivityRows = ({ transactions }: { transactions: readonly Transaction[] }) =>

@@ -1,16 +1,18 @@
 import type { CatalogueOffer } from '@florin/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/shared/text.component';
 import { StatusBadge } from './status-badge.component';
 
-export function CatalogueRow({ offer, onPress }: { offer: CatalogueOffer; onPress: () => void }) {
+export function CatalogueRow({ offer }: { offer: CatalogueOffer }) {
   const { t } = useTranslation('catalogue');
-  const { fields, views, opens, openReports } = offer;
+  const { navigate } = useNavigation();
+  const { id, fields, views, opens, openReports } = offer;
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={() => navigate('CatalogueOffer', { id })}
       className="gap-0.5 border-b border-rule py-3 active:opacity-60"
     >
       <View className="flex-row items-start gap-3">

@@ -12,7 +12,9 @@ export type Queued = QueuedCheck | QueuedTransfer | QueuedSender;
 
 export const keyOfQueued = (item: Queued) => ('id' in item ? item.id : item.userId);
 
-export function QueueRow({ item }: { item: Queued }) {
+export const renderQueued = (item: Queued) => <QueueRow item={item} />;
+
+function QueueRow({ item }: { item: Queued }) {
   const { t } = useTranslation('review');
   const { navigate } = useNavigation();
   const handle = t('handle', { handle: item.handle });

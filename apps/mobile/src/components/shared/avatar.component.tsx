@@ -1,25 +1,28 @@
-import { PEARL } from '@/theme/palette';
-import { Themed } from '@/theme/themed.component';
+import { View } from 'react-native';
+import { PALETTES, PEARL } from '@/theme/palette';
 import { Text } from './text.component';
 
 const TINTS = [PEARL.lavender, PEARL.ice, PEARL.peach, PEARL.pink];
 
 export function Disc({ sign, tint, size }: { sign: string; tint?: string; size: number }) {
   return (
-    <Themed
+    <View
       aria-hidden
-      scheme="pearl"
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: tint }}
     >
       <Text
         variant="strong"
         allowFontScaling={false}
-        style={{ fontSize: size * (sign.length > 1 ? 0.36 : 0.44), lineHeight: size * 0.6 }}
+        style={{
+          color: PALETTES.pearl.ink,
+          fontSize: size * (sign.length > 1 ? 0.36 : 0.44),
+          lineHeight: size * 0.6,
+        }}
       >
         {sign}
       </Text>
-    </Themed>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Awaiting, Staleness, type Readable } from './query-state.component';
@@ -15,28 +15,47 @@ interface Props<T> {
   /** From `useApiPages`. */
   query: Pages<T>;
   keyOf: (item: T) => string;
+  /** Declare it outside the screen, or every key typed there draws every row again. */
   renderItem: (item: T, index: number, items: T[]) => ReactElement;
   empty: ReactNode;
+  /** When it changes, the list is another one, which starts at its top. */
+  listKey?: string;
   /** Scrolls away with the list. */
   header?: ReactNode;
   footer?: ReactNode;
 }
 
+const NO_ITEMS: never[] = [];
 const GUTTERS = { paddingHorizontal: 20, paddingBottom: 24 };
 // New entries belong at the top, in view.
 const STAY_AT_THE_TOP = { disabled: true };
 
 /** A list that loads as it scrolls, with every state. It goes in a `<Screen scroll={false}>`. */
-export function PagedList<T>({ query, keyOf, renderItem, empty, header, footer }: Props<T>) {
+export function PagedList<T>({
+  query,
+  keyOf,
+  renderItem,
+  empty,
+  listKey,
+  header,
+  footer,
+}: Props<T>) {
   const pull = usePullToRefresh(query.refetch);
-  const items = query.data?.items ?? [];
+  const items = query.data?.items ?? NO_ITEMS;
+  const renderRow = useCallback<ListRenderItem<T>>(
+    ({ item, index }) => renderItem(item, index, items),
+    [renderItem, items],
+  );
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToTop(), [listKey]);
   return (
     <View className="-mx-5 flex-1">
       <FlashList
         {...pull}
+        ref={list}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderItem(item, index, items)}
+        renderItem={renderRow}
         contentContainerStyle={GUTTERS}
         maintainVisibleContentPosition={STAY_AT_THE_TOP}
         keyboardShouldPersistTaps="handled"

@@ -20,7 +20,7 @@ export function useActivity(only?: Asset) {
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim()) || undefined;
   // Days are the phone's, as their headings in the list are.
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const [timeZone] = useState(() => new Intl.DateTimeFormat().resolvedOptions().timeZone);
   const query: ActivityFilter = { ...choices, wallet: only ?? choices.wallet, q, timeZone };
   // Offline no answer is coming, and the last one would pass for it.
   const log = useApiPages(activityApi.list, { query }, { keepPrevious: useOnline() });

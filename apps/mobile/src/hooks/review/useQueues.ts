@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useApi, useApiPages } from '@/api/useApi';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useRereadOnFocus } from '@/hooks/useRereadOnFocus';
 
 const REFRESH_MS = 15_000;
 
@@ -13,6 +14,8 @@ const SOURCES = {
   senders: reviewApi.senders,
 };
 
+const DESK = [reviewApi.counts, ...new Set(Object.values(SOURCES))];
+
 export type QueueView = keyof typeof SOURCES;
 
 export const QUEUE_VIEWS = Object.keys(SOURCES) as QueueView[];
@@ -21,6 +24,7 @@ export const QUEUE_VIEWS = Object.keys(SOURCES) as QueueView[];
 export function useQueues() {
   const refetchInterval = useIsFocused() ? REFRESH_MS : undefined;
   const counts = useApi(reviewApi.counts, {}, { refetchInterval }).data;
+  useRereadOnFocus(DESK, 0);
   const [chosen, setView] = useState<QueueView>();
   if (!chosen && counts) setView(counts.transfers === 0 && counts.kyc > 0 ? 'kyc' : 'transfers');
   const view = chosen ?? 'transfers';

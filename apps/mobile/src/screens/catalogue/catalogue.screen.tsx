@@ -1,4 +1,9 @@
-import { OFFER_STATUSES, catalogueApi, type OfferStatus } from '@florin/contract';
+import {
+  OFFER_STATUSES,
+  catalogueApi,
+  type CatalogueOffer,
+  type OfferStatus,
+} from '@florin/contract';
 import Building from 'lucide-react-native/icons/building';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,6 +30,8 @@ type Shown = 'all' | 'reported' | OfferStatus;
 
 const filterOf = (shown: Shown) =>
   shown === 'all' ? {} : shown === 'reported' ? { reported: true } : { status: shown };
+
+const renderOffer = (offer: CatalogueOffer) => <CatalogueRow offer={offer} />;
 
 export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
   const { t } = useTranslation('catalogue');
@@ -85,12 +92,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
         query={offers}
         header={header}
         keyOf={offer => offer.id}
-        renderItem={offer => (
-          <CatalogueRow
-            offer={offer}
-            onPress={() => navigation.navigate('CatalogueOffer', { id: offer.id })}
-          />
-        )}
+        renderItem={renderOffer}
         empty={
           <EmptyState icon={Store} title={t(`${empty}.title`)} message={t(`${empty}.message`)} />
         }

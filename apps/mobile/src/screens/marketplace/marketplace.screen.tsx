@@ -1,4 +1,4 @@
-import { marketplaceApi, type OfferList } from '@florin/contract';
+import { marketplaceApi, type MarketOffer, type OfferList } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
@@ -26,14 +26,26 @@ import { SearchField } from '@/components/shared/search-field.component';
 import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useRereadOnFocus } from '@/hooks/useRereadOnFocus';
 import { clearFilters, useMarket } from '@/state/market.state';
 
 const PAGE_SIZE = 20;
+const OFFERS = [marketplaceApi.list];
+const FRESH_FOR_MS = 60_000;
+
+const renderOffer = (offer: MarketOffer) => (
+  <OfferCard offer={offer}>
+    <CriterionLine outcome={offer.criteria.outcome} text={verdictOf(offer)} />
+    <CompareTick offer={offer} />
+  </OfferCard>
+);
 
 export function MarketplaceScreen() {
   const { t } = useTranslation('marketplace');
   const navigation = useNavigation();
-  const { category, filters, compared } = useMarket();
+  const category = useMarket(market => market.category);
+  const filters = useMarket(market => market.filters);
+  const comparing = useMarket(market => market.compared.length);
   const [planning, setPlanning] = useState(false);
   /** Undefined while the search box is closed. */
   const [search, setSearch] = useState<string>();
@@ -41,6 +53,7 @@ export function MarketplaceScreen() {
   const query = { category, q, limit: PAGE_SIZE, ...filters, ...useCircumstances(category).query };
   // Nothing is kept from the last answer: its pounds would be for other figures than those shown.
   const offers = useApiPages(marketplaceApi.list, { query });
+  useRereadOnFocus(OFFERS, FRESH_FOR_MS);
   const list = offers.data?.first;
   const { sort = 'best', ...narrowing } = filters;
 
@@ -91,7 +104,7 @@ export function MarketplaceScreen() {
       beta
       title={t('title')}
       scroll={false}
-      footer={compared.length > 0 && <CompareTray count={compared.length} />}
+      footer={comparing > 0 && <CompareTray count={comparing} />}
       actions={
         <>
           <IconButton
@@ -114,24 +127,18 @@ export function MarketplaceScreen() {
           className="pt-3"
           label={t('search.open')}
           placeholder={t('search.placeholder')}
-
           maxLength={100}
           value={search}
           onChangeText={setSearch}
         />
       )}
       <PagedList
-        key={category}
+        listKey={category}
         query={offers}
         header={header}
         empty={empty}
         keyOf={offer => offer.id}
-        renderItem={offer => (
-          <OfferCard offer={offer}>
-            <CriterionLine outcome={offer.criteria.outcome} text={verdictOf(offer)} />
-            <CompareTick offer={offer} />
-          </OfferCard>
-        )}
+        renderItem={renderOffer}
         footer={list && list.total > 0 && <Afterword list={list} />}
       />
       {planning && <PlanSheet category={category} onClose={() => setPlanning(false)} />}

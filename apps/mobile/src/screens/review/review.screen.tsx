@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeskTools } from '@/components/review/desk-tools.component';
-import { QueueRow, keyOfQueued, type Queued } from '@/components/review/queue-row.component';
+import { keyOfQueued, renderQueued, type Queued } from '@/components/review/queue-row.component';
 import { Callout } from '@/components/shared/callout.component';
 import { ChipChoice } from '@/components/shared/chip.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
@@ -52,7 +52,7 @@ export function ReviewScreen() {
         query={list}
         header={header}
         keyOf={keyOfQueued}
-        renderItem={item => <QueueRow item={item} />}
+        renderItem={renderQueued}
         empty={
           <EmptyState
             icon={isSearching ? Search : CheckCheck}

@@ -2,7 +2,7 @@ import { reviewApi } from '@florin/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/api/useApi';
-import { QueueRow } from '@/components/review/queue-row.component';
+import { renderQueued } from '@/components/review/queue-row.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -17,7 +17,7 @@ export function SenderScreen({ route }: ScreenProps<'ReviewSender'>) {
       <PagedList
         query={payments}
         keyOf={payment => payment.id}
-        renderItem={payment => <QueueRow item={payment} />}
+        renderItem={renderQueued}
         empty={<EmptyState icon={CheckCheck} title={t('empty.transfers.title')} />}
       />
     </Screen>

@@ -1,0 +1,40 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Time for Home, and then each tab, to have its answer and be drawn before the next begins. */
+const BETWEEN_TABS_MS = 400;
+
+/**
+ * Holds a screen of a navigator. In a browser, one that is out of view is neither painted nor
+ * reached by the keyboard, yet keeps its size, by which its list knows how many rows to draw.
+ */
+export const Page = ({ children }: { children: ReactNode }) => (
+  <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+    {children}
+  </View>
+);
+
+/**
+ * Builds a tab before it is asked for, so that pressing it has only to show it. The tabs take
+ * turns, give way to a touch, and wait while another screen is open over them.
+ */
+export function BuiltAhead({ turn, children }: { turn: number; children: ReactNode }) {
+  const navigation = useNavigation();
+  const [built, setBuilt] = useState(() => navigation.isFocused());
+
+  useEffect(() => {
+    if (built) return;
+    const build = () => startTransition(() => setBuilt(true));
+    const waiting = setInterval(() => {
+      if (navigation.getParent()?.isFocused()) build();
+    }, turn * BETWEEN_TABS_MS);
+    const stopListening = navigation.addListener('focus', build);
+    return () => {
+      clearInterval(waiting);
+      stopListening();
+    };
+  }, [built, navigation, turn]);
+
+  return built ? children : null;
+}
