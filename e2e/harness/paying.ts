@@ -1,4 +1,5 @@
-import type { Customer } from './api';
+import { expect } from '@playwright/test';
+import type { Api, Customer } from './api';
 import type { Phone } from './phone';
 
 interface Payment {
@@ -23,4 +24,28 @@ export async function review(app: Phone, { amount, to, name }: Payment) {
 export async function confirm(app: Phone, { pin }: Customer) {
   await app.tap('Confirm and send');
   await app.enterPin(pin);
+}
+
+export const at = ({ user }: Customer) => `@${user.handle}`;
+
+export const twoPeople = (api: Api, balance = '100') =>
+  Promise.all([
+    api.customer({ legalName: 'Ada Byron', balances: { GBP: balance } }),
+    api.customer({ legalName: 'Samira Okafor' }),
+  ]);
+
+export const choose = (app: Phone, name: string) =>
+  app.page.getByRole('radio', { name, exact: true }).click();
+
+export const expectFact = (app: Phone, label: string, value: string) =>
+  expect(
+    app
+      .text(new RegExp(`^${label}$`))
+      .locator('..')
+      .last(),
+  ).toContainText(value);
+
+export async function expectReceipt(app: Phone, status: string) {
+  await expect(app.button('Done')).toBeVisible();
+  await app.see(new RegExp(`^${status}$`));
 }

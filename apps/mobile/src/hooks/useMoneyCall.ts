@@ -1,13 +1,13 @@
 import type { Endpoint, ResponseOf } from '@florin/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { Input } from '@/api/call';
 import { sendOnce } from '@/api/money-call';
 import { refreshAll } from '@/api/refresh';
 import { toRefusal, type Refusal } from '@/api/refusal';
 import { openReceiptOf } from '@/navigation/navigator';
 import { haptics } from '@/platform/haptics';
-import { withConfirmation } from '@/state/confirmation.state';
+import { withConfirmation, withdrawConfirmation } from '@/state/confirmation.state';
 import { DOUBLE_TAP_MS } from './useSteadied';
 
 interface Options<E extends Endpoint> {
@@ -30,6 +30,13 @@ export function useMoneyCall<E extends Endpoint & { money: true }>(
   const [state, setState] = useState<MoneyCallState>({ isPending: false, error: null });
   // State would change too late to stop the second of two quick taps.
   const sending = useRef(false);
+  // A browser's Back leaves the screen from under the PIN sheet, and with it what was to be paid.
+  useEffect(
+    () => () => {
+      if (sending.current) withdrawConfirmation();
+    },
+    [],
+  );
 
   /** `summary` heads the PIN sheet: "Send £40.00 to Ada". */
   async function send(input: Input<E>, summary?: string) {

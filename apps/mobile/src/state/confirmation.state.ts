@@ -10,6 +10,8 @@ export interface ConfirmationRequest {
   /** Rejects only when the PIN or key was wrong, which leaves the sheet open for another try. */
   submit(confirmation: string): Promise<void>;
   cancel(): void;
+  /** The call has left, and nothing on this side can stop it. */
+  isSent: boolean;
 }
 
 export const useConfirmation = create<{ request: ConfirmationRequest | null }>(() => ({
@@ -17,6 +19,11 @@ export const useConfirmation = create<{ request: ConfirmationRequest | null }>((
 }));
 
 const cancelOpen = () => useConfirmation.getState().request?.cancel();
+
+/** Takes back a request for the PIN, unless it is too late. */
+export function withdrawConfirmation() {
+  if (!useConfirmation.getState().request?.isSent) cancelOpen();
+}
 
 /** Runs `attempt`, first asking for the PIN or biometrics if the endpoint needs them. */
 export function withConfirmation<T>(
@@ -32,10 +39,15 @@ export function withConfirmation<T>(
     const request: ConfirmationRequest = {
       summary,
       pinOnly: confirm === 'pin',
+      isSent: false,
       async submit(confirmation) {
+        // A face or finger can be read after the request was taken back.
+        if (useConfirmation.getState().request !== request) return;
+        request.isSent = true;
         try {
           resolve(await attempt(confirmation));
         } catch (error) {
+          request.isSent = false;
           const { code } = toRefusal(error);
           if (code === 'wrong_pin' || code === 'confirmation_required') throw error;
           reject(error);

@@ -3,7 +3,11 @@ import { PinEntry } from '@/components/shared/pin-entry.component';
 import { Sheet } from '@/components/shared/sheet.component';
 import { Text } from '@/components/shared/text.component';
 import { usePinCheck } from '@/hooks/usePinCheck';
-import { useConfirmation, type ConfirmationRequest } from '@/state/confirmation.state';
+import {
+  useConfirmation,
+  withdrawConfirmation,
+  type ConfirmationRequest,
+} from '@/state/confirmation.state';
 
 /** The one place where the PIN or biometrics confirm a call. */
 export function ConfirmationSheet() {
@@ -11,12 +15,11 @@ export function ConfirmationSheet() {
   return request && <OpenSheet {...request} />;
 }
 
-function OpenSheet({ summary, pinOnly, submit, cancel }: ConfirmationRequest) {
+function OpenSheet({ summary, pinOnly, submit }: ConfirmationRequest) {
   const { t } = useTranslation();
   const check = usePinCheck(submit, { pinOnly, prompt: summary });
   return (
-    // Once the call has left, closing the sheet could not stop it.
-    <Sheet open topmost title={t('pin.confirmTitle')} onClose={() => check.busy || cancel()}>
+    <Sheet open topmost title={t('pin.confirmTitle')} onClose={withdrawConfirmation}>
       {!!summary && (
         <Text tone="muted" className="pb-2">
           {summary}

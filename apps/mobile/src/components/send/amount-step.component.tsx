@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountKeypad } from '@/components/shared/amount-keypad.component';
 import { Button } from '@/components/shared/button.component';
-import { Chip } from '@/components/shared/chip.component';
+import { Chip, ChipRow } from '@/components/shared/chip.component';
 import { Screen } from '@/components/shared/screen.component';
 import { WalletPicker } from '@/components/shared/wallet-picker.component';
 import type { Draft } from '@/hooks/send/useDraft';
@@ -35,12 +35,15 @@ export function AmountStep({ draft, onChoosePayee, onNext }: Props) {
   const next = () => canGoOn && onNext();
 
   return (
-    <Screen footer={<Button label={t('common:continue')} disabled={!canGoOn} onPress={next} />}>
+    <Screen
+      scroll={false}
+      footer={<Button label={t('common:continue')} disabled={!canGoOn} onPress={next} />}
+    >
       <PayeeBar payee={payee} onPress={onChoosePayee} />
       <AmountKeypad amount={amount} error={error} onSubmit={next}>
         <View className="w-full">
           {draft.canConvert && <ConversionChoice draft={draft} />}
-          <View className="flex-row flex-wrap justify-center gap-x-2">
+          <ChipRow centred>
             <WalletPicker
               label={t('amount.from')}
               assets={assets}
@@ -67,7 +70,7 @@ export function AmountStep({ draft, onChoosePayee, onNext }: Props) {
                 draft.amountIs === 'everything' ? amount.setText('') : draft.sendEverything()
               }
             />
-          </View>
+          </ChipRow>
         </View>
         {payee && <TermsStrip preview={preview} />}
       </AmountKeypad>

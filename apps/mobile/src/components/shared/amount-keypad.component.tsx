@@ -1,7 +1,7 @@
 import { FIAT_SYMBOLS, decimalsOf, isFiat, separatorsOf } from '@florin/money';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 import type { TypedAmount } from '@/hooks/useAmount';
 import { LOCALE } from '@/locales/numbers';
 import { Keypad, UNSEEN_FIELD } from './keypad.component';
@@ -28,7 +28,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** An amount, large and centred over the keypad. It fills the height that it is given. */
+/** An amount, large and centred over a keypad that stays put. It goes in a `<Screen scroll={false}>`. */
 export function AmountKeypad({ amount, label, error, onSubmit, children }: Props) {
   const { t } = useTranslation();
   const field = useRef<TextInput>(null);
@@ -48,8 +48,12 @@ export function AmountKeypad({ amount, label, error, onSubmit, children }: Props
   };
 
   return (
-    <View className="grow">
-      <View className="grow items-center justify-center gap-2 py-2">
+    <View className="flex-1">
+      <ScrollView
+        className="-mx-5"
+        contentContainerClassName="grow items-center justify-center gap-1 px-5"
+        keyboardShouldPersistTaps="handled"
+      >
         <View className="min-h-12 w-full justify-center">
           <MoneyFigure aria-hidden tone={text ? 'ink' : 'muted'} className="text-center">
             {figureOf(amount)}
@@ -74,7 +78,7 @@ export function AmountKeypad({ amount, label, error, onSubmit, children }: Props
           </Text>
         )}
         {children}
-      </View>
+      </ScrollView>
       <Keypad
         onDigit={addDigit}
         onDelete={() => type(text.slice(0, -1))}

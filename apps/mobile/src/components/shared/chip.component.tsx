@@ -46,8 +46,15 @@ export function Chip({
   );
 }
 
+interface RowProps {
+  wrap?: boolean;
+  /** Centres a line that is short enough not to scroll. */
+  centred?: boolean;
+  children: ReactNode;
+}
+
 /** Chips on one line that scrolls to the screen's edges, or wrapped over several. */
-export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
+export function ChipRow({ wrap, centred, children }: RowProps) {
   if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
   return (
     <View className="-mx-5">
@@ -55,7 +62,7 @@ export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNod
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-5"
+        contentContainerClassName={`gap-2 px-5 ${centred ? 'grow justify-center' : ''}`}
       >
         {children}
       </ScrollView>

@@ -26,6 +26,8 @@ interface Props<T> {
 }
 
 const NO_ITEMS: never[] = [];
+/** As on a phone. The web's default is twice that. */
+const DRAWN_AHEAD = 250;
 const GUTTERS = { paddingHorizontal: 20, paddingBottom: 24 };
 // New entries belong at the top, in view.
 const STAY_AT_THE_TOP = { disabled: true };
@@ -59,6 +61,7 @@ export function PagedList<T>({
         contentContainerStyle={GUTTERS}
         maintainVisibleContentPosition={STAY_AT_THE_TOP}
         keyboardShouldPersistTaps="handled"
+        drawDistance={DRAWN_AHEAD}
         onEndReachedThreshold={1}
         onEndReached={() => {
           if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

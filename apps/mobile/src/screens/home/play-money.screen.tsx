@@ -31,6 +31,7 @@ export function PlayMoneyScreen({ route }: ScreenProps<'PlayMoney'>) {
 
   return (
     <Screen
+      scroll={false}
       title={t('add.play')}
       subtitle={t('add.playHint')}
       footer={<MoneyAction call={deposit} label={label} disabled={!decimal} onPress={add} />}
