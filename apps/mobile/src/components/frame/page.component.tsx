@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
-import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** Time for Home, and then each tab, to have its answer and be drawn before the next begins. */
@@ -9,16 +9,9 @@ const BETWEEN_TABS_MS = 400;
  * Holds a screen of a navigator. In a browser, one that is out of view is neither painted nor
  * reached by the keyboard, yet keeps its size, by which its list knows how many rows to draw.
  */
-export function Page({ children }: { children: ReactNode }) {
-  const focused = useIsFocused();
-  // The screen that was left is covered already, so hiding it can wait for the new one's paint.
-  const shown = useDeferredValue(focused) || focused;
-  return (
-    <View className={`flex-1 web:pointer-events-auto ${shown ? '' : 'web:invisible'}`}>
-      {children}
-    </View>
-  );
-}
+export const Page = ({ children }: { children: ReactNode }) => (
+  <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>
+);
 
 /**
  * Builds a tab before it is asked for, so that pressing it has only to show it. The tabs take
