@@ -25,7 +25,7 @@ export function SignedInStack() {
   if (!hasPin) return <PinChange by="nothing" onDone={() => setLocked(false)} />;
   return (
     <>
-      <View aria-hidden={locked} className={`flex-1 ${locked ? 'web:hidden' : ''}`}>
+      <View aria-hidden={locked} className={`flex-1 ${locked ? 'web:invisible' : ''}`}>
         {opened && <RootStack />}
       </View>
       {locked && (

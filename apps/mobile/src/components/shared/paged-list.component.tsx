@@ -49,7 +49,7 @@ export function PagedList<T>({
     [renderItem, items],
   );
   const list = useRef<FlashListRef<T>>(null);
-  useEffect(() => list.current?.scrollToTop(), [listKey]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
     <View className="-mx-5 flex-1">
       <FlashList

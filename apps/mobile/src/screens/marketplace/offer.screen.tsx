@@ -28,6 +28,7 @@ import {
 } from '@/components/marketplace/small-print.component';
 import { Avatar } from '@/components/shared/avatar.component';
 import { Callout } from '@/components/shared/callout.component';
+import { Deferred } from '@/components/shared/deferred.component';
 import { MoneyFigure } from '@/components/shared/money-text.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -92,15 +93,17 @@ function Offer({ offer }: { offer: OfferDetail }) {
         <OfferChart offer={offer} />
         <Facts facts={[...stages, ...figures]} />
       </View>
-      <Section title={t('facts.title')}>
-        <Facts facts={[...termsOf(offer), ...tiersOf(offer)]} />
-      </Section>
-      <CriteriaSection offer={offer} onAddDetails={() => setPlanning(true)} />
-      <PartnerSection offer={offer} />
-      <View className="gap-2 pt-2">
-        <ReportOffer id={offer.id} />
-        <Notices notices={offer.notices} />
-      </View>
+      <Deferred>
+        <Section title={t('facts.title')}>
+          <Facts facts={[...termsOf(offer), ...tiersOf(offer)]} />
+        </Section>
+        <CriteriaSection offer={offer} onAddDetails={() => setPlanning(true)} />
+        <PartnerSection offer={offer} />
+        <View className="gap-2 pt-2">
+          <ReportOffer id={offer.id} />
+          <Notices notices={offer.notices} />
+        </View>
+      </Deferred>
       {planning && <PlanSheet category={category} onClose={() => setPlanning(false)} />}
     </>
   );
