@@ -3,7 +3,8 @@ import type { Db } from './db';
 import type { Statement } from './statement';
 import type { Tables } from './tables';
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+export const snakeCase = (name: string) =>
+  name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** A value for a `json` or `jsonb` column. Left alone, `pg` would send a list as an SQL array. */
 export const json = <T>(value: T) => sql<T>`${JSON.stringify(value)}`;

@@ -1,4 +1,5 @@
-export * from './bulk';
+export { insertAll, insertsOf, json, rowsOf } from './bulk';
+export * from './columns';
 export * from './connect';
 export type { Db, Work } from './db';
 export * from './in-memory';

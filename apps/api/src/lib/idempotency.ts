@@ -1,4 +1,4 @@
-import { insertsOf, type Db, type Row } from '@florin/database';
+import { columnsOf, insertsOf, type Db, type Row } from '@florin/database';
 import { sql } from 'kysely';
 import { ok } from 'neverthrow';
 import stringify from 'safe-stable-stringify';
@@ -42,9 +42,8 @@ export class Keys {
   }
 
   static async ofLockedUsers(tx: Db, keys: readonly Key[]) {
-    const userIds = keys.map(({ userId }) => userId);
     const rows = await tx.read(sql<Row<'operations'>>`
-      select operations.* from unnest(${userIds}::uuid[], ${keys.map(({ key }) => key)}::text[]) as wanted (user_id, key),
+      select operations.* from ${columnsOf(keys, { userId: 'uuid', key: 'text' })} as wanted,
       lateral (
         select user_id, key, route, request_hash, response from operations
         where user_id = wanted.user_id and key = wanted.key limit 1

@@ -76,8 +76,7 @@ export class Books {
   }
 
   balanceOf(ref: AccountRef) {
-    const { id, balance } = this.accountOf(ref);
-    return balance + (this.changes.get(id) ?? 0n);
+    return this.balanceNow(this.accountOf(ref));
   }
 
   /** Applies all the legs or, if an account would go below zero, none. Legs of zero are dropped. */
@@ -89,7 +88,7 @@ export class Books {
     const balances = new Map<Account, bigint>();
     for (const leg of legs) {
       const account = this.accountOf(leg.account);
-      const balance = (balances.get(account) ?? this.balanceOf(account)) + leg.change;
+      const balance = (balances.get(account) ?? this.balanceNow(account)) + leg.change;
       if (balance < 0n && !account.mayGoNegative) return shortfall(leg, -balance);
       balances.set(account, balance);
     }
@@ -110,6 +109,10 @@ export class Books {
       ...accountWrites(this.unopened.filter(({ id }) => this.changes.has(id))),
       entriesWrite(this.changes, this.entries, this.now),
     ];
+  }
+
+  private balanceNow({ id, balance }: Account) {
+    return balance + (this.changes.get(id) ?? 0n);
   }
 
   private enter(postingId: string, { account: ref, change, line }: Leg) {

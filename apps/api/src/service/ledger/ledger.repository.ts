@@ -1,4 +1,4 @@
-import { insertsOf, rowsOf, type Db, type Row, type Tables } from '@florin/database';
+import { columnsOf, insertsOf, uuids, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
 import type { AccountRef } from './accounts';
 
@@ -17,15 +17,27 @@ export const readAccounts = (tx: Db, refs: readonly AccountRef[], lock: boolean)
   tx.read(sql<Account>`
     select id, owner_id, kind, asset, balance, may_go_negative from accounts
     where (owner_id, kind, asset) in (
-      select * from unnest(
-        ${refs.map(ref => ref.ownerId)}::uuid[],
-        ${refs.map(ref => ref.kind)}::text[],
-        ${refs.map(ref => ref.asset)}::text[]
-      )
+      select owner_id, kind, asset from ${columnsOf(refs, { ownerId: 'uuid', kind: 'text', asset: 'text' })} as wanted
     ) ${lock ? LOCK : sql``}`);
 
 export const accountWrites = (accounts: readonly Insertable<Tables['accounts']>[]) =>
   insertsOf('accounts', accounts);
+
+const ENTRY_COLUMNS = {
+  id: 'uuid',
+  postingId: 'uuid',
+  accountId: 'uuid',
+  asset: 'text',
+  change: 'numeric',
+  balanceAfter: 'numeric',
+  userId: 'uuid',
+  type: 'text',
+  fee: 'numeric',
+  counterparty: 'text',
+  reference: 'text',
+  rate: 'text',
+  transferId: 'uuid',
+} as const;
 
 /**
  * Locks the accounts, moves their balances and writes the entries in one statement, so the locks
@@ -37,7 +49,7 @@ export function entriesWrite(
   entries: readonly NewEntry[],
   now: Date,
 ) {
-  const ids = [...changes.keys()];
+  const ids = uuids([...changes.keys()]);
   return sql`
     with locked as (select posted_at from accounts where id = any(${ids}) ${LOCK}),
     moment as (select greatest(${now}, max(posted_at)) as at from locked),
@@ -53,9 +65,9 @@ export function entriesWrite(
     )
     select new.id, posting_id, account_id, asset, change, opening + balance_after, posted_at,
       user_id, type, fee, counterparty, reference, rate, transfer_id
-    from ${rowsOf('entries', entries)} with ordinality as new
+    from ${columnsOf(entries, ENTRY_COLUMNS)} as new
     left join moved on moved.id = account_id
-    order by ordinality`;
+    order by position`;
 }
 
 export const findAccounts = (db: Db, ownerId: string, kind: AccountRef['kind']) =>
