@@ -22,6 +22,8 @@ export async function buildServer(context: Context, webRoot?: string): Promise<F
     bodyLimit: MAX_JSON_BYTES,
     return503OnClosing: false,
     requestTimeout: 120_000,
+    // Only an imported sheet is this long, and the native writer holds other calls up far less.
+    serializerOpts: { largeArraySize: 1000, largeArrayMechanism: 'json-stringify' },
     trustProxy: config.trustedProxies,
     routerOptions: { maxParamLength: MAX_KEY_LENGTH * 4 },
     frameworkErrors: (_error, _request, reply) => void sendProblem(reply, UNREADABLE),
