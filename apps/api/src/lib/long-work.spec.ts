@@ -1,5 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { inBatches, paced } from './long-work';
+import { downloadBatches, inBatches, paced } from './long-work';
 
 it('lets other work in, however much there is to do', async () => {
   let served = false;
@@ -27,4 +28,21 @@ it('reports a failed read only to a reader who goes on', async () => {
   await Promise.all([stopping.next(), goingOn.next()]);
   await expect(stopping.return()).resolves.toMatchObject({ done: true });
   await expect(goingOn.next()).rejects.toThrow('lost');
+});
+
+it('has downloads take turns to read, and goes on after one fails', async () => {
+  const events: string[] = [];
+  async function download(name: string) {
+    const read = async (last = 0) => {
+      events.push(`${name} asks`);
+      await nextTurn();
+      events.push('answered');
+      return name === 'broken' ? Promise.reject(new Error('lost')) : last ? [] : [1];
+    };
+    for await (const batch of downloadBatches(1, read)) expect(batch.length).toBeLessThan(2);
+  }
+  await Promise.allSettled(['a', 'broken', 'b'].map(download));
+  expect(events).toEqual(
+    ['a', 'broken', 'b', 'a', 'b'].flatMap(name => [`${name} asks`, 'answered']),
+  );
 });

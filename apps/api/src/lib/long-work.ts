@@ -39,3 +39,22 @@ export async function* inBatches<Row>(size: number, read: (last?: Row) => Promis
     yield rows;
   }
 }
+
+/** Gives a function that runs tasks one at a time, in the order they came. */
+export function oneAtATime() {
+  let latest: Promise<unknown> = Promise.resolve();
+  return <T>(task: () => Promise<T>) => {
+    const result = latest.then(task);
+    latest = result.catch(() => undefined);
+    return result;
+  };
+}
+
+const downloadReads = oneAtATime();
+
+/**
+ * `inBatches` for a download. However many are under way, they share one connection and leave the
+ * rest to payments. Never inside a transaction, which on the embedded database would wait for itself.
+ */
+export const downloadBatches = <Row>(size: number, read: (last?: Row) => Promise<Row[]>) =>
+  inBatches<Row>(size, last => downloadReads(() => read(last)));

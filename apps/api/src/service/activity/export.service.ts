@@ -5,11 +5,11 @@ import { toDecimal } from '@florin/money';
 import type { Context } from '#lib/context';
 import { BYTE_ORDER_MARK, csvLines, type CsvCell } from '#lib/csv';
 import { kindNameOf } from '#lib/documents/wording';
-import { inBatches, paced } from '#lib/long-work';
+import { downloadBatches, paced } from '#lib/long-work';
 import { findEntries, positionOf, type Entry, type Selection } from './activity.repository';
 import { readFilter } from './activity.service';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
 
 const headingsFor = (zone: string) => [
   `Date (${zone})`,
@@ -41,7 +41,7 @@ async function* csvOf(db: Db, selection: Selection & { zone: string }) {
   });
   yield BYTE_ORDER_MARK + csvLines([headingsFor(selection.zone)]);
   const read = (last?: Entry) => findEntries(db, selection, BATCH_SIZE, last && positionOf(last));
-  for await (const entries of inBatches(BATCH_SIZE, read)) {
+  for await (const entries of downloadBatches(BATCH_SIZE, read)) {
     const rows: CsvCell[][] = [];
     for await (const entry of paced(entries))
       rows.push([times.format(entry.createdAt), ...cellsOf(entry)]);

@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { oneAtATime } from '#lib/long-work';
 
 const WORKER = new URL('./photo-worker.js', import.meta.url);
 const IDLE_MS = 5000;
@@ -12,15 +13,13 @@ const LONGEST_PHOTO_MS = 30_000;
 export class PhotoProcess {
   private worker?: ChildProcess;
   private deadline?: NodeJS.Timeout;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(private readonly longestMs = LONGEST_PHOTO_MS) {}
 
   /** Null for a file that is not a photo, or that hangs or crashes the decoder. */
   rewrite(upload: Buffer) {
-    const jpeg = this.queue.then(() => this.ask(upload));
-    this.queue = jpeg.catch(() => undefined);
-    return jpeg;
+    return this.inTurn(() => this.ask(upload));
   }
 
   private async ask(upload: Buffer): Promise<Buffer | null> {

@@ -1,5 +1,5 @@
 import { LABEL, PAGE_WIDTH, Pdf, type Cell } from '#lib/documents/pdf';
-import { paced } from '#lib/long-work';
+import { oneAtATime, paced } from '#lib/long-work';
 import {
   COLUMN_NAMES,
   NOTHING_MOVED,
@@ -17,7 +17,13 @@ const DESCRIPTION = { x: 48, width: PAGE_WIDTH - 48 - 3 * FIGURE_WIDTH };
 const [OUT, IN, BALANCE] = [figureColumn(3), figureColumn(2), figureColumn(1)];
 const COLUMNS = [DATE, DESCRIPTION, OUT, IN, BALANCE];
 
-export async function statementPdf(statement: Statement) {
+const [longOnes, shortOnes] = [oneAtATime(), oneAtATime()];
+
+/** Many at once would finish no sooner, and would crowd out payments. A short one waits for no long one. */
+export const statementPdf = (statement: Statement) =>
+  (statement.isLong ? longOnes : shortOnes)(() => write(statement));
+
+async function write(statement: Statement) {
   const { title, issuer, lines, summary } = statement;
   const pdf = new Pdf(title, issuer);
   writeHead(pdf, statement);

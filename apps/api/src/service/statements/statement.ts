@@ -12,6 +12,7 @@ export interface Statement {
   summary: Fact[];
   /** In batches, oldest first. Undefined for a month in which nothing moved. */
   lines?: AsyncIterable<StatementLine[]>;
+  isLong: boolean;
   issuer: Issuer;
 }
 

@@ -6,7 +6,7 @@ import { err, ok } from 'neverthrow';
 import { HOUR_MS, inLondon } from '#lib/clock';
 import type { Context } from '#lib/context';
 import { issuerOf, kindNameOf } from '#lib/documents/wording';
-import { inBatches } from '#lib/long-work';
+import { downloadBatches } from '#lib/long-work';
 import { invalidField, refuse, type Outcome } from '#lib/refusal';
 import { inSnapshot } from '#lib/transaction';
 import type { Caller } from '#service/auth/sessions.service';
@@ -60,7 +60,8 @@ export async function describeStatement(
   const [opening, { count, moneyIn, moneyOut, fees }] = await inSnapshot(db, tx =>
     Promise.all([findOpeningBalance(tx, period), findTotals(tx, period)]),
   );
-  const allowed = count > LONG_FROM ? await spendTry(db, LONG_STATEMENTS, caller.id) : ok();
+  const isLong = count > LONG_FROM;
+  const allowed = isLong ? await spendTry(db, LONG_STATEMENTS, caller.id) : ok();
   if (allowed.isErr()) return err(allowed.error);
   const closing = opening + moneyIn + moneyOut - fees;
   const figure = (label: string, minor: bigint) => ({
@@ -92,6 +93,7 @@ export async function describeStatement(
       figure('Closing balance', closing),
     ],
     lines: count > 0 ? linesOf(db, period, count) : undefined,
+    isLong,
     issuer: issuerOf(config),
   });
 }
@@ -116,7 +118,7 @@ const detailsOf = ({ currency, sortCode, accountNumber, iban }: BankAccount) =>
 async function* linesOf(db: Db, period: Period, count: number) {
   let left = count;
   const read = (last?: StatementEntry) => findLines(db, period, BATCH_SIZE, last);
-  for await (const entries of inBatches(BATCH_SIZE, read)) {
+  for await (const entries of downloadBatches(BATCH_SIZE, read)) {
     yield entries.slice(0, left).flatMap(linesOfEntry);
     left -= BATCH_SIZE;
     if (left <= 0) return;
