@@ -1,32 +1,38 @@
 import { sql } from 'kysely';
+import { textArray, uuidArray, type Element } from './binary-array';
 import { snakeCase } from './bulk';
 
-type ColumnType = 'uuid' | 'text' | 'numeric';
+type Type = 'uuid' | 'text' | 'numeric' | 'json';
 
-const int32 = (value: number) => (value >>> 0).toString(16).padStart(8, '0');
+/** A list as one parameter. */
+export const arrayOf = (type: Type, elements: readonly Element[]) =>
+  between([OPENING, closing(type)], [encode(type, elements)]);
 
-const UUID_BYTES = 16;
-/** One dimension, which may hold nulls, of the type whose id is 2950. */
-const UUID_ARRAY = int32(1) + int32(1) + int32(2950);
-const [PRESENT, NULL] = [int32(UUID_BYTES), int32(-1)];
-
-/** A `uuid[]` parameter in PostgreSQL's binary form, which it reads much faster than text. */
-export function uuids(ids: readonly (string | null | undefined)[]) {
-  const elements = ids.map(id => (id ? PRESENT + id : NULL)).join('');
-  // A malformed id leaves the wrong number of bytes, which the server refuses.
-  const hex = UUID_ARRAY + int32(ids.length) + int32(1) + elements.replaceAll('-', '');
-  return Buffer.from(hex, 'hex');
+/** The named fields of some rows, as a select list. Wordier than `rowsOf`, it needs no JSON parse. */
+export function columnsOf<Row>(rows: readonly Row[], types: { [K in keyof Row]?: Type }) {
+  const columns = Object.entries(types) as [keyof Row & string, Type][];
+  const ends = columns.map(([key, type]) => `${closing(type)}) as ${snakeCase(key)}`);
+  const arrays = columns.map(([key, type]) =>
+    encode(
+      type,
+      rows.map(row => row[key] as Element),
+    ),
+  );
+  const start = `unnest(${OPENING}`;
+  return between(
+    [start, ...ends.map((end, at) => (ends[at + 1] ? `${end}, ${start}` : end))],
+    arrays,
+  );
 }
 
-/**
- * The named fields of some rows, as a set to select from, with each row's `position`. It is wordier
- * than `rowsOf`, and spares the server a JSON parse.
- */
-export function columnsOf<Row>(rows: readonly Row[], types: { [K in keyof Row]?: ColumnType }) {
-  const columns = Object.entries(types).map(([key, type]) => {
-    const values = rows.map(row => row[key as keyof Row]);
-    const array = type === 'uuid' ? uuids(values as string[]) : values;
-    return sql`unnest(${array}::${sql.raw(`${type as ColumnType}[]) as ${snakeCase(key)}`)}`;
-  });
-  return sql`(select ${sql.join(columns)}, generate_series(1, ${rows.length}) as position)`;
-}
+/** A sub-select hides a list's length from the planner, which would plan each short one afresh. */
+const OPENING = '(select ';
+
+const closing = (type: Type) => `::${type === 'uuid' ? type : 'text'}[])::${type}[]`;
+
+const encode = (type: Type, elements: readonly Element[]) =>
+  type === 'uuid' ? uuidArray(elements) : textArray(elements);
+
+/** One flat fragment, since Kysely takes longer to compile nested ones than the server to run them. */
+const between = (texts: string[], parameters: Buffer[]) =>
+  sql(Object.assign(texts, { raw: texts }), ...parameters);

@@ -1,4 +1,4 @@
-import { columnsOf, insertsOf, type Db, type Row } from '@florin/database';
+import { columnsOf, type Db, type Row } from '@florin/database';
 import { sql } from 'kysely';
 import { ok } from 'neverthrow';
 import stringify from 'safe-stable-stringify';
@@ -43,7 +43,7 @@ export class Keys {
 
   static async ofLockedUsers(tx: Db, keys: readonly Key[]) {
     const rows = await tx.read(sql<Row<'operations'>>`
-      select operations.* from ${columnsOf(keys, { userId: 'uuid', key: 'text' })} as wanted,
+      select operations.* from (select ${columnsOf(keys, { userId: 'uuid', key: 'text' })}) as wanted,
       lateral (
         select user_id, key, route, request_hash, response from operations
         where user_id = wanted.user_id and key = wanted.key limit 1
@@ -79,11 +79,15 @@ export class Keys {
   ) {
     const row = { userId, key, route, requestHash, response };
     this.known.set(userId + key, row);
-    this.fresh.push(row);
+    this.fresh.push({ userId, key, route, requestHash, response: JSON.stringify(response) });
   }
 
   writes() {
-    return insertsOf('operations', this.fresh);
+    if (this.fresh.length === 0) return [];
+    return [
+      sql`insert into operations (user_id, key, route, request_hash, response)
+        select ${columnsOf(this.fresh, { userId: 'uuid', key: 'text', route: 'text', requestHash: 'text', response: 'json' })}`,
+    ];
   }
 }
 

@@ -1,4 +1,4 @@
-import { uuids, type Db, type Work } from '@florin/database';
+import { arrayOf, type Db, type Work } from '@florin/database';
 import { sql } from 'kysely';
 import { Err } from 'neverthrow';
 
@@ -45,14 +45,14 @@ export const inSnapshot = <T>(db: Db, read: (tx: Db) => Promise<T>) =>
 export async function lockUsers(tx: Db, userIds: readonly string[]) {
   await tx.read(sql`
     select count(pg_advisory_xact_lock(turn)) from (
-      select distinct uuid_hash_extended(id, 0) as turn from unnest(${uuids(userIds)}::uuid[]) as id order by 1
+      select distinct uuid_hash_extended(id, 0) as turn from unnest(${arrayOf('uuid', userIds)}) as id order by 1
     ) as turns`);
 }
 
 /** Takes the turns that are free without waiting, and names the users whose turn was not. */
 export async function lockFreeUsers(tx: Db, userIds: readonly string[]) {
   const busy = await tx.read(sql<{ id: string }>`
-    select id from unnest(${uuids(userIds)}::uuid[]) as id
+    select id from unnest(${arrayOf('uuid', userIds)}) as id
     where not pg_try_advisory_xact_lock(uuid_hash_extended(id, 0))`);
   return new Set(busy.map(({ id }) => id));
 }

@@ -1,4 +1,4 @@
-import type { Db, Row, Tables } from '@florin/database';
+import { arrayOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
 
 export const insertSession = (tx: Db, session: Insertable<Tables['sessions']>) =>
@@ -17,7 +17,7 @@ export const findSessions = (db: Db, tokenHashes: readonly string[]) =>
       id, handle, legal_name, country, home_currency, kyc_status, role,
       (select clock_offset_ms from instance)
     from sessions join users on id = user_id
-    where token_hash = any(${tokenHashes}) and expires_at > ${new Date()}`);
+    where token_hash = any(${arrayOf('text', tokenHashes)}) and expires_at > ${new Date()}`);
 
 export const findSessionStart = (db: Db, tokenHash: string) =>
   db

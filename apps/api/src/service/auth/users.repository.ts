@@ -1,4 +1,4 @@
-import type { Db, Row, Tables } from '@florin/database';
+import { arrayOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
 
 /** Undefined if the email or the handle is taken. */
@@ -29,7 +29,7 @@ export interface Party extends Pick<Row<'users'>, 'id' | 'handle'> {
 
 export const findVerifiedByHandles = (db: Db, handles: readonly string[]): Promise<Party[]> =>
   db.read(sql<Party>`
-    select id, handle, legal_name from users where handle = any(${handles}) and kyc_status = 'passed'`);
+    select id, handle, legal_name from users where handle = any(${arrayOf('text', handles)}) and kyc_status = 'passed'`);
 
 export const insertCredentials = (tx: Db, credentials: Insertable<Tables['credentials']>) =>
   tx.insertInto('credentials').values(credentials).execute();

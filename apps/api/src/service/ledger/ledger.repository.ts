@@ -1,4 +1,4 @@
-import { columnsOf, insertsOf, uuids, type Db, type Row, type Tables } from '@florin/database';
+import { arrayOf, columnsOf, insertsOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
 import type { AccountRef } from './accounts';
 
@@ -17,7 +17,7 @@ export const readAccounts = (tx: Db, refs: readonly AccountRef[], lock: boolean)
   tx.read(sql<Account>`
     select id, owner_id, kind, asset, balance, may_go_negative from accounts
     where (owner_id, kind, asset) in (
-      select owner_id, kind, asset from ${columnsOf(refs, { ownerId: 'uuid', kind: 'text', asset: 'text' })} as wanted
+      select ${columnsOf(refs, { ownerId: 'uuid', kind: 'text', asset: 'text' })}
     ) ${lock ? LOCK : sql``}`);
 
 export const accountWrites = (accounts: readonly Insertable<Tables['accounts']>[]) =>
@@ -49,13 +49,13 @@ export function entriesWrite(
   entries: readonly NewEntry[],
   now: Date,
 ) {
-  const ids = uuids([...changes.keys()]);
+  const ids = arrayOf('uuid', [...changes.keys()]);
   return sql`
     with locked as (select posted_at from accounts where id = any(${ids}) ${LOCK}),
     moment as (select greatest(${now}, max(posted_at)) as at from locked),
     moved as (
       update accounts set balance = balance + net.change, posted_at = moment.at
-      from unnest(${ids}::uuid[], ${[...changes.values()]}::numeric[]) as net (id, change), moment
+      from unnest(${ids}, ${arrayOf('numeric', [...changes.values()])}) as net (id, change), moment
       where accounts.id = net.id
       returning accounts.id, balance - net.change as opening, posted_at
     )
@@ -65,7 +65,10 @@ export function entriesWrite(
     )
     select new.id, posting_id, account_id, asset, change, opening + balance_after, posted_at,
       user_id, type, fee, counterparty, reference, rate, transfer_id
-    from ${columnsOf(entries, ENTRY_COLUMNS)} as new
+    from (
+      select ${columnsOf(entries, ENTRY_COLUMNS)},
+        generate_series(1, (select ${entries.length}::integer)) as position
+    ) as new
     left join moved on moved.id = account_id
     order by position`;
 }

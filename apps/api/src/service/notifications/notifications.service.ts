@@ -1,8 +1,8 @@
 import type { Notification } from '@florin/contract';
-import { insertsOf, type Db, type Row } from '@florin/database';
+import type { Db, Row } from '@florin/database';
 import type { Context } from '#lib/context';
 import { readCursor, rowsFor, toPage } from '#lib/paging';
-import { findNotifications, markReadUpTo } from './notifications.repository';
+import { findNotifications, notificationsWrite, markReadUpTo } from './notifications.repository';
 import { watchers } from './watchers';
 
 export interface News extends Pick<Notification, 'type' | 'title' | 'body'> {
@@ -15,19 +15,15 @@ export const notify = (context: Context, tx: Db, news: readonly News[]) =>
   tx.write(newsWrites(context, news));
 
 export function newsWrites({ clock }: Context, news: readonly News[]) {
-  const createdAt = clock.now();
-  return insertsOf(
-    'notifications',
-    news.map(({ userId, type, title, body, subject }) => ({
-      userId,
-      type,
-      title,
-      body,
-      subjectKind: subject?.kind,
-      subjectId: subject?.id,
-      createdAt,
-    })),
-  );
+  const rows = news.map(({ userId, type, title, body, subject }) => ({
+    userId,
+    type,
+    title,
+    body,
+    subjectKind: subject?.kind ?? null,
+    subjectId: subject?.id ?? null,
+  }));
+  return rows.length > 0 ? [notificationsWrite(rows, clock.now())] : [];
 }
 
 export const listNotifications = (

@@ -1,4 +1,4 @@
-import { insertsOf, uuids, type Db, type Row, type Tables } from '@florin/database';
+import { arrayOf, insertsOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Updateable } from 'kysely';
 
 export type TransferRow = Row<'transfers'>;
@@ -43,7 +43,7 @@ export const findSentSince = (db: Db, senderIds: readonly string[], since: Date)
   db.read(sql<Sent>`
     select sender as sender_id, coalesce(latest.running_gbp, 0) as running_gbp, latest.created_at as last_sent_at,
       coalesce(latest.running_gbp, 0) - coalesce(earlier.running_gbp, 0) - coalesce(void.gbp, 0) as recent_gbp
-    from unnest(${uuids(senderIds)}::uuid[]) as sender
+    from unnest(${arrayOf('uuid', senderIds)}) as sender
     left join lateral (
       select running_gbp, created_at from transfers where sender_id = sender
       order by created_at desc, running_gbp desc limit 1
