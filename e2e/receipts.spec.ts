@@ -167,6 +167,14 @@ test('a wallet’s log scrolls to its first entry on a small phone', async ({ ap
     await expect(app.button(/^Play money/)).toBeInViewport({ timeout: 300 });
   }).toPass();
 
+  // Under a receipt, the list keeps its place and draws no more rows than before.
+  const drawn = () => app.page.locator('[aria-label*="−£1.00"]').count();
+  await app.tap(/^Play money/);
+  await expect(app.button('Done')).toBeVisible();
+  expect(await drawn()).toBeLessThan(40);
+  await app.tap('Back');
+  await expect(app.button(/^Play money/)).toBeInViewport();
+
   await app.open(ada, `receipts/${huge.transactionId}`);
   await expect(app.text('Not proof of payment')).toBeInViewport();
   await app.shot('receipt-small');
