@@ -37,6 +37,8 @@ export async function connect({ url, dataDir, poolSize = 10 }: Location): Promis
         max: poolSize,
         connectionTimeoutMillis: 5000,
         keepAlive: true,
+        // A new connection must prepare its statements and warm its caches, so lulls are sat out.
+        idleTimeoutMillis: 600_000,
         onConnect: client => client.query(SESSION_SETTINGS),
       }),
     );
