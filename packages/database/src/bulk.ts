@@ -31,7 +31,7 @@ export function rowsOf<T extends keyof Tables>(
     }
     return record;
   });
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+  return sql`json_populate_recordset(null::${sql.raw(snakeCase(table))}, ${JSON.stringify(records)})`;
 }
 
 /** What inserts any number of rows, in order: one statement, or none. Each has the first row's keys. */
@@ -42,7 +42,7 @@ export function insertsOf<T extends keyof Tables>(
   if (!rows[0]) return [];
   const columns = sql.raw(Object.keys(rows[0]).map(snakeCase).join());
   return [
-    sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${rowsOf(table, rows)}`,
+    sql`insert into ${sql.raw(snakeCase(table))} (${columns}) select ${columns} from ${rowsOf(table, rows)}`,
   ];
 }
 

@@ -8,21 +8,23 @@ type Type = 'uuid' | 'text' | 'numeric' | 'json';
 export const arrayOf = (type: Type, elements: readonly Element[]) =>
   between([OPENING, closing(type)], [encode(type, elements)]);
 
-/** The named fields of some rows, as a select list. Wordier than `rowsOf`, it needs no JSON parse. */
-export function columnsOf<Row>(rows: readonly Row[], types: { [K in keyof Row]?: Type }) {
-  const columns = Object.entries(types) as [keyof Row & string, Type][];
-  const ends = columns.map(([key, type]) => `${closing(type)}) as ${snakeCase(key)}`);
-  const arrays = columns.map(([key, type]) =>
-    encode(
-      type,
-      rows.map(row => row[key] as Element),
-    ),
-  );
-  const start = `unnest(${OPENING}`;
-  return between(
-    [start, ...ends.map((end, at) => (ends[at + 1] ? `${end}, ${start}` : end))],
-    arrays,
-  );
+/** What gives these fields of some rows as a select list. Wordier than `rowsOf`, it needs no JSON parse. */
+export function columns<Key extends string>(types: Record<Key, Type>) {
+  const fields = Object.entries(types) as [Key, Type][];
+  const texts = fields
+    .map(([key, type]) => `unnest(${OPENING}?${closing(type)}) as ${snakeCase(key)}`)
+    .join(', ')
+    .split('?');
+  return (rows: readonly Partial<Record<Key, Element>>[]) =>
+    between(
+      texts,
+      fields.map(([key, type]) =>
+        encode(
+          type,
+          rows.map(row => row[key]),
+        ),
+      ),
+    );
 }
 
 /** A sub-select hides a list's length from the planner, which would plan each short one afresh. */
@@ -35,4 +37,4 @@ const encode = (type: Type, elements: readonly Element[]) =>
 
 /** One flat fragment, since Kysely takes longer to compile nested ones than the server to run them. */
 const between = (texts: string[], parameters: Buffer[]) =>
-  sql(Object.assign(texts, { raw: texts }), ...parameters);
+  sql(Object.assign([...texts], { raw: texts }), ...parameters);

@@ -68,7 +68,7 @@ class Pooled extends Db {
   }
 
   async read<Row>(statement: Statement<Row>) {
-    const query = queryOf(this, statement);
+    const query = queryOf(statement);
     const client = await this.pool.connect();
     const [rows] = await inOneTrip(client, [query]).finally(() => client.release());
     return rows as Row[];

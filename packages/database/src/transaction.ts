@@ -46,11 +46,11 @@ export class Transaction extends Db {
   }
 
   async read<Row>(statement: Statement<Row>) {
-    return (await this.send([queryOf(this, statement)])) as Row[];
+    return (await this.send([queryOf(statement)])) as Row[];
   }
 
   async write(statements: readonly Statement[]) {
-    if (statements.length > 0) await this.send(this.queriesOf(statements));
+    if (statements.length > 0) await this.send(statements.map(queryOf));
   }
 
   async atomically<T>(work: Work<T>) {
@@ -67,7 +67,7 @@ export class Transaction extends Db {
   private async perform<T>(work: Work<T>, ending: string) {
     const last: Statement[] = [];
     const result = await work(this, statements => last.push(...statements));
-    await this.send([...this.queriesOf(last), { text: ending }]);
+    await this.send([...last.map(queryOf), { text: ending }]);
     return result;
   }
 
@@ -75,10 +75,6 @@ export class Transaction extends Db {
     this.boarding = undefined;
     this.lastTrip = this.lastTrip.catch(() => undefined);
     return this.send(commands.map(text => ({ text })));
-  }
-
-  private queriesOf(statements: readonly Statement[]) {
-    return statements.map(statement => queryOf(this, statement));
   }
 
   /** Puts the queries on the next trip, and gives the last one's rows. */

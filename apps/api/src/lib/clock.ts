@@ -21,6 +21,14 @@ export function catchUp(clock: Clock, offsetMs: number) {
 
 export const after = (time: Date, ms: number) => new Date(time.getTime() + ms);
 
+let spelt = { time: NaN, text: '' };
+
+/** In ISO 8601. A batch's payments mostly share one time, and spelling a time out is slow. */
+export function isoOf(date: Date) {
+  if (date.getTime() !== spelt.time) spelt = { time: date.getTime(), text: date.toISOString() };
+  return spelt.text;
+}
+
 export const later = (a: Date, b: Date | null | undefined) => (b && b > a ? b : a);
 
 export const secondsUntil = (deadline: Date, now: Date) =>

@@ -1,4 +1,4 @@
-import { columnsOf, type Db, type Row } from '@florin/database';
+import { columns, type Db, type Row } from '@florin/database';
 import { sql } from 'kysely';
 import { ok } from 'neverthrow';
 import stringify from 'safe-stable-stringify';
@@ -29,9 +29,18 @@ export const operationOf = (
   requestHash: digest(route + stringify(request)),
 });
 
+const keyColumns = columns({ userId: 'uuid', key: 'text' });
+const operationColumns = columns({
+  userId: 'uuid',
+  key: 'text',
+  route: 'text',
+  requestHash: 'text',
+  response: 'json',
+});
+
 /** The keys of one transaction. Their users stay locked, so no other call can use them meanwhile. */
 export class Keys {
-  private readonly fresh: Row<'operations'>[] = [];
+  private readonly fresh: (Row<'operations'> & { response: string })[] = [];
 
   private constructor(private readonly known: Map<string, Row<'operations'>>) {}
 
@@ -43,7 +52,7 @@ export class Keys {
 
   static async ofLockedUsers(tx: Db, keys: readonly Key[]) {
     const rows = await tx.read(sql<Row<'operations'>>`
-      select operations.* from (select ${columnsOf(keys, { userId: 'uuid', key: 'text' })}) as wanted,
+      select operations.* from (select ${keyColumns(keys)}) as wanted,
       lateral (
         select user_id, key, route, request_hash, response from operations
         where user_id = wanted.user_id and key = wanted.key limit 1
@@ -86,7 +95,7 @@ export class Keys {
     if (this.fresh.length === 0) return [];
     return [
       sql`insert into operations (user_id, key, route, request_hash, response)
-        select ${columnsOf(this.fresh, { userId: 'uuid', key: 'text', route: 'text', requestHash: 'text', response: 'json' })}`,
+        select ${operationColumns(this.fresh)}`,
     ];
   }
 }

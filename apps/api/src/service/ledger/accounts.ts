@@ -31,4 +31,26 @@ export function house(
   return { ownerId: HOUSE_ID, kind: asset === 'FLN' && isSource ? 'issuance' : kind, asset };
 }
 
-export const keyOf = ({ ownerId, kind, asset }: AccountRef) => ownerId + kind + asset;
+/** Things kept by account. An owner has only a few, and searching those is quicker than hashing a key. */
+export class ByAccount<T extends AccountRef> {
+  private readonly byOwner = new Map<string, T[]>();
+
+  constructor(items: readonly T[]) {
+    for (const item of items) this.add(item);
+  }
+
+  get({ ownerId, kind, asset }: AccountRef) {
+    return this.byOwner.get(ownerId)?.find(item => item.kind === kind && item.asset === asset);
+  }
+
+  /** The first for each account is kept. */
+  add(item: T) {
+    const owned = this.byOwner.get(item.ownerId);
+    if (!owned) this.byOwner.set(item.ownerId, [item]);
+    else if (!this.get(item)) owned.push(item);
+  }
+
+  all() {
+    return [...this.byOwner.values()].flat();
+  }
+}

@@ -4,7 +4,7 @@ import { ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { newId } from '#lib/ids';
 import { refuse, type Outcome } from '#lib/refusal';
-import { keyOf, type AccountRef } from './accounts';
+import { ByAccount, type AccountRef } from './accounts';
 import {
   accountWrites,
   entriesWrite,
@@ -33,7 +33,7 @@ export class Books {
 
   private constructor(
     private readonly tx: Db,
-    private readonly accounts: Map<string, Account>,
+    private readonly accounts: ByAccount<Account>,
     private readonly unopened: Account[],
     readonly now: Date,
   ) {}
@@ -58,18 +58,17 @@ export class Books {
     refs: readonly AccountRef[],
     lock: boolean,
   ) {
-    const distinct = new Map(refs.map(ref => [keyOf(ref), ref]));
-    const found = await readAccounts(tx, [...distinct.values()], lock);
-    const accounts = new Map(found.map(account => [keyOf(account), account]));
+    const distinct = new ByAccount(refs).all();
+    const accounts = new ByAccount(await readAccounts(tx, distinct, lock));
     const unopened: Account[] = [];
-    for (const [key, ref] of distinct) {
-      if (accounts.has(key)) continue;
+    for (const ref of distinct) {
+      if (accounts.get(ref)) continue;
       // The sandbox's operator has endless funds. A live one converts only what it has put in.
       const mayGoNegative = ['clearing', 'issuance', config.sandbox && 'liquidity'].includes(
         ref.kind,
       );
       const account = { ...ref, id: newId(), balance: 0n, mayGoNegative };
-      accounts.set(key, account);
+      accounts.add(account);
       unopened.push(account);
     }
     return new Books(tx, accounts, unopened, clock.now());
@@ -139,7 +138,7 @@ export class Books {
   }
 
   private accountOf(ref: AccountRef) {
-    const account = this.accounts.get(keyOf(ref));
+    const account = this.accounts.get(ref);
     if (!account)
       throw new Error(`The books were opened without the ${ref.asset} ${ref.kind} account`);
     return account;

@@ -1,4 +1,4 @@
-import { arrayOf, columnsOf, insertsOf, type Db, type Row, type Tables } from '@florin/database';
+import { arrayOf, columns, insertsOf, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
 import type { AccountRef } from './accounts';
 
@@ -13,17 +13,19 @@ export type NewEntry = Omit<Insertable<Tables['entries']>, 'createdAt'>;
 /** Always in the order of their ids, so that two transactions never wait on each other. */
 const LOCK = sql`order by id for no key update`;
 
+const refColumns = columns({ ownerId: 'uuid', kind: 'text', asset: 'text' });
+
 export const readAccounts = (tx: Db, refs: readonly AccountRef[], lock: boolean) =>
   tx.read(sql<Account>`
     select id, owner_id, kind, asset, balance, may_go_negative from accounts
     where (owner_id, kind, asset) in (
-      select ${columnsOf(refs, { ownerId: 'uuid', kind: 'text', asset: 'text' })}
+      select ${refColumns(refs)}
     ) ${lock ? LOCK : sql``}`);
 
 export const accountWrites = (accounts: readonly Insertable<Tables['accounts']>[]) =>
   insertsOf('accounts', accounts);
 
-const ENTRY_COLUMNS = {
+const entryColumns = columns({
   id: 'uuid',
   postingId: 'uuid',
   accountId: 'uuid',
@@ -37,7 +39,7 @@ const ENTRY_COLUMNS = {
   reference: 'text',
   rate: 'text',
   transferId: 'uuid',
-} as const;
+});
 
 /**
  * Locks the accounts, moves their balances and writes the entries in one statement, so the locks
@@ -66,7 +68,7 @@ export function entriesWrite(
     select new.id, posting_id, account_id, asset, change, opening + balance_after, posted_at,
       user_id, type, fee, counterparty, reference, rate, transfer_id
     from (
-      select ${columnsOf(entries, ENTRY_COLUMNS)},
+      select ${entryColumns(entries)},
         generate_series(1, (select ${entries.length}::integer)) as position
     ) as new
     left join moved on moved.id = account_id

@@ -1,21 +1,18 @@
-import { columnsOf, type Db, type Row } from '@florin/database';
+import { columns, type Db } from '@florin/database';
 import { sql } from 'kysely';
 
-const COLUMNS = {
+const newsColumns = columns({
   userId: 'uuid',
   type: 'text',
   title: 'text',
   body: 'text',
   subjectKind: 'text',
   subjectId: 'text',
-} as const;
+});
 
-export const notificationsWrite = (
-  rows: readonly Pick<Row<'notifications'>, keyof typeof COLUMNS>[],
-  now: Date,
-) => sql`
+export const notificationsWrite = (rows: Parameters<typeof newsColumns>[0], now: Date) => sql`
   insert into notifications (user_id, type, title, body, subject_kind, subject_id, created_at)
-  select ${columnsOf(rows, COLUMNS)}, ${now}`;
+  select ${newsColumns(rows)}, ${now}`;
 
 export const findNotifications = (db: Db, userId: string, count: number, before?: number) =>
   db

@@ -20,8 +20,8 @@ export function newsWrites({ clock }: Context, news: readonly News[]) {
     type,
     title,
     body,
-    subjectKind: subject?.kind ?? null,
-    subjectId: subject?.id ?? null,
+    subjectKind: subject?.kind,
+    subjectId: subject?.id,
   }));
   return rows.length > 0 ? [notificationsWrite(rows, clock.now())] : [];
 }

@@ -1,6 +1,6 @@
 import type { ReviewMessage, TimelineStep, Transfer } from '@florin/contract';
 import { toDecimal } from '@florin/money';
-import { secondsUntil } from '#lib/clock';
+import { isoOf, secondsUntil } from '#lib/clock';
 import type { TransferRow } from './transfers.repository';
 
 type Figures = Pick<
@@ -43,7 +43,7 @@ export const presentTransfer = (
   to: transfer.payee,
   payeeName: transfer.payeeName,
   reference: transfer.reference,
-  createdAt: transfer.createdAt.toISOString(),
+  createdAt: isoOf(transfer.createdAt),
   undoSecondsLeft: canUndo(transfer) ? secondsUntil(transfer.dispatchAt ?? now, now) : 0,
   failureReason: transfer.failureReason,
   review: transfer.reviewDueAt && {
@@ -63,5 +63,7 @@ export function timelineOf(transfer: TransferRow): TimelineStep[] {
     ['completed', transfer.completedAt],
     [transfer.failure, transfer.failedAt],
   ];
-  return steps.flatMap(([step, at]) => (step && at ? [{ step, at: at.toISOString() }] : []));
+  return steps
+    .filter((step): step is [TimelineStep['step'], Date] => Boolean(step[0] && step[1]))
+    .map(([step, at]) => ({ step, at: isoOf(at) }));
 }
