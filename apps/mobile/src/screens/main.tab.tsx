@@ -64,7 +64,7 @@ export function MainTabs() {
           component={screen}
           layout={({ children }) => (
             <Page>
-              <BuiltAhead turn={Math.max(place, 1)}>
+              <BuiltAhead place={place}>
                 <Gate needs={needs}>{children}</Gate>
               </BuiltAhead>
             </Page>

@@ -24,24 +24,24 @@ export function Page({ children }: { children: ReactNode }) {
  * Builds a tab before it is asked for, so that pressing it has only to show it. The tabs take
  * turns, give way to a touch, and wait while another screen is open over them.
  */
-export function BuiltAhead({ turn, children }: { turn: number; children: ReactNode }) {
+export function BuiltAhead({ place, children }: { place: number; children: ReactNode }) {
   const navigation = useNavigation();
   const current = useNavigationState(state => state.index);
-  const [built, setBuilt] = useState(() => navigation.isFocused());
+  const [built, setBuilt] = useState(current === place);
 
   useEffect(() => {
     if (built) return;
     // Pressed before its turn, it lets only the tab bar's answer go first.
-    const isWanted = navigation.isFocused();
+    const isWanted = current === place;
     const waiting = setInterval(
       () => {
         if (isWanted) setBuilt(true);
         else if (navigation.getParent()?.isFocused()) startTransition(() => setBuilt(true));
       },
-      isWanted ? 0 : turn * BETWEEN_TABS_MS,
+      isWanted ? 0 : Math.max(place, 1) * BETWEEN_TABS_MS,
     );
     return () => clearInterval(waiting);
-  }, [built, current, navigation, turn]);
+  }, [built, current, navigation, place]);
 
   return built ? children : null;
 }
