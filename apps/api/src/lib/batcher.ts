@@ -5,6 +5,8 @@ interface Limits {
   maxSize: number;
   /** Batches in flight at once. */
   concurrency?: number;
+  /** A batch runs beside another only once this many wait, since each has a cost of its own. */
+  worthAnother?: number;
   /** Past this many waiting, callers are refused at once. */
   maxWaiting?: number;
 }
@@ -21,7 +23,7 @@ interface Waiter<In, Out> {
  * another: `run` must be safe to repeat, and answer in the order it was asked.
  */
 export function batcher<In, Out>(
-  { maxSize, concurrency = 1, maxWaiting = 2000 }: Limits,
+  { maxSize, concurrency = 1, worthAnother = 1, maxWaiting = 2000 }: Limits,
   run: (items: In[]) => Promise<Out[]>,
 ): (item: In) => Promise<Out> {
   const waiting: Waiter<In, Out>[] = [];
@@ -43,8 +45,10 @@ export function batcher<In, Out>(
     }
   }
 
+  const enoughWait = (running: number) => waiting.length >= (running === 0 ? 1 : worthAnother);
+
   async function work() {
-    while (waiting.length > 0) await settle(waiting.splice(0, maxSize));
+    while (enoughWait(workers - 1)) await settle(waiting.splice(0, maxSize));
     workers -= 1;
   }
 
@@ -52,7 +56,7 @@ export function batcher<In, Out>(
     new Promise((resolve, reject) => {
       if (waiting.length >= maxWaiting) throw new RefusalError(BUSY);
       waiting.push({ item, resolve, reject });
-      if (workers < concurrency) {
+      if (workers < concurrency && enoughWait(workers)) {
         workers += 1;
         setImmediate(work);
       }
