@@ -15,7 +15,10 @@ export abstract class Db extends Kysely<Tables> {
     super({ dialect: new PostgresDialect({ pool }), plugins });
   }
 
-  /** A transaction's reads that are asked for together run in that order, in one round trip. */
+  /**
+   * A transaction's reads that are asked for together run in that order, in one round trip. They
+   * overtake an `execute` that has not been awaited, so a lock that they rely on must be a read too.
+   */
   abstract read<Row>(statement: Statement<Row>): Promise<Row[]>;
 
   /** Runs the statements in order, and keeps all or none. */

@@ -30,6 +30,7 @@ class RoundTrip implements pg.Submittable {
   private readonly statements: Prepared[] = [];
   private readonly answers: Row[][] = [];
   private rows: Row[] = [];
+  private unreadable: unknown;
 
   constructor(
     private readonly client: pg.ClientBase,
@@ -79,10 +80,15 @@ class RoundTrip implements pg.Submittable {
 
   handleDataRow({ fields }: { fields: (string | null)[] }) {
     const row: Row = {};
-    this.current.columns.forEach(({ name, parse }, index) => {
-      const text = fields[index];
-      row[name] = typeof text === 'string' ? parse(text) : null;
-    });
+    try {
+      this.current.columns.forEach(({ name, parse }, index) => {
+        const text = fields[index];
+        row[name] = typeof text === 'string' ? parse(text) : null;
+      });
+    } catch (error) {
+      // Thrown from here, it would end the process.
+      this.unreadable ??= error;
+    }
     this.rows.push(row);
   }
 
@@ -92,7 +98,8 @@ class RoundTrip implements pg.Submittable {
   }
 
   handleReadyForQuery() {
-    this.resolve(this.answers);
+    if (this.unreadable) this.reject(this.unreadable);
+    else this.resolve(this.answers);
   }
 
   handleError(error: unknown) {

@@ -9,6 +9,11 @@ interface Trip {
   answers: Promise<unknown[][]>;
 }
 
+/** Its commit would end the transaction around it. */
+function refuseKyselyTransaction(): never {
+  throw new Error('Nest work in a transaction with `atomically`');
+}
+
 /** A transaction on one connection. Statements that are asked for together travel together. */
 export class Transaction extends Db {
   /** Each trip follows the last, and fails as it did, so nothing runs after a failure. */
@@ -18,7 +23,8 @@ export class Transaction extends Db {
 
   private constructor(private readonly client: pg.PoolClient) {
     const forKysely = {
-      query: (text: string, values: unknown[]) => this.inTurn(() => client.query(text, values)),
+      query: (text: string, values: unknown[]) =>
+        this.ifOpen().inTurn(() => client.query(text, values)),
       release: () => undefined,
     } as unknown as PostgresPoolClient;
     super({ connect: async () => forKysely, end: async () => undefined });
@@ -31,12 +37,13 @@ export class Transaction extends Db {
     try {
       // Not awaited, so that it travels with the first reads. If it fails, so does all that follows.
       tx.send([{ text: `begin ${mode}` }]).catch(() => undefined);
-      return await tx.perform(work, 'commit');
+      const { result, last } = await tx.perform(work).finally(() => (tx.ended = true));
+      await tx.send([...last, { text: 'commit' }]);
+      return result;
     } catch (error) {
       await tx.undo('rollback').catch(() => (broken = true));
       throw error;
     } finally {
-      tx.ended = true;
       client.release(broken);
     }
   }
@@ -45,30 +52,40 @@ export class Transaction extends Db {
     return true;
   }
 
+  override transaction = refuseKyselyTransaction;
+  override startTransaction = refuseKyselyTransaction;
+
   async read<Row>(statement: Statement<Row>) {
-    return (await this.send([queryOf(statement)])) as Row[];
+    return (await this.ifOpen().send([queryOf(statement)])) as Row[];
   }
 
   async write(statements: readonly Statement[]) {
-    if (statements.length > 0) await this.send(statements.map(queryOf));
+    if (statements.length > 0) await this.ifOpen().send(statements.map(queryOf));
   }
 
   async atomically<T>(work: Work<T>) {
     // Awaited, so that the savepoint is known to exist before anything rolls back to it.
-    await this.send([{ text: 'savepoint nested' }]);
+    await this.ifOpen().send([{ text: 'savepoint nested' }]);
     try {
-      return await this.perform(work, 'release savepoint nested');
+      const { result, last } = await this.perform(work);
+      await this.ifOpen().send([...last, { text: 'release savepoint nested' }]);
+      return result;
     } catch (error) {
-      await this.undo('rollback to savepoint nested', 'release savepoint nested');
+      await this.ifOpen().undo('rollback to savepoint nested', 'release savepoint nested');
       throw error;
     }
   }
 
-  private async perform<T>(work: Work<T>, ending: string) {
+  /** Once its work is over, a statement would follow the commit or rollback, and stand by itself. */
+  private ifOpen() {
+    if (this.ended) throw new Error('The transaction has ended');
+    return this;
+  }
+
+  private async perform<T>(work: Work<T>) {
     const last: Statement[] = [];
     const result = await work(this, statements => last.push(...statements));
-    await this.send([...last.map(queryOf), { text: ending }]);
-    return result;
+    return { result, last: last.map(queryOf) };
   }
 
   private undo(...commands: string[]) {
@@ -95,11 +112,7 @@ export class Transaction extends Db {
 
   private inTurn<T>(trip: () => Promise<T>) {
     this.boarding = undefined;
-    const done = this.lastTrip.then(() => {
-      // By now the connection may be in someone else's transaction.
-      if (this.ended) throw new Error('The transaction has ended');
-      return trip();
-    });
+    const done = this.lastTrip.then(trip);
     this.lastTrip = done;
     return done;
   }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 import { batcher } from './batcher';
 
@@ -9,6 +10,23 @@ it('runs together what arrives together, within its size', async () => {
   });
   expect(await Promise.all([1, 2, 3].map(double))).toEqual([2, 4, 6]);
   expect(batches).toEqual([[1, 2], [3]]);
+});
+
+it('runs a batch beside another only when enough wait, and strands none', async () => {
+  const [batches, finish] = [[], []];
+  const limits = { maxSize: 10, concurrency: 2, worthAnother: 2 };
+  const echo = batcher(limits, (items: number[]) => {
+    batches.push(items);
+    return new Promise(resolve => finish.push(() => resolve(items)));
+  });
+  const answers = [];
+  for (const item of [1, 2, 3, 4]) {
+    answers.push(echo(item));
+    await setImmediate();
+  }
+  expect(batches).toEqual([[1], [2, 3]]);
+  while (finish.length > 0) await setImmediate(finish.shift()());
+  expect(await Promise.all(answers)).toEqual([1, 2, 3, 4]);
 });
 
 it('lets one bad item fail alone', async () => {

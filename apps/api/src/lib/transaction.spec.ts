@@ -1,7 +1,9 @@
+import { columns } from '@florin/database';
 import { sql } from 'kysely';
 import { err } from 'neverthrow';
 import { beforeEach, expect, it } from 'vitest';
 import { useTestApi } from '#testing/test-api';
+import { newId } from './ids';
 import { inTransaction } from './transaction';
 
 const api = useTestApi();
@@ -67,6 +69,44 @@ it('refuses to be used once it has ended', async () => {
   await expect(tx.write([add(1)])).rejects.toThrow('has ended');
   await expect(add(1).execute(tx)).rejects.toThrow('has ended');
   expect(await stored()).toEqual([]);
+});
+
+it('keeps nothing from work that runs on after its sibling has failed', async () => {
+  let straggler;
+  const attempt = inTransaction(db(), tx => {
+    straggler = (async () => {
+      for (const n of [1, 2, 3]) await tx.write([add(n)]);
+    })();
+    return Promise.all([
+      straggler,
+      tx.read(sql`select 1`).then(() => Promise.reject(new Error('No'))),
+    ]);
+  });
+  await expect(attempt).rejects.toThrow('No');
+  await expect(straggler).rejects.toThrow('has ended');
+  expect(await stored()).toEqual([]);
+});
+
+it('refuses a Kysely transaction inside it, whose commit would end it', async () => {
+  await expect(inTransaction(db(), async tx => tx.transaction())).rejects.toThrow('atomically');
+});
+
+it('fails only the read whose value cannot be parsed', async () => {
+  await expect(db().read(sql`select 0.5 as amount`)).rejects.toThrow('BigInt');
+  expect(await db().read(sql`select 5::numeric as whole_amount`)).toEqual([{ wholeAmount: 5n }]);
+});
+
+it('carries any text, amount or gap in a list unchanged', async () => {
+  const rows = [
+    { id: newId(), note: 'Żółć 😀 "a", \\ {b} NULL', amount: -(10n ** 37n) },
+    { id: null, note: '', amount: 0n },
+    { id: newId(), note: null, amount: null },
+  ];
+  const listed = columns({ id: 'uuid', note: 'text', amount: 'numeric' });
+  expect(await db().read(sql`select ${listed(rows)}`)).toEqual(rows);
+  expect(await db().read(sql`select ${listed([])}`)).toEqual([]);
+  for (const id of ['nonsense', newId().slice(2), `${newId()}00`])
+    await expect(db().read(sql`select ${listed([{ id }, rows[0]])}`)).rejects.toThrow();
 });
 
 it('stops scanning a table that was empty when its statement was planned', async () => {

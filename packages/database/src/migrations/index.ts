@@ -8,7 +8,7 @@ import cards from './0007-cards';
 import lending from './0008-lending';
 import receipts from './0009-receipts';
 import review from './0010-review';
-import bankSafeguards from './0013-bank-safeguards';
+import bankSafeguards from './0011-bank-safeguards';
 
 /** In order. A released migration is never edited: a change is a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -22,5 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0008-lending': lending,
   '0009-receipts': receipts,
   '0010-review': review,
-  '0013-bank-safeguards': bankSafeguards,
+  '0011-bank-safeguards': bankSafeguards,
 };
