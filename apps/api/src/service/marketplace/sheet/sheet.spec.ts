@@ -4,6 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import { expect, it } from 'vitest';
 import { succeed } from '#testing/client';
 import { useTestMarket } from '#testing/test-market';
+import { readSheet } from './sheet';
 
 const market = useTestMarket();
 const exported = () => succeed(market.reviewer.get('/admin/market-offers/export'));
@@ -168,4 +169,11 @@ it('keeps every offer of a sheet that takes several reads to load', async () => 
   const sheet = ['code,partner,title,category', ...rows].join('\n');
   expect(await succeed(send(sheet))).toMatchObject({ saved: true, created: 2100 });
   expect(await preview(await exported())).toMatchObject({ problems: [], unchanged: 2140 });
+});
+
+it('numbers rows as the spreadsheet does, below a title that it padded with commas', async () => {
+  const sheet = await readSheet(
+    Buffer.from('My offers,,\r\n,,\r\n\r\ncode,title,partner\r\nA,a,p\r\n\r\nB,b,p'),
+  );
+  expect(sheet.value.rows.map(({ row }) => row)).toEqual([5, 7]);
 });

@@ -116,13 +116,11 @@ export async function readSheet(bytes: Buffer): Promise<Outcome<Sheet>> {
 async function readRows(bytes: Buffer, header: Header): Promise<Outcome<SheetRow[]>> {
   const rows: SheetRow[] = [];
   const cellsOf = cellsUnder(header);
-  // The parser makes an Error for each row that is wider than the first, so titles are skipped.
-  const options = { delimiter: header.delimiter, from_line: header.info.lines + 1 };
   try {
-    for await (const { record, info } of recordsOf(bytes, options)) {
-      const row = header.info.records + rowOf(info);
+    for await (const { record, info } of recordsOf(bytes, { delimiter: header.delimiter })) {
+      const row = rowOf(info);
       const cells = cellsOf(record);
-      if (holdsOffer(cells)) {
+      if (row > rowOf(header.info) && holdsOffer(cells)) {
         rows.push({ row, cells, stray: record.slice(header.names.length).find(filled) });
       }
       if (rows.length > MAX_SHEET_ROWS || info.records > MAX_ROWS_WITH_EMPTY) {
