@@ -4,9 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { Api } from './api';
 import type { Phone } from './phone';
 
-export const ANY_PHOTO = fileURLToPath(
-  new URL('../../apps/mobile/assets/icon.png', import.meta.url),
-);
+const ANY_PHOTO = fileURLToPath(new URL('../../apps/mobile/assets/icon.png', import.meta.url));
 
 export function newcomer() {
   const handle = `new_${randomUUID().slice(0, 8)}`;

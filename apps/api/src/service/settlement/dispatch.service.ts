@@ -52,10 +52,12 @@ const commitBatch = (context: Context, rail?: BankRail) =>
   });
 
 /** One draft is chosen for good before any is released, so the bank gets a batch exactly once. */
-async function submitBatch({ db, clock }: Context, rail: BankRail) {
+async function submitBatch({ db, clock, log }: Context, rail: BankRail) {
   const now = clock.now();
   const batch = await leaseBatch(db, now, after(now, RETRY_AFTER_MS));
   if (!batch) return false;
+  if (batch.draft)
+    log.warn({ messageId: toRailId(batch.id) }, 'Resuming a hand-over. Check that the bank has it');
   await rail.release(toRailId(batch.id), batch.draft ?? (await stageBatch(db, rail, batch)));
   await inTransaction(db, tx =>
     markSubmitted(tx, batch.id, rail.enquire ? now : null, OVERDUE_AFTER_MS),
