@@ -82,7 +82,7 @@ interface Call {
  * then tell what was done.
  */
 const queues = perContext(context => ({
-  ifFree: batcher({ maxSize: 48, concurrency: 3, worthAnother: 32 }, (calls: Call[]) =>
+  ifFree: batcher({ maxSize: 64, concurrency: 3, worthAnother: 40 }, (calls: Call[]) =>
     sendAll(context, calls, lockFreeUsers),
   ),
   inTurn: batcher({ maxSize: 250 }, (calls: Call[]) => sendAll(context, calls, waitForTurns)),
