@@ -34,7 +34,9 @@ const useUp = (ada: Customer, count = 60) =>
 
 it('past the limit, answers alike for payees that exist and that do not', async () => {
   const [{ ada, codesFor }, bob] = [await prober(), await api.customer()];
-  const { sortCode, accountNumber } = await succeed(bob.post('/bank-accounts', { currency: 'GBP' }));
+  const { sortCode, accountNumber } = await succeed(
+    bob.post('/bank-accounts', { currency: 'GBP' }),
+  );
   await useUp(ada);
 
   const [handle, account] = [{ handle: bob.handle }, { sortCode, accountNumber, name: 'Jo' }];

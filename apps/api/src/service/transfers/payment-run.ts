@@ -27,7 +27,8 @@ export class PaymentRun {
   ) {}
 
   /** The senders must already be locked. */
-  static async open(context: Context, tx: Db, plans: readonly Plan[]) {
+  static async open(context: Context, tx: Db, planned: readonly Outcome<Plan>[]) {
+    const plans = planned.flatMap(plan => (plan.isOk() ? [plan.value] : []));
     const senderIds = plans.map(plan => plan.order.sender.id);
     const accounts = plans.flatMap(({ order, terms }) => accountsOf(order.sender.id, terms));
     const [totals, books] = await Promise.all([

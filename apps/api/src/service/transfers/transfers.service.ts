@@ -56,11 +56,7 @@ export async function send(
 /** Makes payments in turn inside the caller's transaction, which has locked their senders. */
 export async function sendWithin(context: Context, tx: Db, orders: readonly Order[]) {
   const plans = await planOrders(context, tx, orders);
-  const run = await PaymentRun.open(
-    context,
-    tx,
-    plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])),
-  );
+  const run = await PaymentRun.open(context, tx, plans);
   const outcomes = plans.map(planned => planned.andThen(plan => run.pay(plan)));
   await tx.write(run.writes());
   return outcomes;
@@ -103,11 +99,7 @@ function sendAll(context: Context, calls: Call[], takeTurns: typeof lockFreeUser
       Keys.ofLockedUsers(tx, operations),
       planOrders(context, tx, orders),
     ]);
-    const run = await PaymentRun.open(
-      context,
-      tx,
-      plans.flatMap(plan => (plan.isOk() ? [plan.value] : [])),
-    );
+    const run = await PaymentRun.open(context, tx, plans);
     const outcomes = operations.map((operation, index) =>
       busy.has(operation.userId)
         ? undefined
