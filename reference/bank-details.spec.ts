@@ -2,7 +2,7 @@ import {
   formatIban,
   parseModulusTables,
   passesModulus,
-  railFor,
+  selectDefaultRail,
   readRecipient,
 } from '@florin/banking';
 import { expect, it } from 'vitest';
@@ -12,7 +12,7 @@ it.each(referenceRows('iban-examples.csv'))('reads the IBAN of $name', ({ iban, 
   for (const text of [iban, `IBAN: ${formatIban(iban).toLowerCase()}, thanks.`]) {
     expect(readRecipient(text)._unsafeUnwrap().to).toEqual({ iban });
   }
-  expect(railFor({ iban }, 'EUR')).toBe(sepa === 'yes' ? 'sepa' : 'international');
+  expect(selectDefaultRail({ iban }, 'EUR')).toBe(sepa === 'yes' ? 'sepa' : 'international');
   const mistyped = `${iban.slice(0, 3)}${(Number(iban[3]) + 1) % 10}${iban.slice(4)}`;
   expect(readRecipient(mistyped).isErr()).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { DAY, advanceToNoon, takeLoan } from '../apps/api/src/testing/lending';
-import { useTestApi } from '../apps/api/src/testing/test-api';
+import { DAY, advanceToNoon, takeLoan } from '../apps/api/test/testing/lending';
+import { useTestApi } from '../apps/api/test/testing/test-api';
 import { referenceRows } from './reference-file';
 
 const api = useTestApi();

@@ -5,7 +5,7 @@ import {
   repayLoan,
   repayMortgage,
   roundRate,
-  savingsAccount,
+  createSavingsCalculator,
   solveAprc,
   totalsAgree,
 } from '@florin/offers';
@@ -78,7 +78,7 @@ describe('published figures', () => {
 
   it.each(ofKind('regularSaver'))('$id', ({ input, published }) => {
     const deposit = pence(input.monthlyDeposit);
-    const run = savingsAccount({
+    const run = createSavingsCalculator({
       aer: Number(input.grossPct),
       paymentsPerYear: 1,
       maxMonthlyDeposit: deposit,

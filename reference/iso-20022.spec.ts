@@ -1,7 +1,7 @@
 import { validateXML } from 'xmllint-wasm';
 import { expect, it } from 'vitest';
 import { writePain001 } from '../apps/api/src/partners/bank-rail/pain-001';
-import { OPERATOR_IBAN, camt053 } from '../apps/api/src/testing/camt-053';
+import { OPERATOR_IBAN, camt053 } from '../apps/api/test/testing/camt-053';
 import { referenceRows, referenceText } from './reference-file';
 
 const faultsIn = async (xml: string, schema: string) =>
@@ -9,7 +9,12 @@ const faultsIn = async (xml: string, schema: string) =>
 
 it('writes payment files that the schema accepts, on every rail and to every country', async () => {
   const name = 'Żółć Тест <b>& 西'.repeat(8);
-  const payment = { payerName: name, amount: 1250n, reference: '<&amp;> "rent"' };
+  const payment = {
+    payerName: name,
+    payerAddress: { text: `1 ${name}, ${name}`, country: 'GB' },
+    amount: 1250n,
+    reference: '<&amp;> "rent"',
+  };
   const payments = [
     {
       rail: 'faster_payments',
@@ -22,21 +27,33 @@ it('writes payment files that the schema accepts, on every rail and to every cou
       payee: { iban: OPERATOR_IBAN, name },
       reference: '',
     },
+    ...[
+      { currency: 'USD', bank: { routingNumber: '322070381' } },
+      { currency: 'AUD', bank: { bsb: '062000' } },
+      { currency: 'SGD', bank: { bic: 'DBSSSGSG' } },
+    ].map(({ currency, bank }) => ({
+      rail: 'international',
+      currency,
+      payee: { ...bank, accountNumber: '012345678', name, town: '西'.repeat(35) },
+    })),
     ...referenceRows('iban-examples.csv').map(({ iban, sepa }) => ({
       ...(sepa === 'yes'
         ? { rail: 'sepa', currency: 'EUR' }
         : { rail: 'international', currency: 'USD' }),
       payee: { iban, name },
     })),
-  ].map((own, index) => ({ ...payment, ...own, endToEndId: String(index).padStart(32, '0') }));
-  const ibans = { GBP: OPERATOR_IBAN, EUR: OPERATOR_IBAN, USD: OPERATOR_IBAN };
+  ].map((own, index) => ({ ...payment, ...own, endToEndId: String(index).padStart(31, '0') }));
+  const ibans = Object.fromEntries(payments.map(({ currency }) => [currency, OPERATOR_IBAN]));
 
   const xml = writePain001(
     { id: 'f'.repeat(32), createdAt: new Date(), payments: payments as any },
-    { name, bic: 'NWBKGB2L', ibans },
+    { name, address: { town: 'London', country: 'GB', street: name }, bic: 'NWBKGB2L', ibans },
   );
 
   expect(await faultsIn(xml, 'pain.001.001.09')).toEqual([]);
+  const sepa = xml.split('<PmtInf>').find(instruction => instruction.includes('<Cd>SEPA<'))!;
+  expect(sepa).not.toContain('GBDSC');
+  expect(Math.max(...[...sepa.matchAll(/<Nm>(.*)</g)].map(([, text]) => text!.length))).toBe(70);
   expect(xml).toContain('<Ustrd>&lt;&amp;amp;&gt; "rent"</Ustrd>');
 });
 

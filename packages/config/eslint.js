@@ -3,12 +3,14 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importDirection } from './import-direction.js';
+import { noDroppedResult } from './no-dropped-result.js';
 
 export default typescript.config(
   {
     ignores: [
       '**/dist/',
       '**/dist-native/',
+      '**/.prepared-*/',
       '**/.expo/',
       '**/.florin/',
       '**/.turbo/',
@@ -28,11 +30,30 @@ export default typescript.config(
     },
   },
   {
-    files: ['**/*.spec.*', '**/testing/**', 'e2e/**'],
+    files: ['**/*.spec.*', '**/testing/**', 'apps/api/test/**', 'e2e/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    // Tests need no types, so these rules hold for the source alone.
+    name: 'florin/types',
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', 'bench/src/**/*.ts'],
+    ignores: ['**/*.spec.*', '**/testing/**', '**/*.d.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { florin: { rules: { 'no-dropped-result': noDroppedResult } } },
+    rules: {
+      'florin/no-dropped-result': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/no-unnecessary-type-assertion': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
     },
   },
   { files: ['apps/mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

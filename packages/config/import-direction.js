@@ -1,12 +1,13 @@
 /** The API's domains. Each may import only those in earlier rows. */
 const DOMAIN_ROWS = [
-  ['notifications', 'prices', 'sanctions', 'throttle'],
-  ['ledger'],
-  ['wallets'],
+  ['notifications', 'conversations', 'prices', 'restrictions', 'sanctions', 'throttle'],
+  ['ledger', 'catalogue'],
+  ['wallets', 'holdings'],
   ['auth'],
   ['kyc', 'token'],
   ['quotes', 'bank-accounts', 'marketplace', 'deposit-addresses'],
   ['transfers', 'exchange'],
+  ['requests'],
   [
     'payees',
     'settlement',
@@ -15,9 +16,13 @@ const DOMAIN_ROWS = [
     'cards',
     'card-purchases',
     'lending',
+    'support',
   ],
-  ['activity', 'review', 'statements', 'audit'],
-  ['receipts', 'sandbox'],
+  ['reconciliation'],
+  ['corrections'],
+  ['activity', 'review', 'statements', 'audit', 'health'],
+  ['blocks'],
+  ['customers', 'receipts', 'sandbox', 'account'],
 ];
 
 const forbid = (files, targets) => ({
@@ -52,9 +57,31 @@ const domainRules = DOMAIN_ROWS.flatMap((row, index) =>
     return forbid(api(`service/${domain}`), [
       API_ENTRIES,
       CLIMBING,
+      // A domain's tables are its own. Its other files reach them by a relative path.
+      `^#service/(?!${domain}/).*\\.repository$`,
+      ...(domain === 'sandbox' ? [] : ['^#partners/.*sandbox']),
       `^#service/(${later.join('|')})/`,
     ]);
   }),
+);
+
+/** The app's folders. Each may import only those in earlier rows, and its own row. */
+const APP_ROWS = [
+  ['platform', 'theme', 'locales'],
+  ['state'],
+  ['api'],
+  ['navigation'],
+  ['hooks'],
+  ['components'],
+  ['screens'],
+];
+
+const appRules = APP_ROWS.slice(0, -1).map((row, index) =>
+  forbid(app(...row), [
+    `^@/(${APP_ROWS.slice(index + 1)
+      .flat()
+      .join('|')})/`,
+  ]),
 );
 
 export const importDirection = [
@@ -62,6 +89,5 @@ export const importDirection = [
   forbid([...api('routes'), ...api('jobs')], ['\\.repository$', '^#(commands|testing)/']),
   forbid([...api('lib'), ...api('partners')], [API_ENTRIES, '^#service/']),
   ...domainRules,
-  forbid(app('components', 'hooks'), ['^@/screens/']),
-  forbid(app('api', 'state', 'platform', 'theme'), ['^@/(screens|components|hooks|navigation)/']),
+  ...appRules,
 ];

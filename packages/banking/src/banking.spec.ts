@@ -4,8 +4,8 @@ import {
   normaliseRecipient,
   parseModulusTables,
   passesModulus,
-  railFor,
-  ukAccountOf,
+  selectDefaultRail,
+  extractUkAccount,
 } from './index';
 
 const german = { iban: 'DE89370400440532013000' };
@@ -48,11 +48,13 @@ describe('rails', () => {
     [german, 'EUR', 'sepa'],
     [german, 'GBP', 'international'],
     [{ iban: 'TR330006100519786457841326' }, 'EUR', 'international'],
-  ])('sends to %j in %s by %s', (to, currency, rail) => expect(railFor(to, currency)).toBe(rail));
+  ])('sends to %j in %s by %s', (to, currency, rail) =>
+    expect(selectDefaultRail(to, currency)).toBe(rail),
+  );
 
   it('finds the UK account inside a GB IBAN only', () => {
-    expect(ukAccountOf(british)).toEqual({ sortCode: '601613', accountNumber: '31926819' });
-    expect(ukAccountOf(german)).toBeUndefined();
+    expect(extractUkAccount(british)).toEqual({ sortCode: '601613', accountNumber: '31926819' });
+    expect(extractUkAccount(german)).toBeUndefined();
   });
 
   it('keeps a reference that fits, and straightens what a phone curled', () => {

@@ -3,14 +3,23 @@ export {
   formatSortCode,
   makeIban,
   normaliseBankDetails,
-  ukAccountOf,
+  extractUkAccount,
+  getAccountCountry,
+  isAbroad,
+  toAccountKey,
 } from './bank-details';
 export type { BankDetails, UkAccount } from './bank-details';
+export { findForeignBank, formatBsb } from './foreign-account';
 export { passesModulus } from './modulus';
 export { parseModulusTables } from './modulus-tables';
 export type { ModulusTables } from './modulus-tables';
-export { paymentLink } from './payment-link';
-export { RAIL_LIMITS, checkReference, railFor } from './rails';
+export { buildPaymentLink } from './payment-link';
+export { RAIL_LIMITS, checkReference, selectDefaultRail } from './rails';
 export { readRecipient } from './read-recipient';
-export { describeRecipient, normaliseRecipient } from './recipient';
+export {
+  describeRecipient,
+  normalisePayeeField,
+  normaliseHandle,
+  normaliseRecipient,
+} from './recipient';
 export type { Recipient } from './recipient';

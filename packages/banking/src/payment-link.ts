@@ -5,13 +5,13 @@ import { normaliseHandle } from './recipient';
 import { problem, type Checked } from './text';
 
 /** What the payee asks for, beyond where to pay. `amount` is a plain decimal. */
-export interface PaymentWish {
+export interface PaymentPrefill {
   amount?: string;
   currency?: Asset;
   reference?: string;
 }
 
-const LINK_QUERY = /(?:florin:\/{2,3}|\/app\/)pay\/?\?([^\s#]*)/gi;
+const LINK_QUERY = /(?:(?:florin:\/{2,3}|\/app\/)pay|\/pay\/FL\w{8})\/?\?([^\s#]*)/gi;
 const BROKEN = 'That payment link is damaged. Ask for it again.';
 
 /** Escapes punctuation too, so that none at the end of a link is mistaken for the sentence's. */
@@ -29,33 +29,38 @@ const decodeQuery = Result.fromThrowable(
   () => ({ message: BROKEN }),
 );
 
-export function paymentLink(
+/** With the payee's personal reference, the link opens a public page and not the app. */
+export function buildPaymentLink(
   baseUrl: string,
-  { handle, amount, currency, reference }: PaymentWish & { handle: string },
+  { handle, amount, currency, reference }: PaymentPrefill & { handle: string },
+  personalReference?: string,
 ): string {
   const query = Object.entries({ to: handle, amount, currency, reference })
     .flatMap(([name, value]) => (value ? [`${name}=${encode(value)}`] : []))
     .join('&');
-  return `${baseUrl.replace(/\/$/, '')}/app/pay?${query}`;
+  const path = personalReference ? `/pay/${personalReference}` : '/app/pay';
+  return `${baseUrl.replace(/\/$/, '')}${path}?${query}`;
 }
 
 export const findLinkQueries = (text: string) =>
   [...text.matchAll(LINK_QUERY)].map(([, query = '']) => query);
 
-export const readLinkQuery = (query: string): Checked<PaymentWish & { to: { handle: string } }> =>
+export const readLinkQuery = (
+  query: string,
+): Checked<PaymentPrefill & { to: { handle: string } }> =>
   decodeQuery(query).andThen(fields =>
     Result.combine([
       normaliseHandle(fields.get('to') ?? '').mapErr(() => ({ message: BROKEN })),
       readLinkAmount(fields.get('amount'), fields.get('currency')?.toUpperCase()),
       checkReference('florin', fields.get('reference') ?? ''),
-    ]).map(([handle, wish, reference]) => ({
+    ]).map(([handle, prefill, reference]) => ({
       to: { handle },
-      ...wish,
+      ...prefill,
       ...(reference && { reference }),
     })),
   );
 
-function readLinkAmount(amount?: string, currency?: string): Checked<PaymentWish> {
+function readLinkAmount(amount?: string, currency?: string): Checked<PaymentPrefill> {
   if (!currency) return amount ? problem('That link has an amount but no currency.') : ok({});
   if (!isAsset(currency)) return problem('That link asks for a currency that Florin lacks.');
   if (!amount) return ok({ currency });

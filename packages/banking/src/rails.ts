@@ -1,6 +1,6 @@
 import { isSEPACountry } from 'ibantools';
 import { ok } from 'neverthrow';
-import { ukAccountOf, type BankDetails } from './bank-details';
+import { isAbroad, type BankFields } from './bank-details';
 import { hasUnprintable, oneLine, problem, withoutInvisibles, type Checked } from './text';
 
 type Rail = 'florin' | 'faster_payments' | 'sepa' | 'international';
@@ -26,10 +26,14 @@ const PUNCTUATION = {
   international: SWIFT_PUNCTUATION,
 };
 
-export function railFor(to: { handle: string } | BankDetails, currencyReceived: string): Rail {
-  if ('handle' in to) return 'florin';
-  if (!('iban' in to) || (currencyReceived === 'GBP' && ukAccountOf(to))) return 'faster_payments';
-  return currencyReceived === 'EUR' && isSEPACountry(to.iban.slice(0, 2))
+export function selectDefaultRail(
+  to: BankFields & { handle?: string },
+  currencyReceived: string,
+): Rail {
+  if (to.handle !== undefined) return 'florin';
+  // Faster Payments carries only pounds. Euros returned to a GB IBAN go by SEPA.
+  if (!isAbroad(to) && (currencyReceived === 'GBP' || !to.iban)) return 'faster_payments';
+  return currencyReceived === 'EUR' && to.iban && isSEPACountry(to.iban.slice(0, 2))
     ? 'sepa'
     : 'international';
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { describeRecipient, makeIban, paymentLink, readRecipient } from './index';
+import { describeRecipient, makeIban, buildPaymentLink, readRecipient } from './index';
 
 const iban = 'DE89370400440532013000';
 const account = { sortCode: '089999', accountNumber: '66374958' };
@@ -77,6 +77,8 @@ describe('reading a recipient', () => {
     ['florin://pay?to=sam&amount=1.234&currency=GBP', /damaged/],
     ['florin://pay?to=sam&amount=5', /no currency/],
     ['1'.repeat(4001), /too long/],
+    ['£1 '.repeat(301), /too many numbers/],
+    ['GB11 '.repeat(301), /too many numbers/],
   ])('refuses case %#, naming the cause', (text, cause) => expect(refusal(text)).toMatch(cause));
 
   it.each([
@@ -98,9 +100,9 @@ describe('reading a recipient', () => {
   it('reads back every link that it makes, inside a sentence too', () =>
     fc.assert(
       fc.property(fc.stringMatching(/^[!-~Żт€]{1,40}$/u), reference => {
-        const wish = { amount: '12.50', currency: 'EUR', reference } as const;
-        const link = paymentLink('https://pay.example/', { handle: 'sam', ...wish });
-        expect(read(`Pay me (${link}).`)).toEqual({ to: { handle: 'sam' }, ...wish });
+        const prefill = { amount: '12.50', currency: 'EUR', reference } as const;
+        const link = buildPaymentLink('https://pay.example/', { handle: 'sam', ...prefill });
+        expect(read(`Pay me (${link}).`)).toEqual({ to: { handle: 'sam' }, ...prefill });
       }),
       seeded,
     ));

@@ -1,20 +1,25 @@
 import { toLatinDigits } from '@florin/money';
 import { err, type Result } from 'neverthrow';
 
-/** A value, or a sentence fit to show that says what to correct. */
+/** A valid value, or a message for the user that says what to correct. */
 export type Checked<T> = Result<T, { message: string }>;
 
 export const problem = (message: string) => err({ message });
 
 export const withoutInvisibles = (text: string) => text.replace(/[\p{Cf}\uFE00-\uFE0F]/gu, '');
 
-/** One kind of digit, dash, space and line break, whatever keyboard or document it came from. */
+/**
+ * Normalises digits, dashes, spaces and line breaks, which vary between keyboards and documents.
+ */
 export const plainText = (text: string) =>
   toLatinDigits(withoutInvisibles(text))
     .replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize('NFKC'))
     .replace(/[\p{Pd}\u2212]/gu, '-')
     .replace(/\s+/g, gap => (/[\n\r\u2028\u2029]/.test(gap) ? '\n' : ' '))
     .trim();
+
+/** A code or number without the spaces and dashes that group it. */
+export const compact = (text: string) => plainText(text).replace(/[\s-]/g, '');
 
 export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
 

@@ -36,7 +36,7 @@ export const isAsset = (code: string): code is Asset => ASSETS.some(asset => ass
 
 export const isFiat = (code: string): code is FiatAsset => Object.hasOwn(FIAT_SYMBOLS, code);
 
-export const decimalsOf = (asset: Asset) => (isFiat(asset) ? 2 : 8);
+export const getDecimals = (asset: Asset) => (isFiat(asset) ? 2 : 8);
 
 /** Minor units in one whole unit: 100 pence, or 100,000,000 satoshi. */
-export const unitOf = (asset: Asset) => (isFiat(asset) ? 100n : 100_000_000n);
+export const getMinorUnitsPerWhole = (asset: Asset) => (isFiat(asset) ? 100n : 100_000_000n);

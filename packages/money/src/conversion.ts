@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { divide, type Rounding } from './amount';
-import { unitOf, type Asset } from './assets';
+import { getMinorUnitsPerWhole, type Asset } from './assets';
 
 export const PRICE_DECIMALS = 12;
 const RATE_DIGITS = 8;
@@ -21,18 +21,19 @@ function scaledPrice({ gbp }: Priced) {
 /** The worth of an amount in another asset, with a single rounding at the end. */
 export const convert = (amount: bigint, from: Priced, to: Priced, rounding: Rounding) =>
   divide(
-    amount * scaledPrice(from) * unitOf(to.asset),
-    scaledPrice(to) * unitOf(from.asset),
+    amount * scaledPrice(from) * getMinorUnitsPerWhole(to.asset),
+    scaledPrice(to) * getMinorUnitsPerWhole(from.asset),
     rounding,
   );
 
 /** What converting `amount` of `from` delivers. It rounds down, so no round trip gains. */
-export const delivered = (amount: bigint, from: Priced, to: Priced) =>
+export const calculateProceeds = (amount: bigint, from: Priced, to: Priced) =>
   convert(amount, from, to, 'down');
 
 /** What it costs in `from` to deliver `wanted` of `to`. It rounds up. */
-export const costOf = (wanted: bigint, from: Priced, to: Priced) => convert(wanted, to, from, 'up');
+export const calculateCost = (wanted: bigint, from: Priced, to: Priced) =>
+  convert(wanted, to, from, 'up');
 
-/** Units of `to` for one of `from`, to show. Amounts are never worked out from it. */
-export const rateBetween = (from: Priced, to: Priced) =>
+/** The exchange rate, for display only. Amounts are never calculated from it. */
+export const calculateRate = (from: Priced, to: Priced) =>
   new Big(from.gbp).div(to.gbp).prec(RATE_DIGITS).toFixed();

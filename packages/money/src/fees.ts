@@ -1,5 +1,5 @@
 import { divide } from './amount';
-import { unitOf, type Asset } from './assets';
+import { getMinorUnitsPerWhole, type Asset } from './assets';
 
 /** Every fee that Florin charges. The app's fees page is drawn from this same table. */
 export const FEES = {
@@ -11,10 +11,14 @@ export const FEES = {
 
 export type FeeKind = keyof typeof FEES;
 
+/** Converting for a Florin user is an exchange and a free payment. For a bank it costs no more. */
+export const choosePaymentFee = (staysInFlorin: boolean, isConverted: boolean): FeeKind =>
+  staysInFlorin ? (isConverted ? 'exchange' : 'inApp') : 'bank';
+
 const WHOLE = 10_000n;
 
 export const minimumFee = (kind: FeeKind, asset: Asset) =>
-  (FEES[kind].minimumHundredths * unitOf(asset)) / 100n;
+  (FEES[kind].minimumHundredths * getMinorUnitsPerWhole(asset)) / 100n;
 
 /** The fee that goes on top of an amount, rounded half up. */
 export function feeFor(kind: FeeKind, amount: bigint, asset: Asset): bigint {

@@ -1,6 +1,6 @@
 import { abs, toDecimal } from './amount';
 import { FIAT_SYMBOLS, isFiat, type Asset } from './assets';
-import { separatorsOf } from './separators';
+import { getSeparators } from './separators';
 
 export interface FormatOptions {
   locale?: string;
@@ -13,7 +13,7 @@ export interface FormatOptions {
  * it through a double, and keeps two decimals so that a grouping mark never reads as a point.
  */
 export function formatAmount(minor: bigint, asset: Asset, locale = 'en-GB'): string {
-  const { group, decimal } = separatorsOf(locale);
+  const { group, decimal } = getSeparators(locale);
   const [whole = '', fraction = ''] = toDecimal(abs(minor), asset).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group);
   return grouped + decimal + fraction.replace(/0+$/, '').padEnd(2, '0');
@@ -25,7 +25,7 @@ export function formatMoney(minor: bigint, asset: Asset, options: FormatOptions 
   const sign = minor < 0n ? '−' : signed && minor > 0n ? '+' : '';
   const figure = formatAmount(minor, asset, locale);
   if (!isFiat(asset)) return `${sign}${figure}\u00A0${asset}`;
-  return separatorsOf(locale).symbolFirst
+  return getSeparators(locale).symbolFirst
     ? `${sign}${FIAT_SYMBOLS[asset]}${figure}`
     : `${sign}${figure}\u00A0${FIAT_SYMBOLS[asset]}`;
 }

@@ -7,4 +7,5 @@ export * from './fees';
 export * from './format';
 export * from './lending';
 export * from './separators';
+export * from './split';
 export * from './typed-amount';

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import {
   ASSETS,
   POUND,
-  costOf,
-  delivered,
+  calculateCost,
+  calculateProceeds,
   feeFor,
   formatMoney,
   largestAffordable,
@@ -59,8 +59,8 @@ describe('bank fees', () => {
 describe('conversion', () => {
   it('rounds what it delivers down and what it costs up', () => {
     const euro = { asset: 'EUR', gbp: '0.85' };
-    expect(delivered(10000n, POUND, euro)).toBe(11764n);
-    expect(costOf(11765n, POUND, euro)).toBe(10001n);
+    expect(calculateProceeds(10000n, POUND, euro)).toBe(11764n);
+    expect(calculateCost(11765n, POUND, euro)).toBe(10001n);
   });
 
   it('never gains on a round trip', () => {
@@ -70,8 +70,10 @@ describe('conversion', () => {
     });
     fc.assert(
       fc.property(fc.bigInt(1n, 10n ** 18n), priced, priced, (amount, a, b) => {
-        expect(delivered(delivered(amount, a, b), b, a)).toBeLessThanOrEqual(amount);
-        expect(delivered(costOf(amount, a, b), a, b)).toBeGreaterThanOrEqual(amount);
+        expect(calculateProceeds(calculateProceeds(amount, a, b), b, a)).toBeLessThanOrEqual(
+          amount,
+        );
+        expect(calculateProceeds(calculateCost(amount, a, b), a, b)).toBeGreaterThanOrEqual(amount);
       }),
       { seed: 1 },
     );

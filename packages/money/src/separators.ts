@@ -7,7 +7,7 @@ export interface Separators {
 const known = new Map<string, Separators>();
 
 /** How a locale writes money, read off a sample because Hermes on iOS has no `formatToParts`. */
-export function separatorsOf(locale: string): Separators {
+export function getSeparators(locale: string): Separators {
   let separators = known.get(locale);
   if (!separators) {
     const sample = new Intl.NumberFormat(locale, {

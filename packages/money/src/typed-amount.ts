@@ -1,8 +1,8 @@
 import { Result, err, ok } from 'neverthrow';
 import { NOT_A_NUMBER, NOT_POSITIVE, parseAmount, type AmountProblem } from './amount';
-import { FIAT_SYMBOLS, decimalsOf, isAsset, isFiat, type Asset } from './assets';
+import { FIAT_SYMBOLS, getDecimals, isAsset, isFiat, type Asset } from './assets';
 import { toLatinDigits } from './digits';
-import { separatorsOf } from './separators';
+import { getSeparators } from './separators';
 
 const MAX_LENGTH = 100;
 const ARABIC_POINT = '\u066B';
@@ -29,7 +29,7 @@ export function readTypedAmount(
 
   const labels = `${before} ${after}`.split(' ');
   return Result.combine(labels.map(label => checkLabel(label, asset)))
-    .andThen(() => chooseReading(figure, asset, separatorsOf(locale).decimal))
+    .andThen(() => chooseReading(figure, asset, getSeparators(locale).decimal))
     .andThen(decimal => parseAmount(decimal, asset));
 }
 
@@ -52,7 +52,9 @@ function checkLabel(typed: string, asset: Asset): Result<null, AmountProblem> {
   return err({ reason: 'other_currency', message });
 }
 
-/** Only a figure like `1,250` has two readings; the locale, then the asset's scale, settles it. */
+/**
+ * A figure like `1,250` has two readings. The locale decides, or else the asset's decimal places.
+ */
 function chooseReading(
   figure: string,
   asset: Asset,
@@ -60,7 +62,7 @@ function chooseReading(
 ): Result<string, AmountProblem> {
   const asWhole = readWhole(figure);
   const [, whole = '', mark = '', fraction = ''] = /^(.*)(\D)(\d*)$/.exec(figure) ?? [];
-  // The comma of `1.250,` may be a sentence's, which must not turn the point into a grouping mark.
+  // The comma in `1.250,` may be punctuation, so it must not make the point a thousands separator.
   if (!fraction && mark !== localPoint && /[.,]/.test(whole)) return err(NOT_A_NUMBER);
   const beforePoint = whole === '' ? '0' : readWhole(whole);
   const asDecimal =
@@ -73,7 +75,7 @@ function chooseReading(
     return only ? ok(only) : err(NOT_A_NUMBER);
   }
   if (mark === localPoint) return ok(asDecimal);
-  if (fraction.length > decimalsOf(asset)) return ok(asWhole);
+  if (fraction.length > getDecimals(asset)) return ok(asWhole);
   const small = asDecimal.replace(/\.?0*$/, '').replace('.', localPoint);
   const message = `${figure} is ambiguous: it could be ${asWhole} or ${small} ${asset}. Type the one you mean.`;
   return err({ reason: 'ambiguous', message });

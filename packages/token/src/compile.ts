@@ -23,9 +23,8 @@ export async function compileToken(): Promise<Hex> {
     },
   };
   const readImport = (path: string) => ({ contents: readFileSync(resolve(path), 'utf8') });
-  const { errors = [], contracts }: CompilerOutput = JSON.parse(
-    solc.compile(JSON.stringify(input), { import: readImport }),
-  );
+  const output = solc.compile(JSON.stringify(input), { import: readImport }) as string;
+  const { errors = [], contracts } = JSON.parse(output) as CompilerOutput;
   const failure = errors.find(({ severity }) => severity === 'error');
   if (failure || !contracts) throw new Error(failure?.formattedMessage);
   return `0x${contracts[SOURCE].FlorinToken.evm.bytecode.object}`;

@@ -11,7 +11,7 @@ export interface Backing {
   reserve: bigint;
 }
 
-/** The operator's dealings with the FLN contract, through their own node. */
+/** Connects to the operator's own node, to deploy and manage the FLN contract. */
 export async function connectOperator(
   { rpcUrl, privateKey }: { rpcUrl: string; privateKey: Hex },
   onSent: (step: string, hash: Hex) => void,

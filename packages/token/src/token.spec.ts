@@ -1,12 +1,10 @@
 import { createWalletClient, getContract, http, publicActions } from 'viem';
 import { privateKeyToAccount, privateKeyToAddress } from 'viem/accounts';
 import { foundry } from 'viem/chains';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { florinTokenAbi } from './abi';
 import { connectOperator } from './operator';
 import { startLocalChain } from './testing/local-chain';
-
-vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
 
 const FLN = 100_000_000n;
 const pounds = (whole: bigint) => ({ issued: whole * FLN, reserve: whole * 100n });
