@@ -8,7 +8,7 @@ export interface InvestmentTerms {
 }
 
 /** A year's charges on an amount that neither grows nor shrinks: no return is ever projected. */
-export function yearlyInvestmentCost(amount: Pence, terms: InvestmentTerms): Pence {
+export function calculateYearlyInvestmentCost(amount: Pence, terms: InvestmentTerms): Pence {
   const platform = Math.min((amount * terms.platformFee) / 100, terms.platformFeeCap ?? Infinity);
   return roundHalfUp(platform + (amount * terms.fundFee) / 100) + terms.monthlyFee * 12;
 }
@@ -20,5 +20,5 @@ export interface InsuranceTerms {
 
 const THOUSAND_POUNDS = 100_000;
 
-export const monthlyPremiumFor = (cover: Pence, terms: InsuranceTerms): Pence =>
+export const calculateMonthlyPremium = (cover: Pence, terms: InsuranceTerms): Pence =>
   terms.monthlyPremium + roundHalfUp((cover * terms.premiumPerThousand) / THOUSAND_POUNDS);

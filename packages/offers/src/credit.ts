@@ -21,12 +21,13 @@ export interface Repayment {
 }
 
 export interface MortgageTerms {
-  /** Nominal rates in turn. The last runs to the end of the term, whatever its `months`. */
+  /** Nominal rates in order. The last runs to the end of the term, whatever its `months`. */
   rates: readonly { rate: Percent; months: number }[];
   upfrontFee: Pence;
+  cashback?: Pence;
 }
 
-/** What one penny a month for this long is worth today. */
+/** The annuity factor: the present value of one penny a month for this many months. */
 const annuity = (monthlyRate: number, months: number) =>
   monthlyRate === 0 ? months : -Math.expm1(-months * Math.log1p(monthlyRate)) / monthlyRate;
 
@@ -36,14 +37,17 @@ const levelPayment = (balance: number, monthlyRate: number, months: number) =>
 const owedAfter = ({ openingBalance, payment, monthlyRate }: Stage, months: number) =>
   (openingBalance - payment * annuity(monthlyRate, months)) * (1 + monthlyRate) ** months;
 
-/** A loan's APR is an effective rate, so its monthly rate is (1 + APR)^(1/12) − 1. */
+/**
+ * A loan's APR is an effective rate, so its monthly rate is (1 + APR)^(1/12) − 1. With no interest to
+ * absorb the rounding, the last payment is adjusted so that exactly the amount is repaid.
+ */
 export function repayLoan(amount: Pence, apr: Percent, months: number): Repayment {
   const monthlyRate = periodRate(apr, 12);
   const payment = levelPayment(amount, monthlyRate, months);
   return {
     stages: [{ months, payment, rate: apr, monthlyRate, openingBalance: amount }],
     monthlyPayment: payment,
-    total: payment * months,
+    total: apr === 0 ? amount : Math.max(amount, payment * months),
   };
 }
 
@@ -68,7 +72,27 @@ export function repayMortgage(amount: Pence, terms: MortgageTerms, months: numbe
     if (monthsLeft === 0) break;
     openingBalance = owedAfter(stage, stage.months);
   }
-  return { stages, monthlyPayment: stages[0]?.payment ?? 0, total };
+  return {
+    stages,
+    monthlyPayment: stages[0]?.payment ?? 0,
+    total: Math.max(total, amount + terms.upfrontFee),
+  };
+}
+
+/**
+ * The cost of a mortgage's first rate: its interest and the fee, less cashback. Payments alone would
+ * mislead, since different rates leave different balances.
+ */
+export function measureDeal({ stages: [deal, next] }: Repayment, terms: MortgageTerms) {
+  const { months = 0, payment = 0, openingBalance = 0 } = deal ?? {};
+  const balanceLeft = Math.max(0, roundHalfUp(next?.openingBalance ?? 0));
+  const interest = Math.max(0, payment * months - (openingBalance - balanceLeft));
+  return {
+    months,
+    balanceLeft,
+    interest,
+    cost: interest + terms.upfrontFee - (terms.cashback ?? 0),
+  };
 }
 
 /** What is owed at the start and after each payment. The last payment clears the odd pence. */
@@ -85,8 +109,9 @@ const HIGHEST_APR = 10_000;
 const HALVINGS = 50;
 
 /**
- * The regulation's equation: the yearly rate at which the payments, the first a month away, are
- * worth what the borrower received after fees. Their worth only falls with the rate, so bisect.
+ * Solves the FCA's APRC equation: the yearly rate at which the present value of the payments, the
+ * first a month away, equals what the borrower received after fees. Present value falls as the rate
+ * rises, so bisection finds it.
  */
 export function solveAprc(received: Pence, schedule: readonly Payments[]): Percent {
   const worthAt = (apr: Percent) => {
@@ -107,7 +132,7 @@ export function solveAprc(received: Pence, schedule: readonly Payments[]): Perce
 }
 
 /** The APR or APRC as it is quoted, to one decimal. */
-export const aprcOf = (received: Pence, schedule: readonly Payments[]) =>
+export const calculateAprc = (received: Pence, schedule: readonly Payments[]) =>
   roundRate(solveAprc(received, schedule), 1);
 
 export interface LoanExample {
@@ -117,13 +142,15 @@ export interface LoanExample {
   monthlyPayment: Pence;
 }
 
-/** An APR is quoted to one decimal, so any payment from a rate that rounds to it follows. */
+/** An APR is quoted to one decimal, so this accepts a payment from any rate that rounds to it. */
 export function paymentFollowsFromApr({ amount, months, apr, monthlyPayment }: LoanExample) {
   const paymentAt = (rate: Percent) => repayLoan(amount, rate, months).monthlyPayment;
   const least = paymentAt(Math.max(0, apr - 0.05));
   return least <= monthlyPayment && monthlyPayment <= paymentAt(apr + 0.05);
 }
 
-/** Lenders add up either the rounded or the unrounded payments: half a penny a month apart. */
+/**
+ * Lenders total either the rounded or the unrounded payments, so half a penny a month is allowed.
+ */
 export const totalsAgree = (stated: Pence, worked: Pence, months: number) =>
   Math.abs(stated - worked) <= Math.ceil(months / 2);

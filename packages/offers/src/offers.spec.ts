@@ -1,14 +1,19 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  aprcOf,
+  buildTaxSchedule,
+  calculateAprc,
+  calculateTax,
+  findCashIsaAllowance,
+  formatLoanExample,
+  measureDeal,
   balancesOwed,
-  monthlyPremiumFor,
-  rateText,
+  calculateMonthlyPremium,
+  formatRate,
   repayLoan,
   repayMortgage,
-  savingsAccount,
-  yearlyInvestmentCost,
+  createSavingsCalculator,
+  calculateYearlyInvestmentCost,
   type SavingsTerms,
 } from './index';
 
@@ -26,6 +31,15 @@ describe('loans', () => {
     expect(repayLoan(100_05, 0, 10).monthlyPayment).toBe(10_01);
   });
 
+  it.each([
+    [12, '11 monthly payments of £83.33 and a last one of £83.37'],
+    [6, '5 monthly payments of £166.67 and a last one of £166.65'],
+    [10, '10 monthly payments of £100.00'],
+  ])('repays exactly the amount at no interest over %i months', (months, payments) => {
+    const loan = { amount: 1000_00, months, apr: 0, ...repayLoan(1000_00, 0, months) };
+    expect(formatLoanExample(loan)).toContain(`${payments}. Total amount payable £1,000.00`);
+  });
+
   it('gives back the APR that a payment was worked from', () => {
     const loans = fc.record({
       amount: fc.integer({ min: 1_000_00, max: 50_000_00 }),
@@ -34,7 +48,9 @@ describe('loans', () => {
     });
     fc.assert(
       fc.property(loans, ({ amount, tenths, months }) => {
-        expect(aprcOf(amount, repayLoan(amount, tenths / 10, months).stages)).toBe(tenths / 10);
+        expect(calculateAprc(amount, repayLoan(amount, tenths / 10, months).stages)).toBe(
+          tenths / 10,
+        );
       }),
       seeded,
     );
@@ -60,6 +76,18 @@ describe('mortgages', () => {
     expect(mortgage.total).toBe(24 * 1055_67 + 276 * later!.payment + 999_00);
   });
 
+  it.each([
+    [3.89, 1499_00, 0, 16_696_84],
+    [4.44, 0, 0, 17_377_10],
+    [4.44, 0, 500_00, 16_877_10],
+  ])(
+    'costs a deal at %f with a fee of %i and cashback of %i',
+    (rate, upfrontFee, cashback, cost) => {
+      const terms = { rates: [{ rate, months: 24 }, rates[1]!], upfrontFee, cashback };
+      expect(measureDeal(repayMortgage(200_000_00, terms, 300), terms).cost).toBe(cost);
+    },
+  );
+
   it('never reaches the later rate in a short term', () => {
     const mortgage = repayMortgage(24_000_00, { rates, upfrontFee: 0 }, 18);
     const owed = balancesOwed(mortgage);
@@ -82,30 +110,74 @@ describe('savings', () => {
     ['falls to its later rate', { maturity: { months: 12, laterRate: 2 } }, 24, 710_00],
     ['earns only on what a regular saver has taken', regular, 12, 32_50],
   ])('%s', (_, terms, months, interest) => {
-    expect(savingsAccount({ ...yearly, ...terms })(10_000_00, months).interest).toBe(interest);
+    expect(createSavingsCalculator({ ...yearly, ...terms })(10_000_00, months).interest).toBe(
+      interest,
+    );
   });
 
   it('spreads a small amount over a regular saver’s months, and counts fees', () => {
-    expect(savingsAccount({ ...yearly, ...regular, monthlyFee: 2_00 })(600_00, 12)).toEqual({
+    expect(
+      createSavingsCalculator({ ...yearly, ...regular, monthlyFee: 2_00 })(600_00, 12),
+    ).toEqual({
       monthlyDeposit: 50_00,
       interest: 16_25,
       fees: 24_00,
+      taxable: [],
     });
+  });
+});
+
+describe('tax', () => {
+  it.each([
+    ['higher', '2026-04-05', 600_00],
+    ['higher', '2026-04-06', 630_00],
+    ['additional', '2026-01-06', 900_00],
+    ['additional', '2027-01-06', 940_00],
+    ['basic', '2026-01-06', 200_00],
+    ['basic', '2030-12-31', 220_00],
+    ['none', '2027-01-06', 0],
+  ] as const)('on £2,000 paid to a %s-rate saver a year after %s', (band, today, due) => {
+    const tax = buildTaxSchedule(band, today, 12);
+    const project = createSavingsCalculator({ aer: 4, paymentsPerYear: 1 });
+    expect(calculateTax(project(50_000_00, 12, { tax }).taxable, tax)).toBe(due);
+  });
+
+  it.each<[string, Partial<SavingsTerms>, number[]]>([
+    ['yearly interest as it is paid', {}, [0, 500_00, 525_00]],
+    ['monthly interest as it is paid', { paymentsPerYear: 12 }, [81_65, 504_08, 439_27]],
+    [
+      'a bond whole when it matures',
+      { paymentsPerYear: 12, maturity: { months: 24, laterRate: 0, locked: true } },
+      [0, 0, 1025_00],
+    ],
+    ['nothing in an ISA', { isa: true }, []],
+  ])('counts %s', (_, terms, byYear) => {
+    const tax = buildTaxSchedule('higher', '2027-01-06', 24);
+    const project = createSavingsCalculator({ aer: 5, paymentsPerYear: 1, ...terms });
+    expect(project(10_000_00, 24, { tax }).taxable.map(Math.round)).toEqual(byYear);
+  });
+
+  it.each([
+    ['2027-04-05', 40, 20_000_00],
+    ['2027-04-06', 64, 12_000_00],
+    ['2027-04-06', 65, 20_000_00],
+  ])('gives the cash ISA allowance on %s at %i', (today, age, allowance) => {
+    expect(findCashIsaAllowance(today, age)).toBe(allowance);
   });
 });
 
 it('caps an investment’s platform fee, but not its other costs', () => {
   const terms = { platformFee: 0.15, platformFeeCap: 375_00, fundFee: 0.22, monthlyFee: 1_00 };
-  expect(yearlyInvestmentCost(10_000_00, terms)).toBe(49_00);
-  expect(yearlyInvestmentCost(500_000_00, terms)).toBe(1487_00);
+  expect(calculateYearlyInvestmentCost(10_000_00, terms)).toBe(49_00);
+  expect(calculateYearlyInvestmentCost(500_000_00, terms)).toBe(1487_00);
 });
 
 it('prices insurance by the cover', () => {
-  expect(monthlyPremiumFor(150_000_00, { monthlyPremium: 2_50, premiumPerThousand: 5 })).toBe(
+  expect(calculateMonthlyPremium(150_000_00, { monthlyPremium: 2_50, premiumPerThousand: 5 })).toBe(
     10_00,
   );
 });
 
 it('writes a rate without losing a decimal', () => {
-  expect([rateText(7, 1), rateText(4.1), rateText(0.125)]).toEqual(['7.0', '4.10', '0.125']);
+  expect([formatRate(7, 1), formatRate(4.1), formatRate(0.125)]).toEqual(['7.0', '4.10', '0.125']);
 });

@@ -1,16 +1,19 @@
+import type { TaxSchedule } from './tax';
 import { periodRate, roundHalfUp, type Pence, type Percent, type Tier } from './units';
 
 export interface SavingsTerms {
   /** The headline rate, with any bonus. */
   aer: Percent;
   paymentsPerYear: 1 | 12;
+  /** A cash ISA's interest is never taxed. */
+  isa?: boolean;
   tiers?: readonly Tier[];
-  /** The part of every rate that ends. */
+  /** An introductory bonus. It is included in every rate, and ends after `months`. */
   bonus?: { rate: Percent; months: number };
   cap?: { balance: Pence; rateAbove: Percent };
-  /** When the account matures, and what the money earns afterwards. */
-  maturity?: { months: number; laterRate: Percent };
-  /** Makes it a regular saver, which is fed monthly until it matures. */
+  /** When the account matures, the rate afterwards, and whether nothing can be drawn until then. */
+  maturity?: { months: number; laterRate: Percent; locked?: boolean };
+  /** Set only for a regular saver, which takes a deposit each month until it matures. */
   maxMonthlyDeposit?: Pence;
   monthlyFee?: Pence;
 }
@@ -20,20 +23,27 @@ export interface SavingsOutcome {
   fees: Pence;
   /** Only for a regular saver. */
   monthlyDeposit: Pence | undefined;
+  /** Given a tax schedule, the taxable interest that the saver can draw in each of its years. */
+  taxable: number[];
 }
 
-/** Called after each month with the interest so far, less fees. */
-type MonthWatcher = (earnings: Pence) => void;
+interface ProjectionOptions {
+  tax?: TaxSchedule;
+  /** Called after each month with what has been paid in, plus the interest so far, less fees. */
+  watch?: (balance: Pence) => void;
+}
+
+export type SavingsCalculator = ReturnType<typeof createSavingsCalculator>;
 
 export const grossFromAer = (aer: Percent, paymentsPerYear: number): Percent =>
   periodRate(aer, paymentsPerYear) * paymentsPerYear * 100;
 
 /**
- * Works out an account's rates once, and gives the function that runs it for an amount and a term.
- * Interest builds up monthly at the gross rate, and itself earns from the day it is paid. Money
- * that a regular saver has not yet taken earns nothing.
+ * Returns a function that projects this account for an amount and a term. Interest accrues monthly
+ * at the gross rate, and compounds once it is paid. Money that is not yet paid into a regular saver
+ * earns nothing.
  */
-export function savingsAccount(terms: SavingsTerms) {
+export function createSavingsCalculator(terms: SavingsTerms) {
   const { paymentsPerYear, bonus, cap, maturity, maxMonthlyDeposit, monthlyFee = 0 } = terms;
   const monthly = (aer: Percent) => grossFromAer(Math.max(0, aer), paymentsPerYear) / 1200;
   const bands = [{ from: 0, rate: terms.aer }, ...(terms.tiers ?? [])].map(({ from, rate }) => ({
@@ -46,6 +56,7 @@ export function savingsAccount(terms: SavingsTerms) {
   const rateOnceMatured = monthly(maturity?.laterRate ?? 0);
   const bonusMonths = bonus?.months ?? 0;
   const lastMonth = maturity?.months ?? Infinity;
+  const firstDrawMonth = maturity?.locked ? lastMonth : 0;
 
   function monthsInterest(balance: number, month: number) {
     if (month > lastMonth) return balance * rateOnceMatured;
@@ -59,24 +70,50 @@ export function savingsAccount(terms: SavingsTerms) {
       : balance * rate;
   }
 
-  return (amount: Pence, months: number, watch?: MonthWatcher): SavingsOutcome => {
+  /** The months from this one until interest is paid, the rate changes or the term ends. */
+  const countLikeMonths = (month: number, months: number) =>
+    Math.min(
+      Math.ceil(month / 12) * 12,
+      month <= bonusMonths ? bonusMonths : months,
+      month <= lastMonth ? lastMonth : months,
+      months,
+    ) -
+    month +
+    1;
+
+  return (amount: Pence, months: number, options: ProjectionOptions = {}): SavingsOutcome => {
+    const { watch } = options;
+    const tax = terms.isa ? undefined : options.tax;
+    const taxable = tax?.years.map(() => 0) ?? [];
     const depositMonths = Math.min(months, lastMonth);
     const monthlyDeposit =
       maxMonthlyDeposit && Math.min(maxMonthlyDeposit, Math.floor(amount / depositMonths));
     let balance = monthlyDeposit === undefined ? amount : 0;
     let interest = 0;
     let unpaid = 0;
+    let drawable = 0;
     for (let month = 1; month <= months; month += 1) {
-      if (monthlyDeposit && month <= depositMonths) balance += monthlyDeposit;
-      const earned = monthsInterest(balance, month);
+      const isPayingIn = monthlyDeposit && month <= depositMonths;
+      if (isPayingIn) balance += monthlyDeposit;
+      // Yearly interest leaves the balance unchanged for months at a time, which take one step.
+      const same =
+        paymentsPerYear === 1 && !isPayingIn && !watch ? countLikeMonths(month, months) : 1;
+      const earned = monthsInterest(balance, month) * same;
+      month += same - 1;
       interest += earned;
       unpaid += earned;
-      if (paymentsPerYear === 12 || month % 12 === 0 || month === lastMonth) {
+      // Closing the account at the end of the term also pays the interest that has built up.
+      if (paymentsPerYear === 12 || month % 12 === 0 || month === lastMonth || month === months) {
         balance += unpaid;
         unpaid = 0;
+        if (tax && month >= firstDrawMonth) {
+          const year = Math.floor((tax.monthsElapsed + month) / 12);
+          taxable[year] = (taxable[year] ?? 0) + interest - drawable;
+          drawable = interest;
+        }
       }
-      watch?.(roundHalfUp(interest) - monthlyFee * month);
+      watch?.(roundHalfUp(balance + unpaid) - monthlyFee * month);
     }
-    return { interest: roundHalfUp(interest), fees: monthlyFee * months, monthlyDeposit };
+    return { interest: roundHalfUp(interest), fees: monthlyFee * months, monthlyDeposit, taxable };
   };
 }

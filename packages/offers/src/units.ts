@@ -1,6 +1,6 @@
 /**
- * Whole pence. Illustrations take fractional powers, which no exact type holds, so they are worked
- * in doubles and rounded once. No balance ever passes through them.
+ * Whole pence. Illustrations need fractional powers, so they are calculated in floating point and
+ * rounded once. Real balances never use this type.
  */
 export type Pence = number;
 
@@ -13,15 +13,15 @@ export interface Tier {
   rate: Percent;
 }
 
-// An exact half can come out of a double a hair short.
-const HAIR = 1e-6;
+// Floating point can turn an exact half into 0.49999…, which must still round up.
+const EPSILON = 1e-6;
 
-export const roundHalfUp = (value: number) => Math.floor(value + 0.5 + HAIR);
+export const roundHalfUp = (value: number) => Math.floor(value + 0.5 + EPSILON);
 
 export const roundRate = (rate: Percent, decimals: number) =>
   roundHalfUp(rate * 10 ** decimals) / 10 ** decimals;
 
-export function rateFor(amount: Pence, headline: Percent, tiers: readonly Tier[]): Percent {
+export function selectTierRate(amount: Pence, headline: Percent, tiers: readonly Tier[]): Percent {
   let rate = headline;
   for (const tier of tiers) if (amount >= tier.from) rate = tier.rate;
   return rate;

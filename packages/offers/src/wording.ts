@@ -1,8 +1,9 @@
 import { formatMoney } from '@florin/money';
 import type { Repayment } from './credit';
+import { TAX_RULES } from './tax';
 import type { Pence, Percent } from './units';
 
-/** For each person and banking licence, which brands can share. */
+/** The limit is per person and per banking licence. Several brands can share one licence. */
 export const FSCS_DEPOSIT_LIMIT: Pence = 120_000_00;
 
 export const pounds = (pence: Pence) => formatMoney(BigInt(pence), 'GBP');
@@ -11,7 +12,7 @@ export const pounds = (pence: Pence) => formatMoney(BigInt(pence), 'GBP');
 export const roundPounds = (pence: Pence) => pounds(pence).replace(/\.00$/, '');
 
 /** An APR has at least one decimal and every other rate at least two: `6.9`, `4.10`, `0.125`. */
-export const rateText = (rate: Percent, decimals = 2) =>
+export const formatRate = (rate: Percent, decimals = 2) =>
   Number(rate.toFixed(decimals)) === rate ? rate.toFixed(decimals) : String(rate);
 
 const limit = roundPounds(FSCS_DEPOSIT_LIMIT);
@@ -21,12 +22,15 @@ export const WARNINGS = {
   capital_at_risk:
     'The value of investments can fall as well as rise, and you may get back less than you put in.',
   above_fscs_limit: `With its interest, this amount would pass the ${limit} that the FSCS covers for each banking licence. The rest would not be protected.`,
+  unprotected: 'Not protected by the FSCS. If this firm fails, you could lose all of your money.',
 };
 
 export const NOTICES = {
   not_whole_market: 'This is not the whole market, and it is not advice.',
   illustration:
-    'Figures are illustrations, before tax, and assume that variable rates stay as they are. The partner decides whether to accept you, and on what terms.',
+    'Figures are illustrations, before tax unless they say otherwise, and assume that variable rates stay as they are. The partner decides whether to accept you, and on what terms.',
+  tax: `Tax follows gov.uk’s figures of ${TAX_RULES.published}. It assumes that you have no other interest and stay in your tax band.`,
+  plan: 'This plan is an illustration, not advice. It assumes that you hold nothing else with these firms.',
 };
 
 export interface Operator {
@@ -53,25 +57,32 @@ interface Example {
   total: Pence;
 }
 
-export const loanExampleText = ({ amount, months, apr, monthlyPayment, total }: Example) =>
-  `Borrow ${roundPounds(amount)} over ${months} months at ${rateText(apr, 1)}% a year (fixed), with no fees. ` +
-  `Representative ${rateText(apr, 1)}% APR. ${months} monthly payments of ${pounds(monthlyPayment)}. ` +
+function formatLoanPayments({ amount, months, monthlyPayment, total }: Example) {
+  const last = total === amount ? total - monthlyPayment * (months - 1) : monthlyPayment;
+  return last === monthlyPayment
+    ? `${months} monthly payments of ${pounds(monthlyPayment)}`
+    : `${months - 1} monthly payments of ${pounds(monthlyPayment)} and a last one of ${pounds(last)}`;
+}
+
+export const formatLoanExample = ({ amount, months, apr, monthlyPayment, total }: Example) =>
+  `Borrow ${roundPounds(amount)} over ${months} months at ${formatRate(apr, 1)}% a year (fixed), with no fees. ` +
+  `Representative ${formatRate(apr, 1)}% APR. ${formatLoanPayments({ amount, months, apr, monthlyPayment, total })}. ` +
   `Total amount payable ${pounds(total)}.`;
 
-export function mortgageExampleText(
+export function formatMortgageExample(
   { amount, months, apr, total }: Example,
   { stages }: Repayment,
   { upfrontFee, startsFixed }: { upfrontFee: Pence; startsFixed: boolean },
 ) {
   const payments = stages.map(
     (stage, index) =>
-      `${stage.months} monthly payments of ${pounds(stage.payment)} at ${rateText(stage.rate)}% ` +
+      `${stage.months} monthly payments of ${pounds(stage.payment)} at ${formatRate(stage.rate)}% ` +
       (index === 0 && startsFixed ? '(fixed)' : '(variable)'),
   );
   return (
     `A repayment mortgage of ${roundPounds(amount)} over ${months} months: ${payments.join(', then ')}. ` +
     `Total amount payable ${pounds(total)}, including ${pounds(total - amount - upfrontFee)} of interest and ` +
     `${upfrontFee ? `a ${roundPounds(upfrontFee)} fee` : 'no fee'}. ` +
-    `The overall cost for comparison is ${rateText(apr, 1)}% APRC representative.`
+    `The overall cost for comparison is ${formatRate(apr, 1)}% APRC representative.`
   );
 }
