@@ -3,46 +3,46 @@ import type { Db } from './db';
 import type { Statement } from './statement';
 import type { Tables } from './tables';
 
-export const snakeCase = (name: string) =>
+export const toSnakeCase = (name: string) =>
   name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
-/** A value for a `json` or `jsonb` column. Left alone, `pg` would send a list as an SQL array. */
+/**
+ * Wraps a value for a `json` or `jsonb` column. Otherwise `pg` would send a list as an SQL array.
+ */
 export const json = <T>(value: T) => sql<T>`${JSON.stringify(value)}`;
 
-/** Rows as a set to select from, typed by their table. One parameter carries any number. */
-export function rowsOf<T extends keyof Tables>(
+/**
+ * Turns rows into a set that a query can select from, with the table's column types. They travel as
+ * one JSON parameter, so there is no limit on their number.
+ */
+export function toRecordset<T extends keyof Tables>(
   table: T,
   rows: readonly Partial<Insertable<Tables[T]>>[],
 ) {
-  const fields = Object.keys(rows[0] ?? {}).map(key => [key, snakeCase(key)] as const);
-  // Rows that are written together mostly share one time, and spelling a time out is slow.
-  const times = new Map<unknown, string>();
-  const plain = (value: unknown) => {
-    if (typeof value === 'bigint') return String(value);
-    if (!(value instanceof Date)) return value ?? undefined;
-    if (!times.has(value)) times.set(value, value.toISOString());
-    return times.get(value);
-  };
+  const fields = Object.keys(rows[0] ?? {}).map(key => [key, toSnakeCase(key)] as const);
   const records = rows.map((row: Record<string, unknown>) => {
     const record: Record<string, unknown> = {};
     for (const [key, column] of fields) {
-      const value = plain(row[key]);
-      if (value !== undefined) record[column] = value;
+      const value = row[key] ?? undefined;
+      if (value !== undefined) record[column] = typeof value === 'bigint' ? String(value) : value;
     }
     return record;
   });
-  return sql`json_populate_recordset(null::${sql.raw(snakeCase(table))}, ${JSON.stringify(records)})`;
+  return sql`json_populate_recordset(null::${sql.raw(toSnakeCase(table))}, ${JSON.stringify(records)})`;
 }
 
-/** What inserts any number of rows, in order: one statement, or none. Each has the first row's keys. */
-export function insertsOf<T extends keyof Tables>(
+/**
+ * Builds the statement that inserts these rows in order, or none if there are no rows. The columns
+ * are the first row's keys.
+ */
+export function buildInserts<T extends keyof Tables>(
   table: T,
   rows: readonly Insertable<Tables[T]>[],
 ): Statement[] {
   if (!rows[0]) return [];
-  const columns = sql.raw(Object.keys(rows[0]).map(snakeCase).join());
+  const columns = sql.raw(Object.keys(rows[0]).map(toSnakeCase).join());
   return [
-    sql`insert into ${sql.raw(snakeCase(table))} (${columns}) select ${columns} from ${rowsOf(table, rows)}`,
+    sql`insert into ${sql.raw(toSnakeCase(table))} (${columns}) select ${columns} from ${toRecordset(table, rows)}`,
   ];
 }
 
@@ -50,4 +50,4 @@ export const insertAll = <T extends keyof Tables>(
   db: Db,
   table: T,
   rows: readonly Insertable<Tables[T]>[],
-) => db.write(insertsOf(table, rows));
+) => db.write(buildInserts(table, rows));

@@ -1,22 +1,25 @@
 import { sql } from 'kysely';
-import { textArray, uuidArray, type Element } from './binary-array';
-import { snakeCase } from './bulk';
+import { encodeTextArray, encodeUuidArray, type Element } from './binary-array';
+import { toSnakeCase } from './bulk';
 
 type Type = 'uuid' | 'text' | 'numeric' | 'json';
 
-/** A list as one parameter. */
-export const arrayOf = (type: Type, elements: readonly Element[]) =>
-  between([OPENING, closing(type)], [encode(type, elements)]);
+/** Passes a list as one array parameter. */
+export const toSqlArray = (type: Type, elements: readonly Element[]) =>
+  joinSql([OPEN_ARRAY, closeArray(type)], [encode(type, elements)]);
 
-/** What gives these fields of some rows as a select list. Wordier than `rowsOf`, it needs no JSON parse. */
-export function columns<Key extends string>(types: Record<Key, Type>) {
+/**
+ * Returns a function that turns rows into a select list, with one array parameter for each column.
+ * It is quicker than `toRecordset`, since the server has no JSON to parse.
+ */
+export function defineColumns<Key extends string>(types: Record<Key, Type>) {
   const fields = Object.entries(types) as [Key, Type][];
   const texts = fields
-    .map(([key, type]) => `unnest(${OPENING}?${closing(type)}) as ${snakeCase(key)}`)
+    .map(([key, type]) => `unnest(${OPEN_ARRAY}?${closeArray(type)}) as ${toSnakeCase(key)}`)
     .join(', ')
     .split('?');
   return (rows: readonly Partial<Record<Key, Element>>[]) =>
-    between(
+    joinSql(
       texts,
       fields.map(([key, type]) =>
         encode(
@@ -27,14 +30,14 @@ export function columns<Key extends string>(types: Record<Key, Type>) {
     );
 }
 
-/** A sub-select hides a list's length from the planner, which would plan each short one afresh. */
-const OPENING = '(select ';
+/** The sub-select hides the array's length, or PostgreSQL would plan again for each short array. */
+const OPEN_ARRAY = '(select ';
 
-const closing = (type: Type) => `::${type === 'uuid' ? type : 'text'}[])::${type}[]`;
+const closeArray = (type: Type) => `::${type === 'uuid' ? type : 'text'}[])::${type}[]`;
 
 const encode = (type: Type, elements: readonly Element[]) =>
-  type === 'uuid' ? uuidArray(elements) : textArray(elements);
+  type === 'uuid' ? encodeUuidArray(elements) : encodeTextArray(elements);
 
-/** One flat fragment, since Kysely takes longer to compile nested ones than the server to run them. */
-const between = (texts: string[], parameters: Buffer[]) =>
+/** Builds one flat SQL fragment, because Kysely is slow to compile nested ones. */
+const joinSql = (texts: string[], parameters: Buffer[]) =>
   sql(Object.assign([...texts], { raw: texts }), ...parameters);

@@ -7,7 +7,6 @@ import { connect, migrate } from './index';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'florin-'));
 afterAll(() => fs.rmSync(dataDir, { recursive: true }));
-vi.setConfig({ testTimeout: 120_000 });
 
 it('syncs its log to disk before a commit returns', async () => {
   const { db, close } = await connect({ dataDir });
@@ -31,4 +30,23 @@ it('admits one holder at a time, and opens again with its data and exact amounts
     { amount: 10n ** 30n + 1n },
   ]);
   await close();
+});
+
+it('stops when its log cannot be written, and opens again with all that it committed', async () => {
+  const { db, crashed, close } = await connect({ dataDir });
+  const addPrice = asset =>
+    db.insertInto('prices').values({ asset, at: new Date(), gbp: '1' }).execute();
+  const write = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+    throw Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
+  });
+  await expect(addPrice('BTC')).rejects.toMatchObject({ code: '53100' });
+  write.mockRestore();
+  await expect(addPrice('BTC')).rejects.toThrow('No space left');
+  await expect(db.write([sql`select 1`])).rejects.toThrow('No space left');
+  expect((await crashed)?.message).toMatch(/has stopped: .*No space left/);
+  await close();
+
+  const again = await connect({ dataDir });
+  expect(await again.db.selectFrom('prices').select('asset').execute()).toEqual([{ asset: 'ETH' }]);
+  await again.close();
 });

@@ -1,7 +1,7 @@
-export { insertAll, insertsOf, json, rowsOf } from './bulk';
+export { insertAll, buildInserts, json, toRecordset } from './bulk';
 export * from './columns';
 export * from './connect';
-export type { Db, Work } from './db';
+export type { Db, TransactionMode, Work } from './db';
 export * from './in-memory';
 export * from './migrate';
 export type { Statement } from './statement';

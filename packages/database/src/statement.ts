@@ -3,23 +3,29 @@
 import { Kysely, PostgresDialect, type PostgresPool, type RawBuilder } from 'kysely';
 import pgUtils from 'pg/lib/utils.js';
 
-/** Each connection prepares it, so its text must not vary with its values. It is in snake case. */
+/**
+ * SQL that each connection prepares once, so its text must not vary with its values. Kysely's
+ * plug-ins do not run on it, so write its names in snake case.
+ */
 export type Statement<Row = unknown> = RawBuilder<Row>;
 
-/** A statement as it is sent. Without a name it is not kept, and can give no rows. */
+/** A compiled statement. One without a name is not prepared, and cannot return rows. */
 export interface Query {
   name?: string;
   text: string;
   values?: (string | Buffer | null)[];
 }
 
-/** It only compiles, and with no plug-in to copy each statement first. */
+/** Used only to compile SQL. It has no plug-ins, since each would copy every statement. */
 const compiler = new Kysely({ dialect: new PostgresDialect({ pool: {} as PostgresPool }) });
 
 const names = new Map<string, string>();
 
-/** Does all that can fail on this side, so that a group of statements is sent whole or not at all. */
-export function queryOf(statement: Statement): Query {
+/**
+ * Compiles a statement and encodes its values. Anything that can fail in this process fails here,
+ * before the first statement of a group has been sent.
+ */
+export function compileQuery(statement: Statement): Query {
   const { sql: text, parameters } = statement.compile(compiler);
   const name = names.get(text) ?? `florin_${names.size}`;
   names.set(text, name);

@@ -1,5 +1,5 @@
-import type { BankAction, BankExceptionKind, Frequency, To } from '@florin/contract';
-import type { FiatAsset } from '@florin/money';
+import type { BankAction, BankExceptionKind, Frequency, To, ToFields } from '@florin/contract';
+import type { Asset, FiatAsset } from '@florin/money';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 /** One name of one listed person or firm. */
@@ -18,36 +18,44 @@ export interface ListedName {
 interface Arrangement {
   id: string;
   userId: string;
-  bankAccountId: string;
-  currency: 'GBP' | 'EUR';
   reference: string;
-  status: Generated<'active' | 'cancelled'>;
 }
 
 export interface BankTables {
   sanctionsLists: {
     id: GeneratedAlways<number>;
-    names: ListedName[];
     nameCount: number;
     designationCount: number;
     importedAt: Date;
+    /** The last customer, in order of id, who has been screened against this list. */
+    screenedUpTo: string | null;
+    /** Set once every customer has been. */
+    screenedAt: Date | null;
   };
+  /** A list's names, in parts small enough to write and read between other calls. */
+  sanctionsNames: { listId: number; part: number; names: ListedName[] };
   railBatches: {
     id: string;
     createdAt: Date;
     /** When to hand it to the rail, or to try again. Null once the rail has it. */
     submitAt: Date | null;
-    /** The one draft of it that may be released. */
+    /** The draft of the payment file that may be handed to the bank. Any other draft is stale. */
     draft: string | null;
+    /** How many times a process has set out to hand it over. */
+    attempts: Generated<number>;
   };
   railPayments: {
     transferId: string;
     batchId: string;
+    /** As the bank was given it. */
+    endToEndId: string;
     payerName: string;
     enquireAt: Date | null;
     overdueAt: Date | null;
     /** A statement has shown it leaving the operator's account. */
     debited: Generated<boolean>;
+    /** A status report has rejected it. */
+    rejected: Generated<boolean>;
   };
   bankEntries: {
     key: string;
@@ -55,7 +63,36 @@ export interface BankTables {
     currency: FiatAsset;
     amount: bigint;
     bookedOn: string;
+    /** The statement's account. This and the fields below are null in the earliest entries. */
+    account: string | null;
+    /** Who paid a credit, or was paid a debit. */
+    counterparty: string | null;
+    counterpartyAccount: ToFields | null;
+    reference: string | null;
+    endToEndId: string | null;
   };
+  bankStatements: {
+    id: string;
+    /** The same for every copy of one statement. */
+    key: string;
+    /** An IBAN, however the statement wrote it. The sandbox also keeps accounts that it does not know. */
+    account: string;
+    /** Set if the account is a customer's. */
+    userId: string | null;
+    currency: FiatAsset;
+    /** The bank's own id for the statement. */
+    name: string;
+    sequence: bigint | null;
+    /** Booked balances, negative when overdrawn. Null if the statement gave none in its currency. */
+    openingBalance: bigint | null;
+    openedOn: string;
+    closingBalance: bigint | null;
+    closedOn: string;
+    importedAt: Date;
+    /** Its place in the order of import. */
+    position: GeneratedAlways<number>;
+  };
+  personalReferences: { reference: string; userId: string };
   bankExceptions: {
     id: string;
     kind: BankExceptionKind;
@@ -63,19 +100,37 @@ export interface BankTables {
     entryKey: string | null;
     /** Set for an unsettled payment. */
     transferId: string | null;
+    /** Set for an unsettled payout. */
+    payoutId: string | null;
+    /** Set for a statement whose balances are in doubt. */
+    statementId: string | null;
     currency: FiatAsset;
     amount: bigint;
     counterparty: string;
     reference: string;
     endToEndId: string | null;
+    counterpartyAccount: ToFields | null;
+    /** The customer whom a held credit was meant for, or whose credit was reversed. */
+    customerId: string | null;
+    /** The return to its payer that has been proposed or approved. */
+    correctionId: string | null;
     createdAt: Date;
     action: BankAction | null;
     note: string | null;
-    /** Null if the bank's own word resolved it. */
+    /** Null if a statement or status report from the bank resolved it. */
     resolvedBy: string | null;
     resolvedAt: Date | null;
   };
   standingOrders: Arrangement & {
+    bankAccountId: string | null;
+    currency: Asset;
+    recipientCurrency: Asset;
+    status: 'active' | 'cancelled' | 'finished';
+    /** The payment of `nextDate` was refused, and is tried again until that day ends. */
+    isRetrying: boolean;
+    /** The last date whose payment the customer was told that they could not cover. */
+    warnedFor: string | null;
+    version: number;
     payee: To;
     payeeName: string;
     amount: bigint;
@@ -83,9 +138,14 @@ export interface BankTables {
     frequency: Frequency;
     firstDate: string;
     nextDate: string;
+    /** Why the latest run made no payment. If it made one, that is `lastTransferId`. */
     lastProblem: string | null;
+    lastTransferId: string | null;
   };
   directDebits: Arrangement & {
+    bankAccountId: string;
+    currency: 'GBP' | 'EUR';
+    status: Generated<'active' | 'cancelled'>;
     originator: string;
     lastAmount: bigint | null;
     lastCollectedAt: Date | null;

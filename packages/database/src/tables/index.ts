@@ -1,4 +1,6 @@
 import type { Selectable } from 'kysely';
+import type { AccountTables } from './account';
+import type { CorrectionTables } from './corrections';
 import type { LedgerTables } from './ledger';
 import type { PaymentTables } from './payments';
 import type { UserTables } from './users';
@@ -8,8 +10,13 @@ import type { MarketplaceTables } from './marketplace';
 import type { CardsTables } from './cards';
 import type { LendingTables } from './lending';
 import type { ReceiptsTables } from './receipts';
+import type { RestrictionTables } from './restrictions';
+import type { RequestTables } from './requests';
 import type { ReviewTables } from './review';
+import type { SupportTables } from './support';
+import type { WriteKeyTables } from './write-keys';
 
+export type * from './account';
 export type * from './ledger';
 export type * from './payments';
 export type * from './users';
@@ -22,14 +29,20 @@ export type * from './receipts';
 export type * from './review';
 
 export type Tables = LedgerTables &
+  AccountTables &
   UserTables &
   PaymentTables &
   PayeesTables &
   BankTables &
+  CorrectionTables &
   MarketplaceTables &
   CardsTables &
   LendingTables &
   ReceiptsTables &
+  RestrictionTables &
+  RequestTables &
+  SupportTables &
+  WriteKeyTables &
   ReviewTables;
 
 export type Row<T extends keyof Tables> = Selectable<Tables[T]>;

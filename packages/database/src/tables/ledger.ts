@@ -1,4 +1,4 @@
-import type { SubjectKind, TransactionType } from '@florin/contract';
+import type { NotificationType, SubjectKind, TransactionType } from '@florin/contract';
 import type { Asset } from '@florin/money';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -19,8 +19,10 @@ export interface LedgerTables {
     mayGoNegative: Generated<boolean>;
     postedAt: Date | null;
     depositAddress: string | null;
+    /** Its owner has closed their account, and the database refuses any balance in it. */
+    closed: Generated<boolean>;
   };
-  /** Those with a `userId` are that customer's transactions. */
+  /** Entries with a `userId` are that customer's transactions. */
   entries: {
     id: string;
     seq: GeneratedAlways<number>;
@@ -50,7 +52,7 @@ export interface LedgerTables {
   notifications: {
     userId: string;
     id: GeneratedAlways<number>;
-    type: string;
+    type: NotificationType;
     title: string;
     body: string;
     subjectKind: SubjectKind | null;
@@ -59,6 +61,8 @@ export interface LedgerTables {
   };
   inboxReads: { userId: string; upTo: number };
   prices: { asset: Asset; at: Date; gbp: string };
+  /** A price that jumped, one for each asset. `fedBy` is null for the operator's command. */
+  heldPrices: { id: string; asset: Asset; at: Date; gbp: string; fedBy: string | null };
 }
 
 export type AccountKind =
@@ -67,6 +71,11 @@ export type AccountKind =
   | 'collateral'
   /** Payments that have left their sender and not yet arrived. */
   | 'held'
+  /** Bank entries that belong to nobody yet. An unmatched debit can take it below zero. */
+  | 'suspense'
+  /** Payouts that the bank has yet to make. */
+  | 'payouts'
+  /** Negative if fees that were paid out have since been refunded. */
   | 'fees'
   /** The outside world: negative by as much as has come in. */
   | 'clearing'

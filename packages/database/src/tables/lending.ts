@@ -37,8 +37,13 @@ export interface LendingTables {
     warned: boolean;
     /** The last day to repay, as given in the notice, once that has gone out. */
     lastDay: string | null;
-    /** Above this GBP price nothing can happen to the loan within its term. It decides nothing. */
+    /**
+     * Above this GBP price the loan needs no warning or sale. It only narrows which loans are
+     * checked.
+     */
     watchPrice: number;
+    /** Below this GBP price a warned loan cannot have recovered. It too only narrows the checks. */
+    recoveryPrice: number | null;
   };
   /** A lender's money in the pool, under its application's id. Open until `interestPaid` is set. */
   stakes: {
@@ -58,7 +63,17 @@ export interface LendingTables {
     /** The interest that one penny would have earned had it always been in the pool, scaled up. */
     yield: bigint;
   };
-  /** Each customer's place under the operator's public keys. */
+  /** Each customer's derivation index under the operator's extended public keys. */
   depositIndexes: { userId: string; index: GeneratedAlways<number> };
+  /** The owner of each deposit address, which never changes. */
+  depositAddresses: { chain: string; address: string; userId: string };
+  chainDeposits: {
+    chain: string;
+    txid: string;
+    address: string;
+    asset: string;
+    amount: bigint;
+    transactionId: string;
+  };
   tokenContracts: { chainId: number; address: string; supply: bigint; matchedAt: Date };
 }

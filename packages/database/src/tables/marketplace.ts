@@ -1,5 +1,6 @@
 import type {
   FieldChange,
+  HoldingCategory,
   MarketPartner,
   OfferFields,
   OfferRevision,
@@ -34,7 +35,22 @@ export interface MarketplaceTables {
     changes: FieldChange[];
     at: Date;
   };
-  marketSaves: OfOfferAndUser & { at: Date };
+  marketSaves: OfOfferAndUser & { amount: bigint | null; termMonths: number | null; at: Date };
+  marketHoldings: {
+    id: string;
+    userId: string;
+    category: HoldingCategory;
+    name: string;
+    amount: bigint;
+    rate: string;
+    endsOn: string | null;
+    laterRate: string | null;
+    isa: boolean;
+    /** Cleared when the reminder is sent. */
+    remindOn: string | null;
+    version: number;
+    createdAt: Date;
+  };
   marketViews: OfOfferAndUser & { day: string };
   marketOpens: OfOfferAndUser & { id: Generated<number>; reference: string; at: Date };
   marketReports: OfOfferAndUser & {

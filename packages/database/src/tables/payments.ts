@@ -1,6 +1,6 @@
 import type { Rail, To, TransactionStatus } from '@florin/contract';
 import type { Asset } from '@florin/money';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated } from 'kysely';
 import type { SanctionsMatch } from './users';
 
 export interface PaymentTables {
@@ -47,6 +47,8 @@ export interface PaymentTables {
     receivedAsset: Asset;
     receivedAmount: bigint;
     rate: string | null;
+    /** Which amount the sender chose. The other was calculated from it. */
+    fixedSide: 'sent' | 'received';
     gbpValue: bigint;
     /** The sender's `gbpValue`s up to and including this one, so any window is a subtraction. */
     runningGbp: bigint;
@@ -62,13 +64,8 @@ export interface PaymentTables {
     failure: 'undone' | 'failed' | 'returned' | 'rejected' | null;
     failureReason: string | null;
     failedAt: Date | null;
-    createdAt: Date;
-  };
-  transferMessages: {
-    transferId: string;
-    id: GeneratedAlways<number>;
-    author: 'reviewer' | 'customer';
-    text: string;
+    /** All that the bank has sent back so far, in `receivedAsset`. */
+    returnedAmount: bigint | null;
     createdAt: Date;
   };
 }
@@ -76,5 +73,7 @@ export interface PaymentTables {
 /** For reviewers only. */
 export type FlagReason =
   | { rule: 'daily_total'; totalGbp: string }
-  | { rule: 'no_price' }
-  | ({ rule: 'sanctions' } & SanctionsMatch);
+  | { rule: 'no_price' | 'sender_restricted' }
+  | { rule: 'sender_match' | 'fraud_payee'; late?: true }
+  /** A `late` match was found while the payment waited, not when it was sent. */
+  | ({ rule: 'sanctions'; late?: true } & SanctionsMatch);

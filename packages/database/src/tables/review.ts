@@ -8,7 +8,8 @@ export interface ReviewTables {
     action: LogEntry['action'];
     caseKind: LogEntry['caseKind'];
     caseId: string;
-    reviewerId: string;
+    /** Null for the operator's command. */
+    reviewerId: string | null;
     customerId: string | null;
     /** A payment's payee, if they are a Florin user. */
     payeeId: string | null;

@@ -6,7 +6,10 @@ type Row = Record<string, unknown>;
 /** A statement that one connection has prepared. */
 interface Prepared {
   uses: number;
-  /** A plan that suited a small table would scan a grown one, so each doubling of use renews it. */
+  /**
+   * The count of uses at which to prepare it again, which doubles each time. PostgreSQL caches the
+   * plan, and one made for an empty table would go on scanning the table after it has grown.
+   */
   renewAt: number;
   columns: { name: string; parse(text: string): unknown }[];
 }
@@ -15,30 +18,31 @@ const FIRST_RENEWAL = 16;
 
 const preparedOn = new WeakMap<pg.ClientBase, Map<string, Prepared>>();
 
-/** Runs the queries in order and gives each one's rows. After one that fails, none is run. */
-export const inOneTrip = (client: pg.ClientBase, queries: readonly Query[]) =>
+/** Runs the queries in one round trip and returns each one's rows. It stops at the first failure. */
+export const runPipeline = (client: pg.ClientBase, queries: readonly Query[]) =>
   new Promise<Row[][]>((resolve, reject) => {
-    client.query(new RoundTrip(client, queries, resolve, reject));
+    client.query(new Pipeline(client, queries, resolve, reject));
   });
 
 /**
- * `pg` follows each query with a Sync, which costs both sides a system call and a wake-up. This
- * sends one Sync for them all, through the interface that `pg` offers for custom queries.
+ * `pg` sends a Describe and a Sync message with every query. This describes a statement only when
+ * it prepares it, and sends one Sync for the whole group. It calls methods of `pg` that are not
+ * documented, which is why `pg` is pinned. See docs/performance.md for the gain.
  */
-class RoundTrip implements pg.Submittable {
+class Pipeline implements pg.Submittable {
   private readonly prepared: Map<string, Prepared>;
   private readonly statements: Prepared[] = [];
-  private readonly answers: Row[][] = [];
+  private readonly results: Row[][] = [];
   private rows: Row[] = [];
-  private unreadable: unknown;
+  private parseError: unknown;
 
   constructor(
     private readonly client: pg.ClientBase,
     private readonly queries: readonly Query[],
-    private readonly resolve: (answers: Row[][]) => void,
+    private readonly resolve: (results: Row[][]) => void,
     private readonly reject: (error: unknown) => void,
   ) {
-    this.prepared = preparedOn.get(client) ?? new Map();
+    this.prepared = preparedOn.get(client) ?? new Map<string, Prepared>();
     preparedOn.set(client, this.prepared);
   }
 
@@ -68,13 +72,13 @@ class RoundTrip implements pg.Submittable {
   }
 
   private get current() {
-    return this.statements[this.answers.length] as Prepared;
+    return this.statements[this.results.length] as Prepared;
   }
 
   handleRowDescription({ fields }: { fields: pg.FieldDef[] }) {
     this.current.columns = fields.map(({ name, dataTypeID }) => ({
       name: name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
-      parse: this.client.getTypeParser(dataTypeID),
+      parse: this.client.getTypeParser(dataTypeID) as (text: string) => unknown,
     }));
   }
 
@@ -86,24 +90,24 @@ class RoundTrip implements pg.Submittable {
         row[name] = typeof text === 'string' ? parse(text) : null;
       });
     } catch (error) {
-      // Thrown from here, it would end the process.
-      this.unreadable ??= error;
+      // This runs in a socket's event handler, where a throw would crash the process.
+      this.parseError ??= error;
     }
     this.rows.push(row);
   }
 
   handleCommandComplete() {
-    this.answers.push(this.rows);
+    this.results.push(this.rows);
     this.rows = [];
   }
 
   handleReadyForQuery() {
-    if (this.unreadable) this.reject(this.unreadable);
-    else this.resolve(this.answers);
+    if (this.parseError) this.reject(this.parseError);
+    else this.resolve(this.results);
   }
 
   handleError(error: unknown) {
-    // The server skipped the rest, so some were never prepared.
+    // The server skips what follows an error, so any of these may not have been prepared.
     for (const { name = '' } of this.queries) this.prepared.delete(name);
     this.reject(error);
   }
