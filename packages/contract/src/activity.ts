@@ -1,10 +1,21 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { endpoint } from './endpoint';
-import { BankAccount } from './bank';
 import { Amount, AssetCode, Day, Id, Instant, Page, PageQuery, nullable, oneOf } from './shapes';
 import { TRANSACTION_TYPES, TransactionStatus } from './wallets';
 
 export const MAX_SEARCH_LENGTH = 140;
+
+/** A transaction's status, with `failed` split into undone, failed and returned. */
+const TransactionOutcome = oneOf([
+  'completed',
+  'pending',
+  'flagged',
+  'undone',
+  'failed',
+  'returned',
+  'rejected',
+]);
+export type TransactionOutcome = Static<typeof TransactionOutcome>;
 
 export const Transaction = Type.Object({
   id: Id,
@@ -19,6 +30,10 @@ export const Transaction = Type.Object({
   reference: nullable(Type.String()),
   rate: nullable(Type.String()),
   status: TransactionStatus,
+  outcome: TransactionOutcome,
+  answerOwed: Type.Optional(
+    Type.Boolean({ description: 'A reviewer is waiting for an answer about this payment' }),
+  ),
   transferId: Type.Optional(Id),
   createdAt: Instant,
 });
@@ -39,10 +54,29 @@ export const ActivityFilter = Type.Partial(
 );
 export type ActivityFilter = Static<typeof ActivityFilter>;
 
+/** One of `month`, `taxYear`, or `from` and `to`. Days are London's. */
+const StatementQuery = Type.Partial(
+  Type.Object({
+    month: Type.String({
+      pattern: '^[12]\\d{3}-(0[1-9]|1[0-2])$',
+      description: 'a month, written YYYY-MM',
+    }),
+    taxYear: Type.String({
+      pattern: '^[12]\\d{3}$',
+      description: 'the year in which a UK tax year begins on 6 April, written YYYY',
+    }),
+    from: { ...Day, description: 'The first day' },
+    to: { ...Day, description: 'The last day' },
+    currency: { ...AssetCode, description: 'Needed unless exactly one bank account is open' },
+  }),
+);
+export type StatementQuery = Static<typeof StatementQuery>;
+
 export const activityApi = {
   list: endpoint({
     method: 'GET',
     path: '/transactions',
+    work: 'search',
     summary: 'What has moved in your wallets, newest first',
     query: PageQuery(ActivityFilter.properties),
     response: Page(Transaction),
@@ -50,22 +84,25 @@ export const activityApi = {
   export: endpoint({
     method: 'GET',
     path: '/transactions/export',
+    work: 'export',
     summary: 'Every transaction that passes the filter, as CSV',
     query: ActivityFilter,
     produces: ['text/csv'],
   }),
+  questions: endpoint({
+    method: 'GET',
+    path: '/transactions/questions',
+    access: 'verified',
+    summary: 'Your payments whose reviewer is waiting for an answer',
+    response: Page(Type.Object({ transferId: Id, payeeName: Type.String() })),
+  }),
   statement: endpoint({
     method: 'GET',
     path: '/statements',
+    work: 'export',
     access: 'verified',
-    summary: "A bank account's statement for one month: a PDF, or HTML under Accept: text/html",
-    query: Type.Object({
-      month: Type.String({
-        pattern: '^[12]\\d{3}-(0[1-9]|1[0-2])$',
-        description: 'a month, written YYYY-MM',
-      }),
-      currency: Type.Optional(BankAccount.properties.currency),
-    }),
+    summary: "A wallet's statement: a PDF, or HTML under Accept: text/html",
+    query: StatementQuery,
     produces: ['application/pdf', 'text/html'],
   }),
   font: endpoint({

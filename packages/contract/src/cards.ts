@@ -8,7 +8,7 @@ import {
   FiatCode,
   Id,
   TransactionResult,
-  Words,
+  NonBlankText,
   nullable,
   oneOf,
 } from './shapes';
@@ -34,13 +34,14 @@ export const CardToken = Type.Object({
 });
 export type CardToken = Static<typeof CardToken>;
 
-export const CardPurchaseRequest = Type.Object({ quoteId: Id, cardToken: Words(200) });
+export const CardPurchaseRequest = Type.Object({ quoteId: Id, cardToken: NonBlankText(200) });
 export type CardPurchaseRequest = Static<typeof CardPurchaseRequest>;
 
 export const cardPurchasesApi = {
   tokenise: endpoint({
     method: 'POST',
     path: '/sandbox/card-tokens',
+    secretReply: true,
     access: 'verified',
     summary: "The sandbox payment partner's card form: a test card's details for a token",
     body: CardDetails,
@@ -49,6 +50,7 @@ export const cardPurchasesApi = {
   quote: endpoint({
     method: 'POST',
     path: '/card-purchases/quotes',
+    repeatable: true,
     access: 'verified',
     feature: 'crypto',
     summary: 'Hold the price of crypto bought by card for 30 seconds',
@@ -80,7 +82,7 @@ export type Card = Static<typeof Card>;
 export const MAX_MERCHANT_LENGTH = 60;
 
 export const CardSpend = Type.Object({
-  merchant: Words(MAX_MERCHANT_LENGTH),
+  merchant: NonBlankText(MAX_MERCHANT_LENGTH),
   amount: Amount,
   currency: FiatCode,
 });

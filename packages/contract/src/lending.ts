@@ -10,7 +10,7 @@ import {
   Instant,
   Page,
   PageQuery,
-  Words,
+  NonBlankText,
   nullable,
   oneOf,
 } from './shapes';
@@ -61,7 +61,7 @@ export const LoanRequest = Type.Object({
   collateralWalletId: Type.Optional(Id),
   collateralAmount: Type.Optional(Amount),
   income: Type.Optional(Amount),
-  purpose: Type.Optional(Words(MAX_PURPOSE_LENGTH)),
+  purpose: Type.Optional(NonBlankText(MAX_PURPOSE_LENGTH)),
 });
 export type LoanRequest = Static<typeof LoanRequest>;
 
@@ -144,10 +144,23 @@ export const lendingApi = {
     params: ById,
     response: LoanApplication,
   }),
+  poolReturn: endpoint({
+    ...lending,
+    method: 'GET',
+    path: '/lending-pool',
+    summary: 'What the lenders’ pool has earned lately',
+    response: Type.Object({
+      days: Type.Integer(),
+      yearlyRate: Type.String({
+        description: 'The interest collected in those days, as a yearly per cent of today’s pool',
+      }),
+    }),
+  }),
   preview: endpoint({
     ...lending,
     method: 'POST',
     path: '/loan-applications/preview',
+    repeatable: true,
     summary: 'The terms of a crypto-backed loan, without taking it',
     body: LoanEnquiry,
     response: LoanPreview,
@@ -166,6 +179,7 @@ export const lendingApi = {
     ...lending,
     method: 'POST',
     path: '/loan-applications/:id/repayments/preview',
+    repeatable: true,
     summary: 'What a repayment would cost',
     params: ById,
     body: RepaymentRequest,

@@ -1,63 +1,34 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { endpoint } from './endpoint';
+import { EXPECTED, TextByField } from './market-edits';
 import { REPORT_REASONS } from './market-offers';
-import {
-  OFFER_CATEGORIES,
-  OFFER_FIELDS,
-  OFFER_STATUSES,
-  OfferFields,
-  type OfferField,
-} from './offer-fields';
-import { ById, Day, Id, Instant, Page, PageQuery, Words, nullable, oneOf } from './shapes';
+import { MarketPartner, PartnerEdit, PartnerFields } from './market-partners';
+import { FieldChange, ImportQuery, ImportResult } from './market-sheets';
+import { OFFER_CATEGORIES, OFFER_FIELDS, OFFER_STATUSES, OfferFields } from './offer-fields';
+import { ById, Id, Instant, Page, PageQuery, nullable, oneOf } from './shapes';
 
 export const MAX_CELL_LENGTH = 1000;
-export const MAX_SHEET_ROWS = 20_000;
-export const MAX_SHEET_BYTES = 20 * 1024 * 1024;
-
-export const PartnerFields = Type.Object({
-  name: Words(120),
-  legalName: Words(200),
-  firmReference: Type.String({ pattern: '^\\d{6,7}$', description: '6 or 7 digits' }),
-  licenceGroup: Type.String({ ...Words(200), description: 'Brands in one group share FSCS cover' }),
-  domains: Type.Array(Words(253), { minItems: 1, maxItems: 20 }),
-  registerCheckedBy: Words(120),
-  registerCheckedOn: Day,
-});
-export type PartnerFields = Static<typeof PartnerFields>;
-
-export const MarketPartner = Type.Object({
-  id: Id,
-  ...PartnerFields.properties,
-  paused: Type.Boolean(),
-  fictional: Type.Boolean(),
-  publishedOffers: Type.Integer(),
-});
-export type MarketPartner = Static<typeof MarketPartner>;
 
 const Field = oneOf(OFFER_FIELDS);
 
-export const OfferCells = Type.Unsafe<Partial<Record<OfferField, string>>>({
-  ...Type.Object(
-    Object.fromEntries(
-      OFFER_FIELDS.map(field => [
-        field,
-        Type.Optional(Type.String({ maxLength: MAX_CELL_LENGTH })),
-      ]),
-    ),
-  ),
-  description: 'An offer’s fields as text, each read like a cell of a sheet',
-});
+export const OfferCells = TextByField(
+  OFFER_FIELDS,
+  MAX_CELL_LENGTH,
+  'An offer’s fields as text, each read like a cell of a sheet',
+);
 export type OfferCells = Static<typeof OfferCells>;
+
+const OfferEdit = Type.Object({
+  cells: OfferCells,
+  expected: Type.Optional(TextByField(OFFER_FIELDS, MAX_CELL_LENGTH, EXPECTED)),
+  revision: Type.Optional(
+    Type.Integer({ description: 'The one that was edited. If since changed: terms_changed' }),
+  ),
+});
+export type OfferEdit = Static<typeof OfferEdit>;
 
 export const FieldProblem = Type.Object({ field: Field, message: Type.String() });
 export type FieldProblem = Static<typeof FieldProblem>;
-
-export const FieldChange = Type.Object({
-  field: Field,
-  from: nullable(Type.String()),
-  to: nullable(Type.String()),
-});
-export type FieldChange = Static<typeof FieldChange>;
 
 export const CatalogueOffer = Type.Object({
   id: Id,
@@ -98,40 +69,6 @@ export const OfferReport = Type.Object({
 });
 export type OfferReport = Static<typeof OfferReport>;
 
-export const SheetProblem = Type.Object({
-  row: Type.Integer({ description: 'As a spreadsheet numbers it' }),
-  column: nullable(Field),
-  value: Type.String(),
-  message: Type.String(),
-});
-export type SheetProblem = Static<typeof SheetProblem>;
-
-export const SheetCorrections = Type.Array(
-  Type.Object({ row: Type.Integer(), column: Type.String(), value: Type.String() }),
-);
-export type SheetCorrections = Static<typeof SheetCorrections>;
-
-export const ImportResult = Type.Object({
-  saved: Type.Boolean({ description: 'False for a dry run, and whenever there is a problem' }),
-  items: Type.Array(OfferFields),
-  problems: Type.Array(SheetProblem, { description: 'The first 500' }),
-  problemCount: Type.Integer(),
-  ignoredColumns: Type.Array(Type.String()),
-  created: Type.Integer(),
-  updated: Type.Integer(),
-  unchanged: Type.Integer(),
-  changes: Type.Array(
-    Type.Object({
-      row: Type.Integer(),
-      title: Type.String(),
-      created: Type.Boolean(),
-      changes: Type.Array(FieldChange),
-    }),
-    { description: 'The first 500' },
-  ),
-});
-export type ImportResult = Static<typeof ImportResult>;
-
 export const CatalogueQuery = PageQuery({
   status: Type.Optional(oneOf(OFFER_STATUSES)),
   category: Type.Optional(oneOf(OFFER_CATEGORIES)),
@@ -139,17 +76,6 @@ export const CatalogueQuery = PageQuery({
   q: Type.Optional(Type.String({ maxLength: 100 })),
 });
 export type CatalogueQuery = Static<typeof CatalogueQuery>;
-
-export const ImportQuery = Type.Object({
-  dryRun: Type.Optional(Type.Boolean()),
-  corrections: Type.Optional(
-    Type.String({
-      maxLength: 8000,
-      description: 'JSON: [{ row, column, value }], read in place of those cells',
-    }),
-  ),
-});
-export type ImportQuery = Static<typeof ImportQuery>;
 
 const reviewer = { access: 'reviewer' } as const;
 const ofOnePartner = { ...reviewer, params: ById, response: MarketPartner } as const;
@@ -176,7 +102,7 @@ export const catalogueApi = {
     method: 'PUT',
     path: '/admin/market-partners/:id',
     summary: 'Change a partner’s details',
-    body: PartnerFields,
+    body: PartnerEdit,
   }),
   pausePartner: endpoint({
     ...ofOnePartner,
@@ -212,12 +138,7 @@ export const catalogueApi = {
     method: 'PATCH',
     path: '/admin/market-offers/:id',
     summary: 'Change the given fields, `status` among them. Empty text clears a field',
-    body: Type.Object({
-      cells: OfferCells,
-      revision: Type.Optional(
-        Type.Integer({ description: 'The one that was edited. If since changed: terms_changed' }),
-      ),
-    }),
+    body: OfferEdit,
   }),
   history: endpoint({
     ...ofOneOffer,
@@ -255,6 +176,7 @@ export const catalogueApi = {
     ...reviewer,
     method: 'GET',
     path: '/admin/market-offers/export',
+    work: 'export',
     summary: 'The catalogue as a sheet, fit to import again',
     produces: ['text/csv'],
   }),

@@ -19,7 +19,7 @@ export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
 export const MAX_OFFER_MONTHS = 480;
 export const MAX_SAVING_MONTHS = 120;
-/** Keeps the sums within the whole numbers that a double holds exactly. */
+/** Keeps every calculation within the integers that a double holds exactly. */
 export const MAX_OFFER_PENCE = 100_000_000_00;
 
 const rate = (description: string) => Type.Optional(Type.String({ title: 'Rate', description }));
@@ -33,6 +33,7 @@ export const PublicTerms = Type.Object({
   apr: rate('A loan’s representative APR or a mortgage’s APRC, in per cent: "6.9"'),
   aer: rate('The headline AER, with any bonus'),
   interestPaid: Type.Optional(oneOf(['monthly', 'yearly'])),
+  isa: Type.Optional(Type.Boolean({ description: 'Savings: a cash ISA, free of tax' })),
   bonusRate: rate('The part of the AER that ends after bonusMonths'),
   bonusMonths: months('How long the bonus lasts'),
   balanceCap: pounds('Money above this earns rateAboveCap'),
@@ -44,6 +45,8 @@ export const PublicTerms = Type.Object({
   secondRate: rate('A mortgage’s middle rate, if it has three'),
   secondMonths: months('How long the middle rate lasts'),
   laterRate: rate('The rate once the fixed months are over'),
+  cashback: pounds('What a mortgage lender pays the borrower at the start'),
+  earlyRepaymentCharge: rate('The most charged for repaying during fixedMonths. 0 for none'),
   platformFee: rate('Per cent of the investment, each year'),
   platformFeeCap: pounds('The most that the platform fee comes to in a year'),
   fundFee: rate('Per cent of the investment, each year'),
@@ -101,11 +104,11 @@ export type OfferField = keyof OfferFields;
 
 export const OFFER_FIELDS = Object.keys(OfferFields.properties) as OfferField[];
 
-export const schemaOfField = (field: OfferField): TSchema => OfferFields.properties[field];
+export const getFieldSchema = (field: OfferField): TSchema => OfferFields.properties[field];
 
-/** How a field is typed, read and shown. */
-export function typeOfField(field: OfferField) {
-  const schema = schemaOfField(field);
+/** A field's type, which decides how it is entered, parsed and shown. */
+export function getFieldType(field: OfferField) {
+  const schema = getFieldSchema(field);
   if (schema.enum) return 'choice';
   if (schema.title === 'Amount') return 'pounds';
   if (schema.title === 'Rate') return 'rate';
@@ -115,7 +118,7 @@ export function typeOfField(field: OfferField) {
 }
 
 /** A field's value as a cell of a sheet holds it. */
-export const cellText = (value: OfferFields[OfferField]) =>
+export const formatCell = (value: OfferFields[OfferField]) =>
   value === undefined ? null : value === true ? 'yes' : String(value);
 
 /** The fields that every offer has, whatever its category. */
@@ -153,6 +156,7 @@ export const CATEGORY_FIELDS: Record<OfferCategory, Record<FieldGroup, readonly 
     price: [
       'aer',
       'interestPaid',
+      'isa',
       'bonusRate',
       'bonusMonths',
       'balanceCap',
@@ -181,6 +185,8 @@ export const CATEGORY_FIELDS: Record<OfferCategory, Record<FieldGroup, readonly 
       'secondMonths',
       'laterRate',
       'upfrontFee',
+      'cashback',
+      'earlyRepaymentCharge',
       'apr',
     ],
     tiers: [],
@@ -202,7 +208,7 @@ export const CATEGORY_FIELDS: Record<OfferCategory, Record<FieldGroup, readonly 
 };
 
 /** Every field that an offer of this category may fill. */
-export const fieldsOfCategory = (category: OfferCategory): OfferField[] => [
+export const listCategoryFields = (category: OfferCategory): OfferField[] => [
   ...LISTING_FIELDS,
   ...Object.values(CATEGORY_FIELDS[category]).flat(),
 ];

@@ -13,9 +13,8 @@ const Money = Type.Object({ asset: AssetCode, amount: Amount });
 
 export const Receipt = Type.Object({
   ...Transaction.properties,
-  /** The status, saying how a failed payment failed. */
-  outcome: oneOf(['completed', 'pending', 'flagged', 'undone', 'failed', 'returned', 'rejected']),
   failureReason: nullable(Type.String()),
+  refundReason: nullable(Type.String({ description: 'Why this money came back, on a refund' })),
   total: { ...Amount, description: 'What the balance moved by: the amount and the fee' },
   from: Party,
   to: Party,
@@ -31,6 +30,10 @@ export const Receipt = Type.Object({
       amount: Amount,
       reference: Type.String(),
       recipientCurrency: AssetCode,
+      recipientGets: Type.Optional({
+        ...Amount,
+        description: 'Given if the sender fixed this side',
+      }),
     }),
   ),
   /** Whether a link that anyone can check is `live`, `possible`, or `unavailable`. */
@@ -49,6 +52,7 @@ export const receiptsApi = {
   pdf: endpoint({
     method: 'GET',
     path: '/transactions/:id/pdf',
+    work: 'export',
     summary: "A transaction's receipt as a PDF",
     params: ById,
     produces: ['application/pdf'],
@@ -56,9 +60,15 @@ export const receiptsApi = {
   makeLink: endpoint({
     method: 'POST',
     path: '/transactions/:id/link',
+    secretReply: true,
     summary: 'A link on which anyone can check a completed payment: the live one, or a new one',
     params: ById,
-    response: Type.Object({ url: Type.String() }),
+    body: Type.Object({
+      showsDetails: Type.Optional(
+        Type.Boolean({ description: 'Show your full name and the reference. Off on a new link' }),
+      ),
+    }),
+    response: Type.Object({ url: Type.String(), showsDetails: Type.Boolean() }),
   }),
   revokeLink: endpoint({
     method: 'DELETE',

@@ -1,7 +1,7 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { oneOf } from './shapes';
 
-/** Every way in which the API says no, with its HTTP status. */
+/** Every refusal code, with its HTTP status. */
 export const REFUSAL_STATUS = {
   invalid_request: 400,
   invalid_amount: 400,
@@ -13,6 +13,7 @@ export const REFUSAL_STATUS = {
   kyc_required: 403,
   forbidden: 403,
   region_not_supported: 403,
+  account_restricted: 403,
   feature_unavailable: 403,
   confirmation_required: 403,
   wrong_pin: 403,
@@ -25,6 +26,7 @@ export const REFUSAL_STATUS = {
   operation_abandoned: 409,
   already_exists: 409,
   terms_changed: 409,
+  case_changed: 409,
   wrong_state: 409,
   too_large: 413,
   insufficient_funds: 422,

@@ -1,7 +1,8 @@
 import { Type, type Static } from '@sinclair/typebox';
-import { BANK_ACTIONS } from './bank';
 import { endpoint } from './endpoint';
-import { KycDetails } from './kyc';
+import { CheckPurpose, KycDetails } from './kyc';
+import { LogEntry, LogQuery } from './review-log';
+import { QueueCounts } from './review-waiting';
 import {
   Amount,
   AssetCode,
@@ -10,7 +11,7 @@ import {
   Instant,
   Page,
   PageQuery,
-  Words,
+  NonBlankText,
   nullable,
   oneOf,
 } from './shapes';
@@ -27,6 +28,7 @@ export const QueuedCheck = Type.Object({
   id: Id,
   ...Customer,
   ...Due,
+  purpose: CheckPurpose,
   country: Type.String(),
   submittedAt: Instant,
   screened: Type.Boolean({ description: 'Whether the name matched the sanctions list' }),
@@ -42,7 +44,14 @@ const Payment = {
   createdAt: Instant,
 };
 
-const FlagRule = oneOf(['daily_total', 'no_price', 'sanctions']);
+const FlagRule = oneOf([
+  'daily_total',
+  'no_price',
+  'sanctions',
+  'sender_match',
+  'sender_restricted',
+  'fraud_payee',
+]);
 
 export const QueuedTransfer = Type.Object({
   ...Payment,
@@ -62,35 +71,7 @@ export const QueuedSender = Type.Object({
 });
 export type QueuedSender = Static<typeof QueuedSender>;
 
-export const QueueCounts = Type.Object({
-  kyc: Type.Integer(),
-  transfers: Type.Integer(),
-  replied: Type.Integer(),
-  overdue: Type.Integer(),
-});
-export type QueueCounts = Static<typeof QueueCounts>;
-
-const CASE_KINDS = ['kyc', 'transfer'] as const;
-export type CaseKind = (typeof CASE_KINDS)[number];
-
-export const LogEntry = Type.Object({
-  id: Type.String(),
-  action: oneOf([
-    'approved',
-    'rejected',
-    'asked',
-    'viewed_document',
-    'viewed_selfie',
-    ...BANK_ACTIONS,
-  ]),
-  caseKind: oneOf([...CASE_KINDS, 'bank_exception']),
-  caseId: Id,
-  reviewerHandle: Type.String(),
-  customerHandle: nullable(Type.String({ description: 'A bank exception may have no customer' })),
-  note: nullable(Type.String()),
-  at: Instant,
-});
-export type LogEntry = Static<typeof LogEntry>;
+export type CaseKind = 'kyc' | 'transfer';
 
 export const ScreeningMatch = Type.Object({
   uniqueId: Type.String(),
@@ -98,6 +79,11 @@ export const ScreeningMatch = Type.Object({
   regime: Type.String(),
 });
 export type ScreeningMatch = Static<typeof ScreeningMatch>;
+
+const CaseVersion = Type.String({
+  maxLength: 200,
+  description: 'Changes with the case. Approving with an older one is refused',
+});
 
 const Case = {
   decision: nullable(LogEntry),
@@ -112,9 +98,16 @@ export const CheckCase = Type.Object({
   status: oneOf(['pending', 'review', 'passed', 'failed']),
   email: Type.String(),
   age: Type.Integer(),
+  version: CaseVersion,
   screeningMatch: nullable(ScreeningMatch),
   earlierFailures: Type.Integer(),
   hasPhotos: Type.Boolean(),
+  previous: nullable(
+    Type.Object(
+      { id: Id, ...KycDetails.properties, hasPhotos: Type.Boolean() },
+      { description: 'The passed check to compare this one with' },
+    ),
+  ),
 });
 export type CheckCase = Static<typeof CheckCase>;
 
@@ -128,6 +121,7 @@ export const TransferCase = Type.Object({
   fee: Amount,
   recipientGets: Amount,
   recipientCurrency: AssetCode,
+  version: CaseVersion,
   screeningMatch: nullable(ScreeningMatch),
   dailyTotal: nullable(
     Type.Object({
@@ -137,6 +131,27 @@ export const TransferCase = Type.Object({
     }),
   ),
   messages: Type.Array(ReviewMessage),
+  senderRestricted: Type.Boolean(),
+  senderMatch: nullable(ScreeningMatch),
+  fraudCaseId: nullable({
+    ...Id,
+    description: 'A payment to this payee that was rejected as fraud',
+  }),
+  recentMoney: Type.Object(
+    {
+      totals: Type.Array(Type.Object({ asset: AssetCode, moneyIn: Amount, moneyOut: Amount })),
+      latest: Type.Array(
+        Type.Object({
+          id: Id,
+          asset: AssetCode,
+          amount: Amount,
+          counterparty: nullable(Type.String()),
+          createdAt: Instant,
+        }),
+      ),
+    },
+    { description: 'What went in and out of the sender’s wallets in the last 30 days' },
+  ),
 });
 export type TransferCase = Static<typeof TransferCase>;
 
@@ -151,6 +166,13 @@ const Verdict = Type.Object({
     ...oneOf(FAILURE_REASONS),
     description: 'What the customer is told when an identity check is rejected',
   }),
+  fraud: Type.Optional(
+    Type.Boolean({
+      description:
+        'Flag every later payment to this payee. Unless given, it is true if the note mentions fraud or a scam',
+    }),
+  ),
+  restrict: Type.Optional(Type.Boolean({ description: 'Also restrict the sender or applicant' })),
 });
 export type Verdict = Static<typeof Verdict>;
 
@@ -166,9 +188,6 @@ const TransferQueueQuery = PageQuery({
   ),
 });
 export type TransferQueueQuery = Static<typeof TransferQueueQuery>;
-
-const LogQuery = PageQuery({ caseId: Type.Optional(Id) });
-export type LogQuery = Static<typeof LogQuery>;
 
 const reading = { method: 'GET', access: 'reviewer' } as const;
 const acting = { method: 'POST', access: 'reviewer', params: ById, response: LogEntry } as const;
@@ -205,7 +224,7 @@ export const reviewApi = {
   counts: endpoint({
     ...reading,
     path: '/admin/queues/counts',
-    summary: 'How many cases are waiting',
+    summary: 'How much of each kind of work is waiting',
     response: QueueCounts,
   }),
   check: endpoint({
@@ -233,7 +252,13 @@ export const reviewApi = {
     ...acting,
     path: '/admin/:id/approve',
     summary: 'Pass an identity check, or release a flagged payment',
-    body: Type.Pick(Verdict, ['note']),
+    body: Type.Object({
+      note: Verdict.properties.note,
+      version: Type.Optional(CaseVersion),
+      clearPayee: Type.Optional(
+        Type.Boolean({ description: 'Stop flagging payments to this payee as fraud' }),
+      ),
+    }),
   }),
   reject: endpoint({
     ...acting,
@@ -245,12 +270,12 @@ export const reviewApi = {
     ...acting,
     path: '/admin/:id/ask',
     summary: 'Put a question to the sender of a flagged payment',
-    body: Type.Object({ text: Words(MAX_NOTE_LENGTH) }),
+    body: Type.Object({ text: NonBlankText(MAX_NOTE_LENGTH) }),
   }),
   log: endpoint({
     ...reading,
     path: '/admin/log',
-    summary: 'Every decision, question and view of a photo, newest first',
+    summary: 'Every decision, question, view of a photo and fed price, newest first',
     query: LogQuery,
     response: Page(LogEntry),
   }),

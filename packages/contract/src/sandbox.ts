@@ -2,11 +2,11 @@ import { Type, type Static } from '@sinclair/typebox';
 import { Handle, Role, User } from './accounts';
 import { endpoint } from './endpoint';
 import { KycDetails } from './kyc';
-import { Amount, AssetCode, Instant, TransactionResult, Words, oneOf } from './shapes';
+import { Amount, AssetCode, Instant, TransactionResult, NonBlankText, oneOf } from './shapes';
 
 const TEN_YEARS = 10 * 366 * 86_400;
 
-export const CustomerWish = Type.Partial(
+export const NewCustomer = Type.Partial(
   Type.Object({
     handle: Handle,
     legalName: KycDetails.properties.legalName,
@@ -15,10 +15,10 @@ export const CustomerWish = Type.Partial(
     balances: Type.Record(Type.String(), Amount),
   }),
 );
-export type CustomerWish = Static<typeof CustomerWish>;
+export type NewCustomer = Static<typeof NewCustomer>;
 
 export const Fault = Type.Object({
-  route: Words(200),
+  route: NonBlankText(200),
   mode: oneOf(['delay', 'fail_before', 'fail_after', 'quote_expired']),
   times: Type.Optional(Type.Integer({ minimum: 0, maximum: 1000 })),
   delayMs: Type.Optional(Type.Integer({ minimum: 0, maximum: 60_000 })),
@@ -31,7 +31,7 @@ export const sandboxApi = {
     path: '/sandbox/customers',
     access: 'sandboxKey',
     summary: 'Make a verified user',
-    body: CustomerWish,
+    body: NewCustomer,
     response: Type.Object({
       token: Type.String(),
       user: User,

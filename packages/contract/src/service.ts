@@ -10,6 +10,8 @@ export const ServiceInfo = Type.Object({
     name: Type.String(),
     address: Type.String(),
     regulatoryNote: nullable(Type.String()),
+    termsUrl: nullable(Type.String()),
+    privacyUrl: nullable(Type.String()),
   }),
 });
 export type ServiceInfo = Static<typeof ServiceInfo>;
@@ -32,6 +34,7 @@ export const serviceApi = {
   audit: endpoint({
     method: 'GET',
     path: '/admin/audit',
+    work: 'export',
     access: 'reviewer',
     summary: 'The books, recomputed from the entries',
     response: Type.Object({ ok: Type.Boolean(), problems: Type.Array(Type.String()) }),

@@ -5,12 +5,15 @@ export const oneOf = <const T extends string>(values: readonly T[]) =>
   Type.Unsafe<T>({ type: 'string', enum: values });
 
 /** Written as a list of types, which serialises far faster than `anyOf`. */
-export const nullable = <T extends TSchema>(schema: T) =>
-  Type.Unsafe<T['static'] | null>({
-    ...schema,
-    type: [schema.type, 'null'],
-    ...(schema.enum && { enum: [...schema.enum, null] }),
+export const nullable = <T extends TSchema>(schema: T) => {
+  const keywords: Record<string, unknown> = schema;
+  const values: unknown[] | undefined = Array.isArray(keywords.enum) ? keywords.enum : undefined;
+  return Type.Unsafe<T['static'] | null>({
+    ...keywords,
+    type: [keywords.type, 'null'],
+    ...(values && { enum: [...values, null] }),
   });
+};
 
 export const Id = Type.String({ format: 'uuid' });
 export const ById = Type.Object({ id: Id });
@@ -21,8 +24,8 @@ export const AssetCode = oneOf(ASSETS);
 export const FiatCode = oneOf(FIAT_ASSETS);
 export const CryptoCode = oneOf(CRYPTO_ASSETS);
 
-/** Text that says something: not empty, and not only spaces. */
-export const Words = (maxLength: number) => Type.String({ maxLength, pattern: '\\S' });
+/** Text that is not empty, and not only spaces. */
+export const NonBlankText = (maxLength: number) => Type.String({ maxLength, pattern: '\\S' });
 
 export const MAX_PAGE_SIZE = 200;
 export const DEFAULT_PAGE_SIZE = 50;
@@ -42,7 +45,7 @@ export interface Page<T> {
   nextCursor: string | null;
 }
 
-/** The least that a money call answers with. `transactionId` leads to its receipt. */
+/** The fields that every money call returns. `transactionId` leads to its receipt. */
 export const TransactionResult = Type.Object({
   id: Type.String(),
   status: Type.String(),

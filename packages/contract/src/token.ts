@@ -1,9 +1,17 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { endpoint } from './endpoint';
-import { Amount, CryptoCode, Instant, nullable, oneOf } from './shapes';
+import {
+  Amount,
+  CryptoCode,
+  Instant,
+  TransactionResult,
+  NonBlankText,
+  nullable,
+  oneOf,
+} from './shapes';
 
 export const TokenBacking = Type.Object({
-  issued: { ...Amount, description: 'All FLN in being, held and pledged included' },
+  issued: { ...Amount, description: 'All FLN in circulation, including what is held or pledged' },
   reserve: { ...Amount, description: 'The GBP set aside for it' },
   contract: nullable(
     Type.Object({
@@ -24,8 +32,19 @@ export const DepositAddress = Type.Object({
   chain: Chain,
   network: oneOf(['main', 'test']),
   address: Type.String(),
+  qualifiedAddress: Type.String({
+    description: 'The address in a form that names its network: the one to show, copy and scan',
+  }),
 });
 export type DepositAddress = Static<typeof DepositAddress>;
+
+export const ChainDeposit = Type.Object({
+  address: NonBlankText(200),
+  asset: CryptoCode,
+  amount: Amount,
+  txid: { ...NonBlankText(128), description: 'The id of the transaction on its chain' },
+});
+export type ChainDeposit = Static<typeof ChainDeposit>;
 
 export const tokenApi = {
   backing: endpoint({
@@ -46,5 +65,13 @@ export const depositAddressesApi = {
     summary: 'The deposit address of a crypto wallet, made on first request',
     params: Type.Object({ asset: CryptoCode }),
     response: DepositAddress,
+  }),
+  deposit: endpoint({
+    method: 'POST',
+    path: '/sandbox/chain-deposits',
+    access: 'sandboxKey',
+    summary: 'Play coins arrive at a deposit address, once for each txid',
+    body: ChainDeposit,
+    response: TransactionResult,
   }),
 };

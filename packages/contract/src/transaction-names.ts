@@ -1,8 +1,11 @@
-import type { TransactionStatus, TransactionType } from './wallets';
+import type { TransactionOutcome } from './activity';
+import type { TransactionType } from './wallets';
 
 /** What a transaction is called. A deposit that gives a payment back is a refund. */
-export const kindOf = (entry: { type: TransactionType; transferId?: string | null }) =>
-  entry.type === 'deposit' && entry.transferId ? 'refund' : entry.type;
+export const classifyTransaction = (entry: {
+  type: TransactionType;
+  transferId?: string | null;
+}) => (entry.type === 'deposit' && entry.transferId ? 'refund' : entry.type);
 
 /** The same words serve screens, receipts, statements and exports. */
 export const KIND_NAMES = {
@@ -18,13 +21,16 @@ export const KIND_NAMES = {
   collateral: 'Collateral',
   liquidation: 'Liquidation',
   investment: 'Savings and investments',
+  reversal: 'Credit reversed',
   refund: 'Refund',
-} as const satisfies Record<ReturnType<typeof kindOf>, string>;
+} as const satisfies Record<ReturnType<typeof classifyTransaction>, string>;
 
-export const STATUS_NAMES = {
+export const OUTCOME_NAMES = {
   completed: 'Completed',
   pending: 'Pending',
   flagged: 'In review',
   failed: 'Failed',
   rejected: 'Rejected',
-} as const satisfies Record<TransactionStatus, string>;
+  undone: 'Undone',
+  returned: 'Returned',
+} as const satisfies Record<TransactionOutcome, string>;

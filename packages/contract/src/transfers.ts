@@ -1,6 +1,6 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { endpoint } from './endpoint';
-import { Amount, AssetCode, ById, Id, Instant, Words, nullable, oneOf } from './shapes';
+import { Amount, AssetCode, ById, Id, Instant, NonBlankText, nullable, oneOf } from './shapes';
 import { TransactionStatus } from './wallets';
 
 export const UNDO_SECONDS = 15;
@@ -8,26 +8,65 @@ export const QUOTE_SECONDS = 30;
 
 const Detail = Type.Optional(Type.String({ maxLength: 200 }));
 
-export const To = Type.Object(
-  { handle: Detail, sortCode: Detail, accountNumber: Detail, iban: Detail, name: Detail },
-  { description: '{ handle }, { sortCode, accountNumber, name } or { iban, name }' },
+/**
+ * A recipient as a client writes it. Any mix of fields passes this schema, so that the server can
+ * refuse a wrong one as `invalid_recipient`, with a message that says what is missing.
+ */
+export const ToFields = Type.Object(
+  {
+    handle: Detail,
+    sortCode: Detail,
+    accountNumber: Detail,
+    iban: Detail,
+    routingNumber: Detail,
+    bsb: Detail,
+    bic: Detail,
+    name: Detail,
+    town: Detail,
+  },
+  {
+    description:
+      '{ handle }, { sortCode, accountNumber, name }, { iban, name } with an optional town, or { accountNumber, name, town } with one of routingNumber, bsb and bic',
+  },
 );
-export type To = Static<typeof To>;
+export type ToFields = Static<typeof ToFields>;
+
+type Only<Field extends keyof ToFields> = Record<Field, string> &
+  Partial<Record<Exclude<keyof ToFields, Field>, never>>;
+
+/** A recipient that the server has checked: a handle or one kind of bank account, never a mix. */
+export type To =
+  | Only<'handle'>
+  | Only<'sortCode' | 'accountNumber' | 'name'>
+  | Only<'iban' | 'name'>
+  | Only<'iban' | 'name' | 'town'>
+  | Only<'routingNumber' | 'accountNumber' | 'name' | 'town'>
+  | Only<'bsb' | 'accountNumber' | 'name' | 'town'>
+  | Only<'bic' | 'accountNumber' | 'name' | 'town'>;
+export const To = Type.Unsafe<To>(ToFields);
 
 export const Rail = oneOf(['florin', 'faster_payments', 'sepa', 'international']);
 export type Rail = Static<typeof Rail>;
 
-const Instruction = {
-  to: To,
+const PaymentFields = {
+  to: ToFields,
   currency: AssetCode,
   reference: Type.Optional(Type.String({ maxLength: 1000 })),
-  recipientCurrency: Type.Optional(AssetCode),
+  recipientCurrency: Type.Optional({
+    ...AssetCode,
+    description: 'Unless given: the only currency that the account takes, or else `currency`',
+  }),
 };
 
 export const TransferRequest = Type.Object({
-  ...Instruction,
+  ...PaymentFields,
   amount: Amount,
   quoteId: Type.Optional(Type.String({ ...Id, description: 'From the preview of a conversion' })),
+  requestId: Type.Optional(Type.String({ ...Id, description: 'The request that this pays' })),
+  fixedSide: Type.Optional({
+    ...oneOf(['sent', 'received']),
+    description: 'The side of a conversion that Pay again keeps. `amount` is always what is sent',
+  }),
   expected: Type.Optional(
     Type.Object(
       { fee: Amount, recipientGets: Amount },
@@ -38,10 +77,15 @@ export const TransferRequest = Type.Object({
 export type TransferRequest = Static<typeof TransferRequest>;
 
 export const PreviewRequest = Type.Object({
-  ...Instruction,
+  ...PaymentFields,
   amount: Type.Optional(Amount),
   /** `sent` unless given. `received` is in `recipientCurrency`; `everything` needs no amount. */
   amountIs: Type.Optional(oneOf(['sent', 'received', 'everything'])),
+  later: Type.Optional(
+    Type.Boolean({
+      description: 'For a standing order: funds are not checked, and no rate is held',
+    }),
+  ),
 });
 export type PreviewRequest = Static<typeof PreviewRequest>;
 
@@ -105,6 +149,14 @@ export const Transfer = Type.Object({
   createdAt: Instant,
   undoSecondsLeft: Type.Integer(),
   failureReason: nullable(Type.String()),
+  returned: nullable(
+    Type.String({
+      ...Amount,
+      description: 'What the bank has sent back so far, valued in recipientCurrency',
+      // An answer that an earlier version stored for its idempotency key has no such field.
+      default: null,
+    }),
+  ),
   review: nullable(
     Type.Object({
       newsBy: Instant,
@@ -122,6 +174,7 @@ export const transfersApi = {
   preview: endpoint({
     method: 'POST',
     path: '/transfers/preview',
+    repeatable: true,
     access: 'verified',
     summary: 'What a payment would cost and deliver',
     body: PreviewRequest,
@@ -154,7 +207,7 @@ export const transfersApi = {
     method: 'POST',
     path: '/transfers/:id/answer',
     summary: 'Write to the reviewer of a payment',
-    body: Type.Object({ text: Words(2000) }),
+    body: Type.Object({ text: NonBlankText(2000) }),
   }),
   askToCancel: endpoint({
     ...ofOneTransfer,

@@ -45,6 +45,7 @@ export const TRANSACTION_TYPES = [
   'collateral',
   'liquidation',
   'investment',
+  'reversal',
 ] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
