@@ -6,10 +6,10 @@ import { pricesCommands } from '#commands/prices.commands';
 import { serveCommand } from '#commands/serve.command';
 import { tokenCommands } from '#commands/token.commands';
 
-// The same distance from this file and from its bundle in ../dist.
+// This path is right both from this file and from its bundle in ../dist.
 const WEB_BUILD = new URL('../../mobile/dist', import.meta.url);
 
-// A default command would take a mistyped one for its own argument.
+// `serve` is the default only if no command is named, or it would swallow a mistyped command.
 const namesNoCommand = process.argv.slice(2).every(word => word.startsWith('-'));
 
 const program = new Command('florin')

@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { client, sandboxAt, signedIn, succeed } from '#testing/client';
 import { runFlorin, spawnFlorin } from '#testing/spawn-florin';
 import { TEST_ENV, useTestApi } from '#testing/test-api';
@@ -43,6 +44,26 @@ describe('on the embedded database', () => {
     }
   });
 
+  it.runIf(process.platform === 'linux')('says why and exits when it cannot write', async () => {
+    const florin = await spawnFlorin(env);
+    onTestFinished(() => florin.stop('SIGKILL'));
+    const api = sandboxAt(florin.address);
+    const [sender, payee] = [await api.customer({ balances: { GBP: '9' } }), await api.customer()];
+    await succeed(sender.pay(payee, '1'));
+    // A write that has to grow a table fails before it reaches the log, and Florin stays up. This
+    // first sign-out gives its tables a page with room, so the one below always reaches the log.
+    await succeed(payee.post('/auth/signout'));
+    const lastWords = new Promise(resolve =>
+      florin.lines.on('line', line => line.includes('has stopped') && resolve(line)),
+    );
+    // A quota on this one process stands in for a full disk.
+    execFileSync('prlimit', [`--pid=${florin.pid}`, '--fsize=0']);
+    await expect(succeed(sender.pay(payee, '1'))).rejects.toThrow();
+    await expect(succeed(sender.post('/auth/signout'))).rejects.toThrow();
+    expect(await lastWords).toContain('The embedded database has stopped: could not');
+    expect((await florin.exited)[0]).toBe(1);
+  });
+
   it('says in one line that the data folder or the port is in use', async () => {
     const running = await spawnFlorin(env);
     const sameFolder = await runFlorin(['serve', '--api-only'], env);
@@ -71,7 +92,7 @@ describe('the sandbox', () => {
       api.anonymous.post('/auth/signin', { email: 'amara@example.com', password: 'florin-demo' }),
     );
     const amara = signedIn(api.address, account);
-    const { items } = await succeed(amara.get('/transactions'));
+    const { items } = await succeed(amara.get('/transactions', { confirmation: 'pin 246810' }));
     expect(new Set(items.map(entry => entry.createdAt.slice(0, 10))).size).toBeGreaterThan(5);
     await succeed(amara.pay({ handle: 'ben' }, '40', {}, { confirmation: 'pin 246810' }));
   });

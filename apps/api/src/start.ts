@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
 import { runDueWork, startJobs } from '#jobs/runner';
-import { addressOf, readConfig, type Env } from '#lib/config';
+import { formatAddress, readConfig, type Env } from './lib/settings/config';
 import { openContext } from '#lib/open-context';
 import { buildServer } from '#routes/http/server';
 import { checkBankSettings } from '#service/bank-accounts/bank-accounts.service';
@@ -10,7 +10,7 @@ import { addDemoData } from '#service/sandbox/demo/demo.service';
 interface Options {
   /** The app's web build, to serve beside the API. */
   webRoot?: string;
-  /** Off, due work runs only when the sandbox's controls ask for it. */
+  /** If false, jobs run only when the sandbox's controls trigger them. */
   jobs?: boolean;
   logTo?: DestinationStream;
 }
@@ -18,17 +18,17 @@ interface Options {
 /** Starts one Florin process: its database, its HTTP server and its jobs. */
 export async function start(env: Env, { webRoot, jobs = true, logTo }: Options = {}) {
   const config = readConfig(env);
-  const { context, close } = await openContext(config, logTo);
+  const { context, crashed, close } = await openContext(config, logTo);
   try {
     checkBankSettings(context);
     if (config.sandbox?.demoData) await addDemoData(context, runDueWork);
     const app = await buildServer(context, webRoot);
     await app.listen({ host: config.host, port: config.port });
-    const address = addressOf(config.host, (app.server.address() as AddressInfo).port);
+    const address = formatAddress(config.host, (app.server.address() as AddressInfo).port);
     if (!env.PUBLIC_URL) config.publicUrl = address;
     const stopJobs = jobs ? startJobs(context) : undefined;
     const stop = () => Promise.all([app.close(), stopJobs?.()]).then(close);
-    return { context, app, address, stop };
+    return { context, app, address, crashed, stop };
   } catch (error) {
     await close();
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { orThrow } from '#lib/refusal';
+import { issueRecoveryCode } from '#service/account/recovery.service';
 import { audit } from '#service/audit/audit.service';
 import { setRole } from '#service/auth/users.service';
 import { withContext } from './with-context';
@@ -21,6 +22,18 @@ export const operatorCommands = [
       withContext(async context => {
         const role = revoke ? 'customer' : 'reviewer';
         console.log(`@${orThrow(await setRole(context, email, role))} is now a ${role}.`);
+      }),
+    ),
+
+  new Command('issue-recovery-code')
+    .description('give a customer who has lost both password and code a way back, after 24 hours')
+    .argument('<email>')
+    .requiredOption('--note <text>', "who you are and how you checked them, for the reviewers' log")
+    .action((email: string, { note }: { note: string }) =>
+      withContext(async context => {
+        const { recoveryCode, start } = orThrow(await issueRecoveryCode(context, email, note));
+        console.log(recoveryCode);
+        console.error(`It works from ${start}, unless the customer stops it.`);
       }),
     ),
 

@@ -1,8 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { Command } from 'commander';
-import { openImport } from '#lib/import-file';
+import { openImport } from '#lib/imports/import-file';
 import { orThrow } from '#lib/refusal';
-import { MAX_PRICE_FILE_BYTES, importPrices } from '#service/prices/import.service';
+import {
+  MAX_PRICE_FILE_BYTES,
+  describeHeldPrice,
+  importPrices,
+} from '#service/review/price-decisions.service';
 import { withContext } from './with-context';
 
 export const pricesCommands = [
@@ -15,8 +19,14 @@ export const pricesCommands = [
         throw new Error(`A price file is at most ${MAX_PRICE_FILE_BYTES / 1024 ** 2} MB.`);
       }
       await withContext(async context => {
-        const { imported, ignoredColumns } = orThrow(await importPrices(context, file));
+        const { imported, held, skipped, ignoredColumns } = orThrow(
+          await importPrices(context, null, file),
+        );
         console.log(`Imported ${imported} ${imported === 1 ? 'price' : 'prices'}.`);
+        for (const price of held)
+          console.log(`Held for a reviewer, as it jumps: ${describeHeldPrice(price)}.`);
+        for (const { asset, gbp, at } of skipped)
+          console.log(`Skipped, as it jumps and is not the latest: ${asset} at £${gbp}, ${at}.`);
         if (ignoredColumns.length > 0)
           console.log(`Ignored columns: ${ignoredColumns.join(', ')}.`);
       });

@@ -1,8 +1,8 @@
 import { formatMoney } from '@florin/money';
 import { Type } from '@sinclair/typebox';
 import { Command } from 'commander';
-import { readSettings } from '#lib/config';
-import { matchChain } from '#service/token/token.service';
+import { readSettings } from '#lib/settings/config';
+import { syncChain } from '#service/token/token.service';
 import { withContext } from './with-context';
 
 const SETTINGS = {
@@ -22,7 +22,7 @@ async function matchToken({ redeploy }: { redeploy?: boolean }) {
       { rpcUrl: settings.TOKEN_RPC_URL, privateKey: settings.TOKEN_OPERATOR_KEY },
       (step, hash) => console.error(`Waiting for ${step}: ${hash}`),
     );
-    const { address, issued, reserve } = await matchChain(context, operator, redeploy);
+    const { address, issued, reserve } = await syncChain(context, operator, redeploy);
     console.log(
       `${address} on chain ${operator.chainId} has ${formatMoney(issued, 'FLN')}, backed by ${formatMoney(reserve, 'GBP')}.`,
     );

@@ -1,4 +1,5 @@
-import { readConfig } from '#lib/config';
+import { checkClock } from '#lib/time/clock-check';
+import { readConfig } from '#lib/settings/config';
 import type { Context } from '#lib/context';
 import { openContext } from '#lib/open-context';
 
@@ -6,6 +7,7 @@ import { openContext } from '#lib/open-context';
 export async function withContext(work: (context: Context, migrations: string[]) => unknown) {
   const { context, migrations, close } = await openContext(readConfig(process.env));
   try {
+    await checkClock(context);
     await work(context, migrations);
   } finally {
     await close();

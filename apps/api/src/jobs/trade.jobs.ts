@@ -1,4 +1,4 @@
-import { SECOND_MS } from '#lib/clock';
+import { SECOND_MS } from '#lib/time/clock';
 import { reverseOverduePurchases } from '#service/card-purchases/reversal.service';
 import { issueRequestedCards } from '#service/cards/cards.service';
 import type { Job } from './job';

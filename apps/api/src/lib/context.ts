@@ -1,9 +1,9 @@
 import type { Db } from '@florin/database';
 import type { Logger } from 'pino';
-import type { Clock } from './clock';
-import type { Config } from './config';
+import type { Clock } from './time/clock';
+import type { Config } from './settings/config';
 
-/** What every service works with. */
+/** The dependencies that every service receives. */
 export interface Context {
   db: Db;
   clock: Clock;

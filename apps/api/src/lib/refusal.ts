@@ -2,7 +2,10 @@ import type { RefusalCode } from '@florin/contract';
 import { parseAmount, type Asset } from '@florin/money';
 import { err, type Err, type Result } from 'neverthrow';
 
-/** An expected no. `extra` joins the problem document; `retryAfter` there also sets the header. */
+/**
+ * An expected failure, such as insufficient funds. The fields of `extra` are added to the problem
+ * document, and a `retryAfter` among them also sets the Retry-After header.
+ */
 export interface Refusal {
   code: RefusalCode;
   detail: string;
@@ -20,7 +23,7 @@ export const refuse = (
 export const invalidField = (field: string, detail: string) =>
   refuse('invalid_request', detail, { field });
 
-/** Also the answer for another user's record, so that ids reveal nothing. */
+/** Another user's record gets this answer too, so that nobody can tell which ids exist. */
 export const notFound = (thing: string) => refuse('not_found', `We could not find that ${thing}.`);
 
 export const readAmount = (text: string, asset: Asset, field = 'amount'): Outcome<bigint> =>

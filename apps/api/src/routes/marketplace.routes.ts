@@ -1,14 +1,12 @@
-import { buffer } from 'node:stream/consumers';
-import { MAX_SHEET_BYTES, catalogueApi, marketplaceApi } from '@florin/contract';
+import { holdingsApi, marketplaceApi, savingsPlanApi } from '@florin/contract';
+import * as holdings from '#service/holdings/holdings.service';
 import * as browsing from '#service/marketplace/browsing.service';
-import * as catalogue from '#service/marketplace/catalogue.service';
 import * as engagement from '#service/marketplace/engagement.service';
-import { readLandingPage } from '#service/marketplace/fictional/fictional.service';
-import * as partners from '#service/marketplace/partners.service';
-import { exportSheet, importSheet } from '#service/marketplace/sheet/sheet.service';
+import { buildSavingsPlan } from '#service/marketplace/savings-plan.service';
+import { readLandingPage } from '#service/catalogue/fictional/fictional.service';
 import { route } from './http/route';
 
-const customerRoutes = [
+export const marketplaceRoutes = [
   route(marketplaceApi.list, ({ context, caller, query }) =>
     browsing.listOffers(context, caller, query),
   ),
@@ -18,12 +16,15 @@ const customerRoutes = [
   route(marketplaceApi.compare, ({ context, caller, query }) =>
     browsing.compareOffers(context, caller, query.ids, query),
   ),
+  route(savingsPlanApi.get, ({ context, caller, query }) =>
+    buildSavingsPlan(context, caller, query),
+  ),
   route(marketplaceApi.saved, ({ context, caller }) => browsing.listSaved(context, caller)),
   route(marketplaceApi.opened, ({ context, caller, query }) =>
     browsing.listOpened(context, caller, query),
   ),
-  route(marketplaceApi.save, ({ context, caller, params }) =>
-    engagement.saveOffer(context, caller.id, params.id),
+  route(marketplaceApi.save, ({ context, caller, params, query }) =>
+    engagement.saveOffer(context, caller.id, params.id, query),
   ),
   route(marketplaceApi.unsave, ({ context, caller, params }) =>
     engagement.unsaveOffer(context, caller.id, params.id),
@@ -34,6 +35,16 @@ const customerRoutes = [
   route(marketplaceApi.report, ({ context, caller, params, body }) =>
     engagement.reportOffer(context, caller.id, params.id, body),
   ),
+  route(holdingsApi.list, ({ context, caller }) => holdings.listHoldings(context.db, caller.id)),
+  route(holdingsApi.add, ({ context, caller, body }) =>
+    holdings.addHolding(context, caller.id, body),
+  ),
+  route(holdingsApi.edit, ({ context, caller, params, body }) =>
+    holdings.editHolding(context, caller.id, params.id, body),
+  ),
+  route(holdingsApi.remove, ({ context, caller, params }) =>
+    holdings.removeHolding(context, caller.id, params.id),
+  ),
   route(marketplaceApi.landingPage, async ({ context, params }) =>
     (await readLandingPage(context, params.id)).map(body => ({
       contentType: 'text/html; charset=utf-8',
@@ -41,49 +52,3 @@ const customerRoutes = [
     })),
   ),
 ];
-
-const operatorRoutes = [
-  route(catalogueApi.partners, ({ context }) => partners.listPartners(context)),
-  route(catalogueApi.addPartner, ({ context, caller, body }) =>
-    partners.savePartner(context, caller.id, body),
-  ),
-  route(catalogueApi.editPartner, ({ context, caller, params, body }) =>
-    partners.savePartner(context, caller.id, body, params.id),
-  ),
-  route(catalogueApi.pausePartner, ({ context, params, body }) =>
-    partners.pausePartner(context, params.id, body.paused),
-  ),
-  route(catalogueApi.offers, ({ context, query }) => catalogue.listCatalogue(context, query)),
-  route(catalogueApi.offer, ({ context, params }) =>
-    catalogue.readCatalogueOffer(context, params.id),
-  ),
-  route(catalogueApi.addOffer, ({ context, caller, body }) =>
-    catalogue.editOffer(context, caller.id, body),
-  ),
-  route(catalogueApi.editOffer, ({ context, caller, params, body }) =>
-    catalogue.editOffer(context, caller.id, body, params.id),
-  ),
-  route(catalogueApi.history, ({ context, params, query }) =>
-    catalogue.listHistory(context, params.id, query),
-  ),
-  route(catalogueApi.reports, ({ context, params, query }) =>
-    engagement.listReports(context, params.id, query),
-  ),
-  route(catalogueApi.resolveReports, async ({ context, params, body }) => {
-    await engagement.resolveReports(context, params.id, body.upTo);
-    return catalogue.readCatalogueOffer(context, params.id);
-  }),
-  route(
-    catalogueApi.import,
-    async ({ context, caller, query, body }) =>
-      importSheet(context, caller.id, await buffer(body), query),
-    { bodyLimit: MAX_SHEET_BYTES },
-  ),
-  route(catalogueApi.export, async ({ context }) => ({
-    contentType: 'text/csv; charset=utf-8',
-    filename: 'florin-offers.csv',
-    body: await exportSheet(context),
-  })),
-];
-
-export const marketplaceRoutes = [...customerRoutes, ...operatorRoutes];

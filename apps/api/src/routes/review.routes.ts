@@ -1,14 +1,9 @@
 import { reviewApi } from '@florin/contract';
 import { readCheckCase, readTransferCase, viewPhoto } from '#service/review/cases.service';
-import { ask, decide } from '#service/review/decisions.service';
+import { askQuestion, decideCase } from '#service/review/decisions.service';
 import { readLog } from '#service/review/log.service';
-import {
-  countWaiting,
-  listChecks,
-  listQueues,
-  listSenders,
-  listTransfers,
-} from '#service/review/queues.service';
+import { listChecks, listQueues, listSenders, listTransfers } from '#service/review/queues.service';
+import { countWaiting } from '#service/review/waiting.service';
 import { route } from './http/route';
 
 export const reviewRoutes = [
@@ -31,14 +26,26 @@ export const reviewRoutes = [
   route(reviewApi.transfer, ({ context, caller, params }) =>
     readTransferCase(context, caller.id, params.id),
   ),
-  route(reviewApi.approve, ({ context, caller, params: { id }, body: { note } }) =>
-    decide(context, { id, reviewerId: caller.id, approve: true, note }),
+  route(
+    reviewApi.approve,
+    ({ context, caller, params: { id }, body: { note, version, clearPayee } }) =>
+      decideCase(context, { id, reviewerId: caller.id, approve: true, note, version, clearPayee }),
   ),
-  route(reviewApi.reject, ({ context, caller, params: { id }, body: { note, reason } }) =>
-    decide(context, { id, reviewerId: caller.id, approve: false, note, reason }),
+  route(
+    reviewApi.reject,
+    ({ context, caller, params: { id }, body: { note, reason, fraud, restrict } }) =>
+      decideCase(context, {
+        id,
+        reviewerId: caller.id,
+        approve: false,
+        note,
+        reason,
+        fraud,
+        restrict,
+      }),
   ),
   route(reviewApi.ask, ({ context, caller, params: { id }, body }) =>
-    ask(context, { id, reviewerId: caller.id }, body.text),
+    askQuestion(context, { id, reviewerId: caller.id }, body.text),
   ),
   route(reviewApi.log, ({ context, caller, query }) => readLog(context, caller.id, query)),
 ];

@@ -1,6 +1,6 @@
 import { sandboxApi } from '@florin/contract';
 import { runDueWork } from '#jobs/runner';
-import { recordPrice } from '#service/prices/prices.service';
+import { forcePrice } from '#service/prices/feed.service';
 import { advanceClock } from '#service/sandbox/clock.service';
 import { addCustomer } from '#service/sandbox/customers.service';
 import { armFault } from '#service/sandbox/faults.service';
@@ -18,7 +18,7 @@ export const sandboxRoutes = [
       .map(() => ({ now: context.clock.now().toISOString() })),
   ),
   route(sandboxApi.holdPrice, ({ context, params: { asset }, body: { gbp } }) =>
-    recordPrice(context, { asset, gbp })
+    forcePrice(context, { asset, gbp })
       .map(() => runDueWork(context))
       .map(() => ({ asset, gbp })),
   ),

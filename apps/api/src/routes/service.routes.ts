@@ -1,12 +1,10 @@
 import { serviceApi } from '@florin/contract';
-import { sql } from 'kysely';
 import { audit } from '#service/audit/audit.service';
+import { checkHealth } from '#service/health/health.service';
 import { route } from './http/route';
 
 export const serviceRoutes = [
-  route(serviceApi.health, ({ context }) =>
-    sql`select 1`.execute(context.db).then(() => ({ status: 'ok' })),
-  ),
+  route(serviceApi.health, ({ context }) => checkHealth(context)),
   route(
     serviceApi.info,
     ({

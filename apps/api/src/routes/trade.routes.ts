@@ -1,24 +1,12 @@
-import { buffer } from 'node:stream/consumers';
-import { cardApi, cardPurchasesApi, exchangeApi, pricesApi } from '@florin/contract';
+import { cardApi, cardPurchasesApi, exchangeApi } from '@florin/contract';
 import { tokenise } from '#partners/card-payments/sandbox-card-payments';
 import { buyWithCard } from '#service/card-purchases/card-purchases.service';
 import { readCard, relinkCard, requestCard, setCardStatus } from '#service/cards/cards.service';
 import { spendWithCard } from '#service/cards/spending.service';
 import { exchange, offerQuote } from '#service/exchange/exchange.service';
-import { readHistory } from '#service/prices/history.service';
-import { MAX_PRICE_FILE_BYTES, importPrices } from '#service/prices/import.service';
-import { recordPrice } from '#service/prices/prices.service';
 import { route } from './http/route';
 
 export const tradeRoutes = [
-  route(pricesApi.history, ({ context, query }) => readHistory(context, query)),
-  route(pricesApi.feed, ({ context, params: { asset }, body: { gbp } }) =>
-    recordPrice(context, { asset, gbp }),
-  ),
-  route(pricesApi.import, async ({ context, body }) => importPrices(context, await buffer(body)), {
-    bodyLimit: MAX_PRICE_FILE_BYTES,
-  }),
-
   route(exchangeApi.quote, ({ context, caller, body }) =>
     offerQuote(context, caller.id, 'exchange', body),
   ),

@@ -1,5 +1,5 @@
 import { transfersApi } from '@florin/contract';
-import { preview } from '#service/transfers/preview.service';
+import { previewPayment } from '#service/transfers/preview.service';
 import {
   answerReviewer,
   askToCancel,
@@ -10,7 +10,7 @@ import { send } from '#service/transfers/transfers.service';
 import { route } from './http/route';
 
 export const transfersRoutes = [
-  route(transfersApi.preview, ({ context, caller, body }) => preview(context, caller.id, body)),
+  route(transfersApi.preview, ({ context, caller, body }) => previewPayment(context, caller, body)),
   route(transfersApi.send, ({ context, caller, operation, body }) =>
     send(context, caller, operation, body),
   ),

@@ -1,5 +1,6 @@
 import { operationsApi, walletsApi } from '@florin/contract';
-import { abandon } from '#lib/idempotency';
+import { abandonWrite } from '#lib/idempotency/write-keys';
+import { abandonOperation } from '#service/wallets/operations.service';
 import { listWallets } from '#service/wallets/wallets.service';
 import { route } from './http/route';
 
@@ -8,6 +9,9 @@ export const walletsRoutes = [
     listWallets(context, caller.id, caller.homeCurrency),
   ),
   route(operationsApi.abandon, ({ context, caller, params }) =>
-    abandon(context, { userId: caller.id, key: params.key }),
+    abandonOperation(context, caller, params.key),
+  ),
+  route(operationsApi.abandonWrite, ({ context, caller, params }) =>
+    abandonWrite(context, { userId: caller.id, key: params.key }),
   ),
 ];

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { COLORS, MARK, type ColorName } from './look';
-import { Typesetter, type Type } from './typesetter';
+import { Typesetter, type TextStyle } from './typesetter';
 import type { Issuer } from './wording';
 
 const A4 = { width: 595.28, height: 841.89 };
@@ -16,7 +16,7 @@ export const PAGE_WIDTH = A4.width - 2 * MARGIN;
 export const LABEL = { size: 7.5, bold: true, color: 'muted' } as const;
 
 /** Text in a column. `x` is from the left margin, and `width` reaches the right one unless given. */
-export interface Cell extends Type {
+export interface Cell extends TextStyle {
   text: string;
   x?: number;
   width?: number;
@@ -60,7 +60,7 @@ export class Pdf {
     this.bytes = buffer(this.doc);
     this.typesetter = new Typesetter(this.doc);
     const { smallPrint, warning = '' } = issuer;
-    this.smallPrint = this.linesOf({ ...SMALL_PRINT, text: `${smallPrint} ${warning}` });
+    this.smallPrint = this.wrapCell({ ...SMALL_PRINT, text: `${smallPrint} ${warning}` });
     this.startPage();
     this.letterhead();
   }
@@ -68,9 +68,9 @@ export class Pdf {
   /** Columns side by side. A column is one cell, or several above each other. */
   row(columns: (Cell | Cell[])[], { padding = 0, ruled, fill }: RowLayout = {}) {
     const set = columns.map(column =>
-      Array.isArray(column) ? column.flatMap(cell => this.linesOf(cell)) : this.linesOf(column),
+      Array.isArray(column) ? column.flatMap(cell => this.wrapCell(cell)) : this.wrapCell(column),
     );
-    const height = Math.max(...set.map(heightOf)) + 2 * padding;
+    const height = Math.max(...set.map(measureHeight)) + 2 * padding;
     this.makeRoom(height);
     if (fill) this.doc.roundedRect(MARGIN, this.y, PAGE_WIDTH, height, 4).fill(COLORS[fill]);
     for (const lines of set) this.drawLines(lines, this.y + padding);
@@ -113,9 +113,9 @@ export class Pdf {
     this.pages += 1;
     if (this.pages % PAGES_REMEMBERED === 0) this.typesetter.forgetShapes();
     this.y = MARGIN;
-    const number = this.linesOf({ ...SMALL_PRINT, text: `${this.title} · Page ${this.pages}` });
+    const number = this.wrapCell({ ...SMALL_PRINT, text: `${this.title} · Page ${this.pages}` });
     const footer = [...number, ...this.smallPrint];
-    const top = A4.height - MARGIN * 0.75 - heightOf(footer);
+    const top = A4.height - MARGIN * 0.75 - measureHeight(footer);
     this.drawLines(footer, top);
     this.bottom = top - 16;
   }
@@ -134,16 +134,16 @@ export class Pdf {
     this.y += 18;
   }
 
-  private linesOf(cell: Cell): Line[] {
+  private wrapCell(cell: Cell): Line[] {
     if (!cell.text) return [];
-    return this.typesetter.wrap(cell.text, cell, widthOf(cell)).map(text => ({ text, cell }));
+    return this.typesetter.wrap(cell.text, cell, getCellWidth(cell)).map(text => ({ text, cell }));
   }
 
   private drawLines(lines: Line[], top: number) {
     let y = top;
     for (const { text, cell } of lines) {
       const { x = 0, size, align, color = 'ink' } = cell;
-      const indent = align ? widthOf(cell) - this.typesetter.measure(text, cell) : 0;
+      const indent = align ? getCellWidth(cell) - this.typesetter.measure(text, cell) : 0;
       this.doc.fillColor(COLORS[color]);
       this.typesetter.draw(text, cell, MARGIN + x + indent, y + size * 1.07);
       y += size * LEADING;
@@ -156,7 +156,7 @@ interface Line {
   cell: Cell;
 }
 
-const widthOf = ({ x = 0, width = PAGE_WIDTH - x }: Cell) => width;
+const getCellWidth = ({ x = 0, width = PAGE_WIDTH - x }: Cell) => width;
 
-const heightOf = (lines: Line[]) =>
+const measureHeight = (lines: Line[]) =>
   lines.reduce((height, { cell }) => height + cell.size * LEADING, 0);

@@ -3,7 +3,7 @@ import bidiFactory from 'bidi-js';
 import { create, type Font } from 'fontkit';
 import { fontFile, type Face } from './fonts';
 
-export interface Type {
+export interface TextStyle {
   size: number;
   bold?: boolean;
 }
@@ -17,14 +17,14 @@ interface Run {
 
 const bidi = bidiFactory();
 const graphemes = new Intl.Segmenter();
-const lettersOf = (text: string) => Array.from(graphemes.segment(text), each => each.segment);
+const splitLetters = (text: string) => Array.from(graphemes.segment(text), each => each.segment);
 
 /** What Manrope is known to have, so that most text needs no closer look. */
 const ORDINARY = /^[ -~£€−·\u00A0À-ÿ‘’“”]*$/;
 const LEFT_TO_RIGHT: PDFKit.Mixins.TextOptions = { lineBreak: false, baseline: 'alphabetic' };
 const RIGHT_TO_LEFT: PDFKit.Mixins.TextOptions = { ...LEFT_TO_RIGHT, features: ['rtla'] };
 
-/** Sets any text in a PDF, which by itself knows one font at a time and one direction. */
+/** Lays out text in any script. pdfkit alone handles only one font and one direction at a time. */
 export class Typesetter {
   /** Whether some text had to be spelt in Latin letters. */
   hasRespelt = false;
@@ -32,14 +32,14 @@ export class Typesetter {
   constructor(private readonly doc: PDFKit.PDFDocument) {}
 
   /** Breaks text into lines: between words, and inside one that is wider than a line. */
-  wrap(typed: string, type: Type, width: number): string[] {
+  wrap(typed: string, type: TextStyle, width: number): string[] {
     const text = this.printable(typed, type);
     const fits = (line: string) => this.measure(line, type) <= width;
     if (fits(text)) return [text];
     const lines: string[] = [];
     let line = '';
     for (const word of text.split(/(?<= )/)) {
-      for (const piece of fits(word) ? [word] : lettersOf(word)) {
+      for (const piece of fits(word) ? [word] : splitLetters(word)) {
         if (line && !fits((line + piece).trimEnd())) {
           lines.push(line.trimEnd());
           line = '';
@@ -50,23 +50,24 @@ export class Typesetter {
     return [...lines, line];
   }
 
-  measure(line: string, type: Type) {
-    return this.runsOf(line, type).reduce(
-      (width, run) => width + this.select(run, type).widthOfString(run.text, optionsOf(run)),
+  measure(line: string, type: TextStyle) {
+    return this.splitRuns(line, type).reduce(
+      (width, run) =>
+        width + this.select(run, type).widthOfString(run.text, chooseTextOptions(run)),
       0,
     );
   }
 
   /** Draws one of `wrap`'s lines. */
-  draw(line: string, type: Type, left: number, baseline: number) {
+  draw(line: string, type: TextStyle, left: number, baseline: number) {
     let x = left;
-    for (const run of this.runsOf(line, type)) {
+    for (const run of this.splitRuns(line, type)) {
       // With no line breaks, pdfkit leaves `x` at the end of what it drew.
-      ({ x } = this.select(run, type).text(run.text, x, baseline, optionsOf(run)));
+      ({ x } = this.select(run, type).text(run.text, x, baseline, chooseTextOptions(run)));
     }
   }
 
-  /** pdfkit keeps the shape of every word that it has set, and offers no way to let them go. */
+  /** Empties pdfkit's cache of laid-out words, which grows without limit and has no public API. */
   forgetShapes() {
     const { _fontFamilies: open } = this.doc as unknown as {
       _fontFamilies: Record<string, { layoutCache: object }>;
@@ -75,7 +76,7 @@ export class Typesetter {
   }
 
   /** What no face can draw is spelt out in square brackets, never left as a gap. */
-  private printable(typed: string, type: Type) {
+  private printable(typed: string, type: TextStyle) {
     if (ORDINARY.test(typed)) return typed;
     const text = typed
       .normalize('NFC')
@@ -83,7 +84,7 @@ export class Typesetter {
       .replace(/[\p{Bidi_Control}\p{Variation_Selector}\u200B\uFEFF]/gu, '');
     let spelt = '';
     let open = false;
-    for (const letter of lettersOf(text)) {
+    for (const letter of splitLetters(text)) {
       const lacking = !this.faceFor(letter, type);
       if (lacking !== open) spelt += lacking ? '[' : ']';
       spelt += lacking ? anyAscii(letter) || '?' : letter;
@@ -94,8 +95,8 @@ export class Typesetter {
   }
 
   /** From left to right. */
-  private runsOf(line: string, type: Type): Run[] {
-    const [main, fallback] = facesOf(type);
+  private splitRuns(line: string, type: TextStyle): Run[] {
+    const [main, fallback] = listFaces(type);
     if (ORDINARY.test(line)) return [{ text: line, face: main, backwards: false }];
     const embedding = bidi.getEmbeddingLevels(line, 'ltr');
     const order = bidi.getReorderedIndices(line, embedding);
@@ -112,22 +113,22 @@ export class Typesetter {
     return runs.sort((a, b) => a.place - b.place);
   }
 
-  private faceFor(letter: string, type: Type) {
-    return facesOf(type).find(face =>
-      [...letter].every(part => fontOf(face).hasGlyphForCodePoint(part.codePointAt(0) ?? 0)),
+  private faceFor(letter: string, type: TextStyle) {
+    return listFaces(type).find(face =>
+      [...letter].every(part => getFont(face).hasGlyphForCodePoint(part.codePointAt(0) ?? 0)),
     );
   }
 
-  private select({ face }: Run, { size }: Type) {
+  private select({ face }: Run, { size }: TextStyle) {
     // pdfkit takes an opened font, which its published types do not say.
-    return this.doc.registerFont(face, fontOf(face) as never).font(face, size);
+    return this.doc.registerFont(face, getFont(face) as never).font(face, size);
   }
 }
 
 const opened: Partial<Record<Face, Font>> = {};
 
 /** Shared by every document, since decoding its tables is most of the work of a short one. */
-const fontOf = (face: Face) => (opened[face] ??= openFont(face));
+const getFont = (face: Face) => (opened[face] ??= openFont(face));
 
 function openFont(face: Face) {
   const font = create(fontFile(face)) as Font;
@@ -144,7 +145,7 @@ function openFont(face: Face) {
   return font;
 }
 
-const facesOf = ({ bold }: Type) =>
+const listFaces = ({ bold }: TextStyle) =>
   bold ? (['bold', 'boldFallback'] as const) : (['medium', 'mediumFallback'] as const);
 
-const optionsOf = ({ backwards }: Run) => (backwards ? RIGHT_TO_LEFT : LEFT_TO_RIGHT);
+const chooseTextOptions = ({ backwards }: Run) => (backwards ? RIGHT_TO_LEFT : LEFT_TO_RIGHT);

@@ -1,8 +1,9 @@
-import { KIND_NAMES, kindOf } from '@florin/contract';
-import { inLondon } from '#lib/clock';
-import type { Config } from '#lib/config';
+import { KIND_NAMES, classifyTransaction } from '@florin/contract';
+import { inLondon } from '#lib/time/clock';
+import type { Config } from '#lib/settings/config';
 
-export const kindNameOf = (entry: Parameters<typeof kindOf>[0]) => KIND_NAMES[kindOf(entry)];
+export const formatKind = (entry: Parameters<typeof classifyTransaction>[0]) =>
+  KIND_NAMES[classifyTransaction(entry)];
 
 /** What every document says of who issued it. */
 export interface Issuer {
@@ -12,7 +13,7 @@ export interface Issuer {
   publicUrl: string;
 }
 
-export const issuerOf = ({ operator, sandbox, publicUrl }: Config): Issuer => ({
+export const describeIssuer = ({ operator, sandbox, publicUrl }: Config): Issuer => ({
   smallPrint: [`${operator.name}, ${operator.address}.`, operator.regulatoryNote ?? '']
     .join(' ')
     .trim(),
@@ -21,5 +22,5 @@ export const issuerOf = ({ operator, sandbox, publicUrl }: Config): Issuer => ({
 });
 
 /** 6 January 2027, 14:05 GMT */
-export const showMoment = (time: Date | string) =>
+export const formatDateTime = (time: Date | string) =>
   inLondon(time).toFormat('d MMMM yyyy, HH:mm ZZZZ');

@@ -1,156 +1,133 @@
-import { createHash } from 'node:crypto';
-import { normaliseBankDetails, type BankDetails } from '@florin/banking';
-import { isFiat, parseAmount, sum, type FiatAsset } from '@florin/money';
-import { DateTime } from 'luxon';
-import { MalformedFile } from '#lib/import-file';
-import { findAll, readXmlRecords, textAt, type XmlElement } from './xml-records';
+import { isFiat, type FiatAsset } from '@florin/money';
+import { PackedList } from '#lib/imports/packed-list';
+import { readDay, readEntry, readMovement, type StatementEntry } from './camt-entry';
+import { findAll, refuseAt, textAt, type XmlElement, type XmlReaders } from './xml-records';
 
-/** One booked movement on one of the operator's accounts. */
-export interface BankEntry {
-  /** The same in every statement that shows this movement. */
-  key: string;
-  direction: 'credit' | 'debit';
+/** An account of the operator's, or with `userId` a customer's. */
+export interface HeldAccount {
+  id: string;
+  userId?: string;
+}
+
+/** Takes an IBAN, a sort code and account number run together, or an account number alone. */
+export type FindAccount = (written: string) => Promise<HeldAccount | undefined>;
+
+interface Balance {
+  /** Negative when overdrawn. */
   amount: bigint;
-  currency: FiatAsset;
-  bookedOn: string;
-  endToEndId?: string;
-  /** Set when the movement takes an earlier one back: an ISO 20022 return code. */
-  returnReason?: string;
-  paidTo?: BankDetails;
-  counterparty: string;
-  reference: string;
+  day: string;
 }
 
-const NAMESPACE = /^urn:iso:std:iso:20022:tech:xsd:camt\.053\.001\.0[28]$/;
+export interface Statement {
+  /** The bank's id for the statement. */
+  name: string;
+  sequence?: bigint;
+  account: HeldAccount;
+  currency?: FiatAsset;
+  opening?: Balance;
+  closing?: Balance;
+  /** Its booked credits less its booked debits. */
+  net: bigint;
+}
+
+export interface StatementFile {
+  statements: Statement[];
+  /** In the bank's order, each with its statement's index. */
+  entries: PackedList<StatementEntry & { statement: number }>;
+  /** Accounts that are not ours, or are in a currency that Florin lacks. */
+  skippedAccounts: string[];
+}
+
 const STATEMENT = 'Document/BkToCstmrStmt/Stmt';
-const NO_REFERENCE = /^(NOTPROVIDED|NONREF)$/i;
+const MAX_STATEMENTS = 50_000;
+/** Booking keeps a few hundred bytes for each entry, to tell equal ones apart. */
+const MAX_ENTRIES = 250_000;
 
-function refuse({ line }: XmlElement, why: string): never {
-  throw new MalformedFile(`Line ${line}: ${why}`);
+/**
+ * The booked balance types: opening, previously closed, interim and closing. Other types include
+ * pending money, so they are ignored.
+ */
+const BOOKED_BALANCES = ['OPBD', 'PRCD', 'ITBD', 'CLBD'];
+
+const toSignedAmount = ({ direction, amount }: Pick<StatementEntry, 'direction' | 'amount'>) =>
+  direction === 'credit' ? amount : -amount;
+
+/**
+ * Copies the text. V8 keeps a slice as a pointer into its parent string, which would hold that
+ * whole chunk of the file in memory.
+ */
+const copyText = (text: string) => structuredClone(text.slice(0, 35));
+
+function readAccountName(account: XmlElement) {
+  const written = textAt(account, 'Id/IBAN', 'Id/Othr/Id')?.replace(/[\s-]/g, '') ?? '';
+  const sortCode = textAt(account, 'Svcr/FinInstnId/ClrSysMmbId/MmbId') ?? '';
+  const isUkAccount = /^\d{8}$/.test(written) && /^\d{6}$/.test(sortCode);
+  return copyText(isUkAccount ? sortCode + written : written.toUpperCase());
 }
 
-/** The booked entries of a bank-to-customer statement, version 02 or 08, in the bank's order. */
-export async function readCamt053(
-  source: AsyncIterable<Uint8Array>,
-  isOurs: (account: string) => boolean,
-): Promise<BankEntry[]> {
-  const entries: BankEntry[] = [];
-  const lookAlikes = new Map<string, number>();
-  let account: string | undefined;
-  let statements = 0;
+/** Collects the statements in a camt.053 file whose accounts `findAccount` knows. */
+export function statementReader(findAccount: FindAccount) {
+  const statements: Statement[] = [];
+  const entries: StatementFile['entries'] = new PackedList();
+  const skipped = new Set<string>();
+  let count = 0;
+  let header: Pick<Statement, 'name' | 'sequence'> = { name: '' };
+  let accountName: string | undefined;
+  let current: Statement | undefined;
 
-  await readXmlRecords(source, NAMESPACE, {
-    [`${STATEMENT}/Id`]() {
-      account = undefined;
-      statements += 1;
-      lookAlikes.clear();
+  function setCurrency(statement: Statement, currency: string) {
+    if (isFiat(currency)) return void (statement.currency = currency);
+    skipped.add(`${accountName} (${copyText(currency)})`);
+    current = undefined;
+  }
+
+  const readers: XmlReaders = {
+    [`${STATEMENT}/Id`]({ text }) {
+      header = { name: copyText(text) };
+      accountName = current = undefined;
     },
-    [`${STATEMENT}/Acct`](element) {
-      account = textAt(element, 'Id/IBAN', 'Id/Othr/Id') ?? '';
-      if (!isOurs(account)) refuse(element, `account "${account}" is not one of the operator's.`);
+    [`${STATEMENT}/ElctrncSeqNb`]({ text }) {
+      if (/^\d{1,18}$/.test(text)) header.sequence = BigInt(text);
+    },
+    async [`${STATEMENT}/Acct`](element) {
+      count += 1;
+      if (count > MAX_STATEMENTS) refuseAt(element, 'a file can hold up to 50,000 statements.');
+      accountName = readAccountName(element);
+      const account = await findAccount(accountName);
+      current = account && { ...header, account, net: 0n };
+      if (!current) return void skipped.add(accountName);
+      statements.push(current);
+      const currency = textAt(element, 'Ccy');
+      if (currency) setCurrency(current, currency);
+    },
+    [`${STATEMENT}/Bal`](element) {
+      const type = textAt(element, 'Tp/CdOrPrtry/Cd') ?? '';
+      const currency = findAll(element, 'Amt')[0]?.currency;
+      if (!currency || !BOOKED_BALANCES.includes(type)) return;
+      if (current && !current.currency) setCurrency(current, currency);
+      if (current?.currency !== currency) return;
+      const day = readDay(element, 'a balance needs a date', 'Dt');
+      const balance = { amount: toSignedAmount(readMovement(element)), day };
+      // A long statement comes in pages, where an interim balance closes one page and opens the
+      // next.
+      if (type === 'OPBD') current.opening = balance;
+      else if (type === 'CLBD') current.closing = balance;
+      else if (type === 'ITBD' && current.opening) current.closing ??= balance;
+      else if (type === 'PRCD' || !current.closing) current.opening ??= balance;
     },
     [`${STATEMENT}/Ntry`](element) {
-      if (account === undefined) refuse(element, 'this entry comes before its account.');
-      const bankReference = referenceAt(element, 'AcctSvcrRef');
-      for (const [index, { ownReference, ...entry }] of readEntry(element).entries()) {
-        // Without the bank's reference, two equal payments on one day differ only by their order.
-        const known = bankReference ? `${bankReference} ${index}` : ownReference;
-        const { currency, bookedOn, direction, amount, endToEndId, paidTo } = entry;
-        const detail = known ?? [endToEndId, paidTo, entry.counterparty, entry.reference];
-        const likeness = digest([currency, bookedOn, direction, String(amount), detail]);
-        const place = known ? 0 : (lookAlikes.get(likeness) ?? 0);
-        if (!known) lookAlikes.set(likeness, place + 1);
-        entries.push({ ...entry, key: `${likeness}-${place}` });
+      if (accountName === undefined) refuseAt(element, 'this entry comes before its account.');
+      if (!current) return;
+      for (const entry of readEntry(element)) {
+        if (entry.currency === current.currency) current.net += toSignedAmount(entry);
+        entries.push({ ...entry, statement: statements.length - 1 });
       }
+      if (entries.length > MAX_ENTRIES) refuseAt(element, 'a file can hold up to 250,000 entries.');
     },
-  });
-  if (statements === 0) throw new MalformedFile('Line 1: the file holds no statement.');
-  return entries;
-}
+  };
 
-const digest = (parts: unknown[]) =>
-  createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
+  const finish = (): StatementFile | undefined =>
+    count > 0 ? { statements, entries, skippedAccounts: [...skipped] } : undefined;
 
-function referenceAt(element: XmlElement | undefined, path: string) {
-  const text = textAt(element, path);
-  return text && !NO_REFERENCE.test(text) ? text.slice(0, 35) : undefined;
-}
-
-function readEntry(entry: XmlElement) {
-  const status = textAt(entry, 'Sts/Cd', 'Sts/Prtry', 'Sts') ?? refuse(entry, 'no status (Sts).');
-  if (status !== 'BOOK') return [];
-  const { amount, currency } = readAmount(findAll(entry, 'Amt')[0] ?? refuse(entry, 'no Amt.'));
-  const mark = textAt(entry, 'CdtDbtInd');
-  if (mark !== 'CRDT' && mark !== 'DBIT') refuse(entry, 'CdtDbtInd must be CRDT or DBIT.');
-  const bookedOn = textAt(entry, 'BookgDt/Dt', 'BookgDt/DtTm', 'ValDt/Dt', 'ValDt/DtTm')?.slice(
-    0,
-    10,
-  );
-  if (!bookedOn || !/^[12]\d{3}-\d\d-\d\d$/.test(bookedOn) || !DateTime.fromISO(bookedOn).isValid) {
-    refuse(entry, 'a booked entry needs a booking date such as 2027-01-31.');
-  }
-  const direction = mark === 'CRDT' ? ('credit' as const) : ('debit' as const);
-  const isReversal =
-    /^(true|1)$/.test(textAt(entry, 'RvslInd') ?? '') ||
-    textAt(entry, 'BkTxCd/Domn/Fmly/SubFmlyCd') === 'RRTN';
-  const payer = direction === 'credit' ? 'RltdPties/Dbtr' : 'RltdPties/Cdtr';
-
-  return split(entry, amount, currency)
-    .filter(part => part.amount > 0n)
-    .map(({ details, amount }) => {
-      const isReturn = isReversal || findAll(details, 'RtrInf').length > 0;
-      const lines = findAll(details, 'RmtInf/Ustrd').map(({ text }) => text);
-      const reference =
-        lines.join(' ') ||
-        (textAt(details, 'RmtInf/Strd/CdtrRefInf/Ref') ?? textAt(entry, 'AddtlNtryInf'));
-      return {
-        ownReference: referenceAt(details, 'Refs/AcctSvcrRef'),
-        direction,
-        amount,
-        currency,
-        bookedOn,
-        endToEndId: referenceAt(details, 'Refs/EndToEndId'),
-        returnReason: isReturn ? (textAt(details, 'RtrInf/Rsn/Cd') ?? 'MS03') : undefined,
-        paidTo: readCreditorAccount(details),
-        counterparty: shown(textAt(details, `${payer}/Pty/Nm`, `${payer}/Nm`)),
-        reference: shown(reference),
-      };
-    });
-}
-
-const shown = (text = '') => [...text.slice(0, 1000).replace(/\s+/g, ' ')].slice(0, 140).join('');
-
-/** A batch is split only if its parts add up. Otherwise it stays whole, and so matches nobody. */
-function split(entry: XmlElement, total: bigint, currency: FiatAsset) {
-  const transactions = findAll(entry, 'NtryDtls/TxDtls');
-  if (transactions.length <= 1) return [{ details: transactions[0], amount: total }];
-  const parts = transactions.flatMap(details => {
-    const figure = ['Amt', 'AmtDtls/TxAmt/Amt', 'AmtDtls/InstdAmt/Amt']
-      .flatMap(path => findAll(details, path))
-      .find(element => element.currency === currency);
-    return figure ? [{ details, amount: readAmount(figure).amount }] : [];
-  });
-  const addsUp = parts.length === transactions.length && sum(parts.map(at => at.amount)) === total;
-  return addsUp ? parts : [{ details: undefined, amount: total }];
-}
-
-function readAmount(element: XmlElement) {
-  const { currency = '', text } = element;
-  if (!isFiat(currency)) refuse(element, `Florin holds no currency "${currency}".`);
-  // The schema allows a plus sign, a bare point and up to five decimals.
-  const [, whole, fraction = ''] = /^\+?(\d{0,18})(?:\.(\d{0,2})0{0,3})?$/.exec(text) ?? [];
-  const parsed = parseAmount(`${whole || 0}.${fraction || 0}`, currency);
-  if (whole === undefined || !/\d/.test(text) || (parsed.isErr() && /[1-9]/.test(text))) {
-    refuse(element, `"${text.slice(0, 40)}" is not an amount of ${currency}.`);
-  }
-  return { amount: parsed.unwrapOr(0n), currency };
-}
-
-function readCreditorAccount(details?: XmlElement): BankDetails | undefined {
-  const iban = textAt(details, 'RltdPties/CdtrAcct/Id/IBAN');
-  if (iban) return normaliseBankDetails({ iban }).unwrapOr(undefined);
-  const number = textAt(details, 'RltdPties/CdtrAcct/Id/Othr/Id') ?? '';
-  const agent = textAt(details, 'RltdAgts/CdtrAgt/FinInstnId/ClrSysMmbId/MmbId');
-  const sortCode = number.slice(0, -8) || agent;
-  return normaliseBankDetails({ sortCode, accountNumber: number.slice(-8) }).unwrapOr(undefined);
+  return { readers, finish };
 }

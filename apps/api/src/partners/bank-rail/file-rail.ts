@@ -8,11 +8,12 @@ import { writePain001, type Debtor } from './pain-001';
 export function fileRail(outbox: string, debtor: Debtor): BankRail {
   const drafts = join(outbox, '.drafts');
   return {
+    accounts: debtor.ibans,
     carries: currency => currency in debtor.ibans,
-    holds: account =>
-      account.length >= 8 && Object.values(debtor.ibans).some(iban => iban.endsWith(account)),
+    findAccount: written =>
+      Object.values(debtor.ibans).find(iban => written.length >= 8 && iban.endsWith(written)),
 
-    // A file cannot ask another bank whose account this is.
+    // Payment files offer no way to check a name with the payee's bank.
     checkName: async () => ({ result: 'unavailable' }),
 
     async stage(batch) {
@@ -26,7 +27,7 @@ export function fileRail(outbox: string, debtor: Debtor): BankRail {
       return draft;
     },
 
-    // A file can be renamed only once, so a draft that is not there has gone to the bank.
+    // The rename is atomic and happens once, so a missing draft has already gone to the bank.
     async release(batchId, draft) {
       const written = (await readdir(drafts)).filter(name => name.startsWith(batchId));
       if (written.includes(draft))
@@ -37,7 +38,7 @@ export function fileRail(outbox: string, debtor: Debtor): BankRail {
   };
 }
 
-/** A file's name survives a power cut only once its folder is on disk. */
+/** Syncs folders to disk. Until then, a power cut can lose a new or renamed file. */
 async function flush(...folders: string[]) {
   for (const path of folders) {
     const folder = await open(path);

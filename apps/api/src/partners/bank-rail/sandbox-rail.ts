@@ -1,9 +1,9 @@
-import { ukAccountOf } from '@florin/banking';
-import { HOUR_MS } from '#lib/clock';
-import { nameWords, nearlySame } from '#lib/names';
-import type { BankRail, NameCheck, Payee, RailNews } from './bank-rail';
+import { makeIban, toAccountKey } from '@florin/banking';
+import { HOUR_MS } from '#lib/time/clock';
+import { compareNames } from '#lib/names/name-matching';
+import type { BankRail, Payee, RailStatus } from './bank-rail';
 
-type Script = { afterMs: number; outcome: RailNews['outcome'] }[];
+type Script = { afterMs: number; outcome: RailStatus['outcome'] }[];
 
 const SETTLES: Script = [{ afterMs: 0, outcome: { kind: 'settled' } }];
 const SLOW: Script = [{ afterMs: 2 * HOUR_MS, outcome: { kind: 'settled' } }];
@@ -17,44 +17,45 @@ const SILENT: Script = [];
 
 /** Fictional people and firms. Any other account settles at once, and its name is unknown. */
 const PAYEES: Record<string, { name: string; script: Script }> = {
-  '990000 10000001': { name: 'Juniper Lettings Ltd', script: SETTLES },
-  '990000 10000002': { name: 'Tomas Reed', script: SLOW },
-  '990000 10000003': { name: 'Olive Marsh', script: CLOSED },
-  '990000 10000004': { name: 'Felix Hart', script: RETURNS },
-  '990000 10000005': { name: 'Katherine Doyle', script: SETTLES },
-  '990000 10000006': { name: 'Ivo Lane', script: SILENT },
+  '99000010000001': { name: 'Juniper Lettings Ltd', script: SETTLES },
+  '99000010000002': { name: 'Tomas Reed', script: SLOW },
+  '99000010000003': { name: 'Olive Marsh', script: CLOSED },
+  '99000010000004': { name: 'Felix Hart', script: RETURNS },
+  '99000010000005': { name: 'Katherine Doyle', script: SETTLES },
+  '99000010000006': { name: 'Ivo Lane', script: SILENT },
   DE89370400440532013000: { name: 'Lena Vogel', script: SETTLES },
   FR1420041010050500013M02606: { name: 'Camille Roux', script: RETURNS },
+  'US 990000013 10000001': { name: 'Maya Torres', script: SETTLES },
+  'AU 990000 10000001': { name: 'Angus Bell', script: SETTLES },
+  'SG SNDBSGSG 10000001': { name: 'Wei Lin Tan', script: RETURNS },
 };
 
-function lookUp(payee: Payee) {
-  const account = ukAccountOf(payee);
-  if (account) return PAYEES[`${account.sortCode} ${account.accountNumber}`];
-  return 'iban' in payee ? PAYEES[payee.iban] : undefined;
-}
+const lookUp = (payee: Payee) => PAYEES[toAccountKey(payee)];
 
-/** A customer's account never reaches the rail, so one at the sandbox's own bank was mistyped. */
+/**
+ * Payments to customers never reach the rail. So an account at the sandbox's own bank that arrives
+ * here belongs to nobody.
+ */
 const isAtFlorin = (payee: Payee) =>
-  'iban' in payee ? payee.iban.slice(4, 8) === 'FLRN' : payee.sortCode === '990001';
-
-function compareNames(typed: string, onAccount: string): NameCheck {
-  const given = nameWords(typed);
-  const held = nameWords(onAccount);
-  if (given.join(' ') === held.join(' ')) return { result: 'match' };
-  const isClose =
-    held.every(word => given.some(other => nearlySame(word, other) || other === word[0])) &&
-    given.some(word => word.length > 1 && held.some(other => nearlySame(word, other)));
-  return isClose ? { result: 'close_match', name: onAccount } : { result: 'no_match' };
-}
+  'iban' in payee
+    ? payee.iban.slice(4, 8) === 'FLRN'
+    : 'sortCode' in payee && payee.sortCode === '990001';
 
 /** Keeps no state: what becomes of a payment follows from its payee and the clock. */
 export const sandboxRail: BankRail = {
+  accounts: {
+    GBP: makeIban('GB', 'FLRN99000110000000'),
+    EUR: makeIban('IE', 'FLRN99000210000000'),
+  },
   carries: () => true,
-  holds: () => true,
+  // Every account counts as the operator's, so that any bank's statement can be tried.
+  findAccount: written => written,
 
   async checkName(payee) {
     const known = lookUp(payee);
-    return known ? compareNames(payee.name, known.name) : { result: 'unavailable' };
+    if (!known) return { result: 'unavailable' };
+    const result = compareNames(payee.name, known.name);
+    return result === 'close_match' ? { result, name: known.name } : { result };
   },
 
   stage: async batch => batch.id,

@@ -1,5 +1,5 @@
 /** Makes Florin's cards and keeps their numbers. It asks Florin to approve each purchase. */
 export interface CardIssuer {
-  /** Gives the same card for the same key, however often it is asked. */
+  /** Idempotent: the same key always returns the same card. */
   issue(key: string): Promise<{ issuerRef: string; last4: string }>;
 }

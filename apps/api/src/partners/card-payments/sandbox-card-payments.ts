@@ -15,11 +15,14 @@ const CARDS = Object.entries(TEST_CARDS).map(([token, { number, brand, outcome }
   last4: number.slice(-4),
 }));
 
-const bare = (typed: string) => toLatinDigits(typed).replace(/[\s\p{Cf}\p{Pd}]/gu, '');
+const stripSeparators = (typed: string) => toLatinDigits(typed).replace(/[\s\p{Cf}\p{Pd}]/gu, '');
 
-/** The partner's end of the card form. It keeps nothing, and repeats no number in a refusal. */
+/**
+ * Exchanges card details for a token, as the partner would. It stores nothing, and no refusal
+ * contains the card's number.
+ */
 export function tokenise({ number, expiry, securityCode }: CardDetails): Outcome<CardToken> {
-  const digits = bare(number);
+  const digits = stripSeparators(number);
   const { card, isValid } = validate.number(digits);
   if (card && card.type !== 'visa' && card.type !== 'mastercard') {
     return invalidField('number', 'We take Visa and Mastercard only.');
@@ -28,10 +31,10 @@ export function tokenise({ number, expiry, securityCode }: CardDetails): Outcome
   const known = CARDS.find(test => test.digits === digits);
   if (!known)
     return invalidField('number', 'The sandbox takes only its test cards, never a real one.');
-  if (!validate.expirationDate(bare(expiry).replace('.', '/')).isValid) {
+  if (!validate.expirationDate(stripSeparators(expiry).replace('.', '/')).isValid) {
     return invalidField('expiry', 'Enter a month and year that have not passed, as MM/YY.');
   }
-  if (!validate.cvv(bare(securityCode), 3).isValid) {
+  if (!validate.cvv(stripSeparators(securityCode), 3).isValid) {
     return invalidField('securityCode', 'Enter the three digits on the back of the card.');
   }
   return ok({ token: known.token, brand: known.brand, last4: known.last4 });

@@ -1,18 +1,20 @@
 import { Readable } from 'node:stream';
-import { MAX_KEY_LENGTH, type Endpoint } from '@florin/contract';
+import type { Endpoint } from '@florin/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { Err, Ok, ok } from 'neverthrow';
-import { catchUp } from '#lib/clock';
+import { Err, Ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { operationOf } from '#lib/idempotency';
-import { invalidField, type Outcome, type Refusal } from '#lib/refusal';
+import { orThrow, type Refusal } from '#lib/refusal';
 import { confirm } from '#service/auth/confirmation.service';
 import type { Caller } from '#service/auth/sessions.service';
-import { followClock } from '#service/sandbox/clock.service';
 import { takeFault } from '#service/sandbox/faults.service';
-import { authorise, headerOf, identify } from './access';
-import { MAX_JSON_BYTES, acceptFile, acceptForm } from './bodies';
+import { readHeader } from './access';
+import { admit } from './admission';
+import { MAX_JSON_BYTES, acceptFile, acceptForm, guardJson, readForm } from './bodies';
+import { waitForDownload } from './downloads';
 import { withFault } from './faults';
+import { readOperation, withWriteKey } from './idempotency-key';
+import { runWithinLimits } from './load-limit';
+import { isLongList, sendLongList } from './long-list';
 import { sendProblem } from './problem';
 import type { RateLimiter } from './rate-limit';
 import type { Download, Route } from './route';
@@ -27,69 +29,77 @@ declare module 'fastify' {
   }
 }
 
-/** A client can hold its body back until after a sign-out, so an older caller is looked up again. */
+/**
+ * A request older than this is authenticated again before its handler runs, because a client could
+ * delay its body until after the session was signed out.
+ */
 export const CALLER_FRESH_MS = 250;
 
 const isForm = ({ consumes }: Endpoint) => consumes?.startsWith('multipart/');
 const isFile = (endpoint: Endpoint) => endpoint.consumes !== undefined && !isForm(endpoint);
 
-/** Serves a route. Who is calling is settled before the body is read, and the PIN checked last. */
+/**
+ * Registers a route. The caller is authenticated before the body is read, and the Confirmation
+ * header is checked last, just before the handler.
+ */
 export function mount(app: FastifyInstance, context: Context, limit: RateLimiter, route: Route) {
   const { endpoint, bodyLimit = MAX_JSON_BYTES } = route;
 
-  async function admit(request: FastifyRequest, reply: FastifyReply) {
-    const identified = await identify(context, endpoint, request);
-    if (identified.isErr()) return sendProblem(reply, identified.error);
-    request.caller = identified.value;
-    if (request.caller) catchUp(context.clock, request.caller.clockOffsetMs);
-    else await followClock(context);
-    const admitted = (await limit(endpoint, request)).andThen(() =>
-      authorise(context, endpoint, request.caller),
-    );
-    if (admitted.isErr()) return sendProblem(reply, admitted.error);
+  async function serve(request: FastifyRequest, reply: FastifyReply) {
+    if (isForm(endpoint) && endpoint.body)
+      request.body = await readForm(request, endpoint.body, bodyLimit);
+    if (request.caller && reply.elapsedTime > CALLER_FRESH_MS)
+      orThrow(await admit(context, endpoint, request));
+    void send(reply, endpoint, await answer(context, route, reply));
+    if (endpoint.work === 'export') await waitForDownload(request, reply);
   }
 
-  const serve = (scope: FastifyInstance) =>
+  const addRoute = (scope: FastifyInstance) =>
     scope.route({
       method: endpoint.method,
       url: endpoint.path,
       config: { endpoint },
-      schema: schemaOf(endpoint),
-      onRequest: admit,
+      schema: buildSchema(endpoint),
+      async onRequest(request, reply) {
+        const admitted = await admit(context, endpoint, request, limit);
+        if (admitted.isErr()) return sendProblem(reply, admitted.error);
+      },
+      preParsing: endpoint.consumes || endpoint.method === 'GET' ? [] : guardJson,
       preValidation(request, _reply, done) {
         request.body ??= isFile(endpoint) ? Readable.from([]) : {};
         done();
       },
       async handler(request, reply) {
-        if (request.caller && reply.elapsedTime > CALLER_FRESH_MS) {
-          const current = (await identify(context, endpoint, request)).andThrough(caller =>
-            authorise(context, endpoint, caller),
-          );
-          if (current.isErr()) return sendProblem(reply, current.error);
-          request.caller = current.value;
+        try {
+          await runWithinLimits(context, endpoint, request, () => serve(request, reply));
+        } finally {
+          // A connection that is kept alive can hold on to its last request, photos and all.
+          request.body = undefined;
         }
-        return send(reply, endpoint, await answer(context, route, request));
+        return reply;
       },
     });
 
-  if (!endpoint.consumes) return serve(app);
+  if (!endpoint.consumes) return addRoute(app);
   return app.register(async scope => {
-    await (isForm(endpoint) ? acceptForm : acceptFile)(scope, bodyLimit);
-    serve(scope);
+    if (isForm(endpoint)) await acceptForm(scope, bodyLimit);
+    else acceptFile(scope, bodyLimit);
+    addRoute(scope);
   });
 }
 
-function schemaOf(endpoint: Endpoint) {
+function buildSchema(endpoint: Endpoint) {
   const { params, query, body, response } = endpoint;
   return {
     ...(params && { params }),
     ...(query && { querystring: query }),
-    ...(body && !isFile(endpoint) && { body }),
+    ...(body && !endpoint.consumes && { body }),
     ...(response && { response: { 200: response } }),
   };
 }
 
-async function answer(context: Context, { endpoint, handle }: Route, request: FastifyRequest) {
+async function answer(context: Context, { endpoint, handle }: Route, reply: FastifyReply) {
+  const { request } = reply;
   const { caller, params, query, body } = request;
   const operation = checkStorable([params, query, isFile(endpoint) ? null : body]).andThen(() =>
     readOperation(endpoint, request),
@@ -99,37 +109,23 @@ async function answer(context: Context, { endpoint, handle }: Route, request: Fa
     const confirmed = await confirm(
       context,
       caller,
-      headerOf(request, 'confirmation'),
+      readHeader(request, 'confirmation'),
       endpoint.confirm,
     );
     if (confirmed.isErr()) return confirmed;
   }
   const work = () =>
-    handle({ context, caller, params, query, body, operation: operation.value, request });
+    withWriteKey(context, endpoint, reply, () =>
+      handle({ context, caller, params, query, body, operation: operation.value, request }),
+    );
   const fault = takeFault(context, endpoint.method, endpoint.path);
   return fault ? withFault(fault, work) : work();
-}
-
-function readOperation(
-  { money, method, path }: Endpoint,
-  request: FastifyRequest,
-): Outcome<unknown> {
-  if (!money || !request.caller) return ok(undefined);
-  const key = headerOf(request, 'idempotency-key');
-  if (!key || key.length > MAX_KEY_LENGTH) {
-    return invalidField(
-      'Idempotency-Key',
-      `This call needs an Idempotency-Key of 1 to ${MAX_KEY_LENGTH} characters.`,
-    );
-  }
-  return ok(
-    operationOf(request.caller.id, key, `${method} ${path}`, [request.params, request.body]),
-  );
 }
 
 function send(reply: FastifyReply, endpoint: Endpoint, result: unknown) {
   if (result instanceof Err) return sendProblem(reply, result.error as Refusal);
   const value: unknown = result instanceof Ok ? result.value : result;
+  if (isLongList(value)) return sendLongList(reply, value);
   if (!endpoint.produces) return endpoint.response ? reply.send(value) : reply.code(204).send();
 
   const { contentType, body, filename, status = 200, headers = {} } = value as Download;

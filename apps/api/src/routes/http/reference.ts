@@ -1,6 +1,12 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import { MAX_KEY_LENGTH, Problem, type Access, type Endpoint } from '@florin/contract';
+import {
+  MAX_KEY_LENGTH,
+  Problem,
+  takesWriteKey,
+  type Access,
+  type Endpoint,
+} from '@florin/contract';
 import { Type } from '@sinclair/typebox';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { PROBLEM_TYPE } from './problem';
@@ -16,7 +22,7 @@ const WHO: Record<Access, string> = {
 
 const FILE = Type.String({ format: 'binary' });
 
-/** The OpenAPI reference at `/docs`, drawn from the same endpoints that the routes are. */
+/** Serves the OpenAPI reference at `/docs`, generated from the contract's endpoints. */
 export async function serveReference(app: FastifyInstance) {
   await app.register(swagger, {
     openapi: {
@@ -63,6 +69,9 @@ function describe(endpoint: Endpoint): FastifySchema {
     security: access === 'public' ? [] : [{ [access === 'sandboxKey' ? access : 'token']: [] }],
     headers: Type.Object({
       ...(money && { 'Idempotency-Key': Type.String({ maxLength: MAX_KEY_LENGTH }) }),
+      ...(takesWriteKey(endpoint) && {
+        'Idempotency-Key': Type.Optional(Type.String({ maxLength: MAX_KEY_LENGTH })),
+      }),
       ...(confirm && {
         Confirmation: Type.String({
           description: confirm === 'pin' ? '`pin 246810`' : '`pin 246810` or `device KEY`',

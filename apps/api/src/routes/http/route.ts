@@ -1,9 +1,9 @@
 import type { Readable } from 'node:stream';
-import type { Endpoint, PartOf } from '@florin/contract';
+import type { Endpoint, EndpointPart } from '@florin/contract';
 import type { FastifyRequest } from 'fastify';
 import type { ResultAsync } from 'neverthrow';
 import type { Context } from '#lib/context';
-import type { Operation } from '#lib/idempotency';
+import type { Operation } from '#lib/idempotency/operations';
 import type { Outcome, Refusal } from '#lib/refusal';
 import type { Caller } from '#service/auth/sessions.service';
 
@@ -21,23 +21,23 @@ export interface Download {
 export interface Call<E extends Endpoint> {
   context: Context;
   caller: E['access'] extends 'public' | 'sandboxKey' ? undefined : Caller;
-  params: PartOf<E, 'params'>;
-  query: PartOf<E, 'query'>;
+  params: EndpointPart<E, 'params'>;
+  query: EndpointPart<E, 'query'>;
   /** A stream if the endpoint `consumes` a file. It fails past the route's `bodyLimit`. */
   body: E['consumes'] extends string
     ? E['consumes'] extends `multipart/${string}`
-      ? PartOf<E, 'body'>
+      ? EndpointPart<E, 'body'>
       : Readable
-    : PartOf<E, 'body'>;
+    : EndpointPart<E, 'body'>;
   operation: E['money'] extends true ? Operation : undefined;
   request: FastifyRequest;
 }
 
 type Answer<E extends Endpoint> = E['produces'] extends readonly string[]
   ? Download
-  : PartOf<E, 'response'> extends undefined
+  : EndpointPart<E, 'response'> extends undefined
     ? unknown
-    : PartOf<E, 'response'>;
+    : EndpointPart<E, 'response'>;
 
 type Handler<E extends Endpoint> = (
   call: Call<E>,
@@ -60,6 +60,6 @@ export const route = <E extends Endpoint>(
   options?: Pick<Route, 'bodyLimit'>,
 ): Route => ({
   endpoint,
-  handle: handle as Route['handle'],
+  handle,
   ...options,
 });

@@ -1,11 +1,13 @@
 import { MAX_KEY_LENGTH } from '@florin/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { MINUTE_MS } from '#lib/time/clock';
 import type { Context } from '#lib/context';
 import { ROUTES } from '#routes/index';
 import { watchers } from '#service/notifications/watchers';
 import { MAX_JSON_BYTES, acceptJson } from './bodies';
+import { refuseOnWrongClock } from './clock-guard';
+import { limitConnections } from './connections';
 import { secureHeaders } from './headers';
-import { limitLoad } from './load-limit';
 import { serveMetrics } from './metrics';
 import { mount } from './mount';
 import { NO_SUCH_PAGE, UNREADABLE, sendError, sendProblem } from './problem';
@@ -16,14 +18,14 @@ import { serveWebApp } from './web-app';
 
 export async function buildServer(context: Context, webRoot?: string): Promise<FastifyInstance> {
   const { config } = context;
+  const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     return503OnClosing: false,
-    requestTimeout: 120_000,
-    // Only an imported sheet is this long, and the native writer holds other calls up far less.
-    serializerOpts: { largeArraySize: 1000, largeArrayMechanism: 'json-stringify' },
+    // The time for a whole request to arrive, queueing included. A slow body is refused far sooner.
+    requestTimeout: 5 * MINUTE_MS,
     trustProxy: config.trustedProxies,
     routerOptions: { maxParamLength: MAX_KEY_LENGTH * 4 },
     frameworkErrors: (_error, _request, reply) => void sendProblem(reply, UNREADABLE),
@@ -33,9 +35,10 @@ export async function buildServer(context: Context, webRoot?: string): Promise<F
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, NO_SUCH_PAGE));
   finishOnClose(app, context);
+  limitConnections(app);
   acceptJson(app);
   await secureHeaders(app, config.publicUrl);
-  limitLoad(app, config.maxCallsAtOnce);
+  refuseOnWrongClock(app, context);
   if (config.metricsKey) await serveMetrics(app, context, config.metricsKey);
   await serveReference(app);
   if (webRoot) await serveWebApp(app, webRoot);
@@ -48,7 +51,7 @@ export async function buildServer(context: Context, webRoot?: string): Promise<F
   return app;
 }
 
-/** Calls under way are finished. Each connection is closed as it falls idle, not left to time out. */
+/** On shutdown, lets calls in progress finish and closes each connection as it becomes idle. */
 function finishOnClose(app: FastifyInstance, context: Context) {
   app.addHook('preClose', async () => {
     watchers(context).close();

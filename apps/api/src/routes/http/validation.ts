@@ -3,8 +3,8 @@ import { Ajv, type ErrorObject } from 'ajv';
 import addFormats from 'ajv-formats';
 import type { FastifyError, FastifySchemaCompiler } from 'fastify';
 import { ok } from 'neverthrow';
-import { inLondon } from '#lib/clock';
-import { UUID } from '#lib/paging';
+import { inLondon } from '#lib/time/clock';
+import { UUID } from '#lib/database/paging';
 import { invalidField, type Outcome, type Refusal } from '#lib/refusal';
 
 type Query = Record<string, unknown>;
@@ -37,7 +37,10 @@ export function validatorCompiler(): FastifySchemaCompiler<object> {
   };
 }
 
-/** `?type=&from=` is how a form says "any". A bare switch such as `dryRun` is never read as off. */
+/**
+ * Treats an empty filter, as in `?type=&from=`, as absent. An empty boolean such as `?dryRun` is
+ * left to fail validation, so that it is never taken for false.
+ */
 function dropBlankFilters({ properties }: TObject, query: Query) {
   for (const [name, { type }] of Object.entries(properties)) {
     if (query[name] === '' && type !== 'boolean') query[name] = undefined;
@@ -61,7 +64,10 @@ export function checkStorable(value: unknown, field = 'request', depth = 0): Out
   return ok();
 }
 
-export function refusalOfInvalid({ validation, validationContext }: FastifyError): Refusal {
+export function toValidationRefusal({
+  validation,
+  validationContext,
+}: Pick<FastifyError, 'validation' | 'validationContext'>): Refusal {
   const error = validation?.[0] as ErrorObject;
   if (validationContext === 'params' && error.params.format === 'uuid') {
     return { code: 'not_found', detail: 'We could not find that.' };
@@ -74,12 +80,12 @@ export function refusalOfInvalid({ validation, validationContext }: FastifyError
   const isAmount = error.parentSchema?.title === 'Amount';
   return {
     code: isAmount ? 'invalid_amount' : 'invalid_request',
-    detail: `${field} ${isAmount ? 'must be a decimal in quotes, such as "40.50"' : complaintOf(error)}.`,
+    detail: `${field} ${isAmount ? 'must be a decimal in quotes, such as "40.50"' : describeViolation(error)}.`,
     extra: { field },
   };
 }
 
-function complaintOf({ keyword, params, message, parentSchema }: ErrorObject) {
+function describeViolation({ keyword, params, message, parentSchema }: ErrorObject) {
   if (keyword === 'required') return 'is required';
   if (keyword === 'enum')
     return `must be one of ${(params.allowedValues as string[]).filter(Boolean).join(', ')}`;

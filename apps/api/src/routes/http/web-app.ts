@@ -12,7 +12,8 @@ export async function serveWebApp(app: FastifyInstance, root: string) {
         root,
         preCompressed: true,
         cacheControl: false,
-        // Every built file but the page has a hash of its content in its name.
+        // Built files have a content hash in their name, except index.html, which must not be
+        // cached.
         setHeaders: (response, path) =>
           response.setHeader(
             'cache-control',

@@ -1,26 +1,47 @@
 import type { ActivityFilter, Page, Transaction } from '@florin/contract';
+import type { Db } from '@florin/database';
 import { isAsset, toDecimal } from '@florin/money';
 import { DateTime } from 'luxon';
 import { Result, err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { UUID, readCursor, rowsFor, toPage } from '#lib/paging';
+import { UUID, readCursor, countRowsToRead, toPage } from '#lib/database/paging';
 import { invalidField, notFound, type Outcome } from '#lib/refusal';
 import { HOUSE_ID } from '#service/ledger/accounts';
-import { findAccounts } from '#service/ledger/ledger.repository';
-import { findEntries, positionOf, type Entry, type Selection } from './activity.repository';
+import { findAccounts } from '#service/ledger/ledger.service';
+import {
+  findAwaitingAnswer,
+  findEntries,
+  getPosition,
+  type Selection,
+} from './activity.repository';
+import { showReference, type Entry } from './customer-entries';
 import { readSearch } from './search';
+
+export { findAwaitingAnswer, findEntries, getPosition };
 
 export async function listTransactions(
   context: Context,
   userId: string,
   { limit, cursor, ...filter }: ActivityFilter & { limit?: number; cursor?: string },
+  present = toTransaction,
 ): Promise<Outcome<Page<Transaction>>> {
   const after = readCursor(cursor, ['time', 'number']);
   if (after.isErr()) return err(after.error);
   const selection = await readFilter(context, userId, filter);
   if (selection.isErr()) return err(selection.error);
-  const rows = await findEntries(context.db, selection.value, rowsFor(limit), after.value);
-  return ok(toPage(rows, limit, positionOf, toTransaction));
+  const rows = await findEntries(context.db, selection.value, countRowsToRead(limit), after.value);
+  const page = toPage(rows, limit, getPosition, present);
+  return ok({ ...page, items: await markAnswersOwed(context.db, page.items) });
+}
+
+async function markAnswersOwed(db: Db, transactions: Transaction[]) {
+  const inReview = transactions.flatMap(({ status, transferId }) =>
+    status === 'flagged' && transferId ? [transferId] : [],
+  );
+  const waiting = await findAwaitingAnswer(db, inReview);
+  return transactions.map(each =>
+    each.transferId && waiting.has(each.transferId) ? { ...each, answerOwed: true } : each,
+  );
 }
 
 export async function readFilter(
@@ -32,15 +53,15 @@ export async function readFilter(
   const zone = readZone(timeZone);
   if (zone.isErr())
     return invalidField('timeZone', 'timeZone must be a name such as Europe/Paris.');
-  const startOf = (day: string, days = 0) =>
+  const findDayStart = (day: string, days = 0) =>
     DateTime.fromISO(day, { zone: zone.value }).plus({ days }).startOf('day').toJSDate();
   const walletId = wallet ? await findWalletId(context, userId, wallet) : ok(undefined);
   return walletId.map(id => ({
     userId,
     walletId: id,
     type,
-    since: from ? startOf(from) : undefined,
-    before: to ? startOf(to, 1) : undefined,
+    since: from ? findDayStart(from) : undefined,
+    before: to ? findDayStart(to, 1) : undefined,
     search: readSearch(q),
     zone: zone.value,
   }));
@@ -66,7 +87,7 @@ async function findWalletId(
   return isAsset(asset) ? ok(HOUSE_ID) : notFound('wallet');
 }
 
-export const toTransaction = ({ asset, ...entry }: Entry): Transaction => ({
+export const toTransaction = ({ asset, outcome, ...entry }: Entry): Transaction => ({
   id: entry.id,
   userId: entry.userId,
   walletId: entry.accountId,
@@ -76,9 +97,14 @@ export const toTransaction = ({ asset, ...entry }: Entry): Transaction => ({
   fee: toDecimal(entry.fee, asset),
   balanceAfter: toDecimal(entry.balanceAfter, asset),
   counterparty: entry.counterparty,
-  reference: entry.reference,
+  reference: showReference(entry),
   rate: entry.rate,
-  status: entry.status,
+  status: outcome === 'undone' || outcome === 'returned' ? 'failed' : outcome,
+  outcome,
   transferId: entry.transferId ?? undefined,
   createdAt: entry.createdAt.toISOString(),
 });
+
+/** A reviewer sees a reference that its payee has hidden by blocking the sender. */
+export const toReviewerTransaction = (entry: Entry) =>
+  toTransaction({ ...entry, isFromBlocked: false });

@@ -81,11 +81,43 @@ describe('a mixed history', () => {
     ['0.015 btc', ['-0.01500000']],
     ['10.50', ['-10.00']],
     ['  juniper\u200B   KEYS ', ['-10.00']],
+    ['zolc 40', ['-40.00']],
+    ['£1,250 flat_two', ['-1250.00']],
+    ['zolc 1 250,00 GBP', ['-1250.00']],
+    ['zolc 40 eur', []],
+    ['juniper 40', []],
+    ['206', ['206.03', '-205.00']],
+    ['206.00', []],
+    ['20', []],
+    ['Refund', ['206.03']],
+    ['refunds 206', ['206.03']],
+    ['exchange', []],
     ['.*', []],
     ['g_s', []],
     ['[a-z] \\ (?i) ß İ 😀 ***=', []],
   ])('a search for %j finds %j', async (q, found) => {
     expect(await amounts(ada, { q })).toEqual(found);
+  });
+
+  test('a Receipt ID finds its entry, and the same payment for its payee alone', async () => {
+    const [{ id, transferId }] = (await list(ada, { q: 'gas' })).items;
+    for (const q of [id, `Receipt ID ${id.toUpperCase()}`, transferId]) {
+      expect(await amounts(ada, { q })).toEqual(['-40.00']);
+      expect(await amounts(zan, { q })).toEqual(['40.00']);
+    }
+    expect(await amounts(ada, { q: id, wallet: 'BTC' })).toEqual([]);
+    expect(await amounts(await api.customer(), { q: id })).toEqual([]);
+  });
+
+  test('an exchange is found by its kind', async () => {
+    const who = await api.customer({ balances: { GBP: '100' } });
+    const quote = { fromAsset: 'GBP', toAsset: 'EUR', fromAmount: '50' };
+    const { id: quoteId } = await succeed(who.post('/quotes', quote));
+    await succeed(who.post('/exchanges', { quoteId }));
+    expect((await list(who, { q: 'exchange' })).items).toMatchObject([
+      { asset: 'EUR' },
+      { asset: 'GBP' },
+    ]);
   });
 
   test('exports what is filtered, with text as text and amounts as numbers', async () => {

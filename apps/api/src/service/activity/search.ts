@@ -1,54 +1,81 @@
-import { ASSETS, readTypedAmount, type Asset } from '@florin/money';
-import anyAscii from 'any-ascii';
+import { KIND_NAMES } from '@florin/contract';
+import { ASSETS, getMinorUnitsPerWhole, readTypedAmount, type Asset } from '@florin/money';
+import { cleanSearch, findSearchedId } from '#lib/database/text-search';
 
+export type Kind = keyof typeof KIND_NAMES;
+
+/** From `least` to `most` minor units, in any of these assets. */
+export interface AmountRange {
+  least: bigint;
+  most: bigint;
+  assets: Asset[];
+}
+
+/** A word that an entry matches by its text, by its amount or by its kind. */
+export interface Term {
+  word: string;
+  amounts: AmountRange[];
+  kinds: Kind[];
+}
+
+/** An entry must match every word and every term, unless `id` names a receipt or a payment. */
 export interface Search {
-  /** Regular expressions, each of which the name or the reference must match. */
+  id?: string;
+  /** Words that are looked for only in the name and the reference. */
   words: string[];
-  /** Each amount that the whole text reads as, with the assets in which it does. */
-  amounts: Map<bigint, Asset[]>;
+  terms: Term[];
 }
 
-/** Latin-1 to Latin Extended-B, and the block that Vietnamese uses. */
-const ACCENTED_RANGES = [
-  [0xc0, 0x24f],
-  [0x1e00, 0x1eff],
-] as const;
+/** Each term adds to the work for every entry, so later words are looked for as text only. */
+const MAX_TERMS = 8;
+/** As in `1 234 567,89 EUR`. */
+const MAX_WORDS_IN_AMOUNT = 4;
+const ZERO_DECIMALS = /[.,]00?(?!\d)/;
 
-/** Every way of writing a plain letter or an apostrophe: `l` is also `L`, `ł` and `Ľ`. */
-const SPELLINGS = new Map([["'", "'‘’ʼ"]]);
-for (const [first, last] of ACCENTED_RANGES) {
-  for (let code = first; code <= last; code += 1) {
-    const letter = String.fromCodePoint(code);
-    const plain = anyAscii(letter).toLowerCase();
-    if (/^\p{L}[a-z]$/u.test(letter + plain))
-      SPELLINGS.set(plain, (SPELLINGS.get(plain) ?? plain + plain.toUpperCase()) + letter);
+/** A figure with no decimals stands for any: `1234` finds 1,234.56, and `1234.00` does not. */
+function readAmounts(text: string): AmountRange[] {
+  if (!/\p{Nd}/u.test(text)) return [];
+  const ranges = new Map<string, AmountRange>();
+  for (const asset of ASSETS) {
+    const least = readTypedAmount(text.replace(/^[-−–]/, ''), { asset }).unwrapOr(undefined);
+    if (!least) continue;
+    const whole = getMinorUnitsPerWhole(asset);
+    const most = least % whole === 0n && !ZERO_DECIMALS.test(text) ? least + whole - 1n : least;
+    const key = `${least}-${most}`;
+    ranges.set(key, { least, most, assets: [...(ranges.get(key)?.assets ?? []), asset] });
   }
+  return [...ranges.values()];
 }
 
-// Cases are spelt out, since what the database folds depends on the locale it was created in.
-function patternOf(character: string) {
-  const spellings = SPELLINGS.get(anyAscii(character).toLowerCase());
-  if (spellings?.includes(character)) return `[${spellings}]`;
-  if (/[!-/:-@[-`{-~]/.test(character)) return `\\${character}`;
-  const upper = character.toUpperCase();
-  return `[${character}${upper}${upper.toLowerCase()}]`;
+/** The kinds that have this word in their name, so `refund`, `refunds` and `refunded` are alike. */
+function readKinds(word: string) {
+  const forms = ['', 's', 'd', 'ed'];
+  const isNamed = (name: string) =>
+    name.split(' ').some(part => forms.some(ending => part + ending === word.toLowerCase()));
+  return (Object.keys(KIND_NAMES) as Kind[]).filter(kind =>
+    isNamed(KIND_NAMES[kind].toLowerCase()),
+  );
+}
+
+/** An amount may span several words, such as `40 EUR`. Each of those words then matches it. */
+function readTerms(words: string[]) {
+  const terms = words.map((word): Term => ({ word, amounts: [], kinds: readKinds(word) }));
+  for (let start = 0; start < terms.length; start += 1) {
+    const furthest = Math.min(terms.length, start + MAX_WORDS_IN_AMOUNT);
+    for (let end = start + 1; end <= furthest; end += 1) {
+      const amounts = readAmounts(words.slice(start, end).join(' '));
+      for (const term of terms.slice(start, end)) term.amounts.push(...amounts);
+    }
+  }
+  return terms;
 }
 
 /** Undefined if there is nothing to look for. */
-export function readSearch(typed = ''): Search | undefined {
-  const text = typed
-    .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
+export function readSearch(typed?: string): Search | undefined {
+  const text = cleanSearch(typed);
   if (!text) return undefined;
-  const unsigned = text.replace(/^[-−–]/, '');
-  const amounts = new Map<bigint, Asset[]>();
-  for (const asset of ASSETS) {
-    const minor = readTypedAmount(unsigned, { asset }).unwrapOr(undefined);
-    if (minor) amounts.set(minor, [...(amounts.get(minor) ?? []), asset]);
-  }
-  return {
-    words: [...new Set(text.split(/\s+/))].map(word => [...word].map(patternOf).join('')),
-    amounts,
-  };
+  const all = readTerms(text.split(/\s+/));
+  const terms = all.filter(term => term.amounts.length + term.kinds.length > 0).slice(0, MAX_TERMS);
+  const words = all.filter(term => !terms.includes(term)).map(term => term.word);
+  return { id: findSearchedId(text), words, terms };
 }

@@ -19,7 +19,7 @@ it('catches a tampered balance', async () => {
   expect(await succeed(reviewer.get('/admin/audit'))).toEqual({ ok: true, problems: [] });
 });
 
-it('catches a payment whose status its entries do not bear out', async () => {
+it('catches a payment whose status disagrees with its entries', async () => {
   const [sender, payee, reviewer] = [
     await api.customer({ balances: { GBP: '100' } }),
     await api.customer(),
@@ -32,7 +32,7 @@ it('catches a payment whose status its entries do not bear out', async () => {
   expect(problems).toEqual([expect.stringContaining(id)]);
 });
 
-it('rests on a database that refuses an overdraft or a changed entry', async () => {
+it('relies on a database that refuses an overdraft or a changed entry', async () => {
   await api.customer({ balances: { GBP: '1' } });
   await expect(
     run(sql`update accounts set balance = -1, may_go_negative = true where kind = 'wallet'`),

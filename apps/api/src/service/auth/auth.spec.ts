@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { signedIn, succeed } from '#testing/client';
+import { unlock } from '#testing/devices';
 import { useTestApi } from '#testing/test-api';
 
 const api = useTestApi();
 const signIn = async ({ email, password }) =>
   signedIn(api.address, await succeed(api.anonymous.post('/auth/signin', { email, password })));
-const unlock = (user, pin) => user.post('/auth/unlock', undefined, { confirmation: `pin ${pin}` });
 
 describe('signing up and in', () => {
   it('starts with 16 empty wallets and no verification', async () => {

@@ -1,13 +1,17 @@
 import { err, ok } from 'neverthrow';
-import { MINUTE_MS } from '#lib/clock';
+import { MINUTE_MS } from '#lib/time/clock';
 import { perContext, type Context } from '#lib/context';
-import type { Outcome } from '#lib/refusal';
-import { newSecret } from '#lib/secrets';
-import { forgiveTries, spendTry, type Throttle } from '#service/throttle/throttle.service';
+import { KeyedQueue } from '#lib/concurrency/queues';
+import { refuse, type Outcome } from '#lib/refusal';
+import { newSecret } from '#lib/secrets/crypto';
+import { resetThrottle, countAttempt, type Throttle } from '#service/throttle/throttle.service';
+import { isKnownDevice, type Caller } from './sessions.service';
 import { matchesSlowHash, slowHash } from './slow-hash';
-import { findUserByEmail } from './users.repository';
+import { findUserWithCredentials, findUserByEmail } from './users.repository';
 
-export const PASSWORD_TRIES: Throttle = {
+export type Account = Awaited<ReturnType<typeof findUserWithCredentials>>;
+
+export const PASSWORD_THROTTLE: Throttle = {
   name: 'password',
   tries: 10,
   perMs: 15 * MINUTE_MS,
@@ -17,31 +21,41 @@ export const PASSWORD_TRIES: Throttle = {
 /** Checked for an unknown email, so that the time taken does not tell who has an account. */
 const decoyHash = perContext(context => slowHash(context, newSecret()));
 
-/** The last check in line for each email. */
-const lastChecks = perContext(() => new Map<string, Promise<unknown>>());
+const passwordQueues = perContext(() => new KeyedQueue<string>());
 
 /**
- * The user if the password is theirs. Every password check goes through this one throttle. A try
- * counts until it proves right, so an email's checks take turns, or right ones could spend it all.
+ * Returns the account if the password is right, and undefined if it is wrong. Every password check
+ * goes through this throttle. A known device has its own count, so a stranger cannot lock it out.
+ * All other devices share one count for the email.
  */
-export function checkPassword(context: Context, email: string, password: string) {
-  const last = lastChecks(context);
-  const start = () => tryPassword(context, email, password);
-  const check = (last.get(email) ?? Promise.resolve()).then(start, start);
-  last.set(email, check);
-  return check.finally(() => last.get(email) === check && last.delete(email));
+export async function checkPassword(
+  context: Context,
+  { email, password }: { email: string; password: string },
+  deviceHash: string | null,
+): Promise<Outcome<Account | undefined>> {
+  const { db } = context;
+  const account = await findUserByEmail(db, email);
+  const isKnown = account && (await isKnownDevice(db, { id: account.id, deviceHash }));
+  const throttleKey = isKnown ? `${email} ${deviceHash}` : email;
+  // An attempt is counted first and cleared once it proves right. Checks run one at a time, or a
+  // burst of right passwords could reach the limit.
+  return passwordQueues(context).add(throttleKey, async () => {
+    const allowed = await countAttempt(db, PASSWORD_THROTTLE, throttleKey);
+    if (allowed.isErr()) return err(allowed.error);
+    const passwordHash = account?.passwordHash ?? (await decoyHash(context));
+    if (!(await matchesSlowHash(context, passwordHash, password))) return ok(undefined);
+    await resetThrottle(db, PASSWORD_THROTTLE, throttleKey);
+    return ok(account);
+  });
 }
 
-async function tryPassword(
-  context: Context,
-  email: string,
-  password: string,
-): Promise<Outcome<Awaited<ReturnType<typeof findUserByEmail>>>> {
-  const allowed = await spendTry(context.db, PASSWORD_TRIES, email);
-  if (allowed.isErr()) return err(allowed.error);
-  const user = await findUserByEmail(context.db, email);
-  if (!(await matchesSlowHash(context, user?.passwordHash ?? (await decoyHash(context)), password)))
-    return ok(undefined);
-  await forgiveTries(context.db, PASSWORD_TRIES, email);
-  return ok(user);
+/** For a signed-in user who is asked for their password again. */
+export async function checkOwnPassword(context: Context, caller: Caller, password: string) {
+  const { email } = await findUserWithCredentials(context.db, caller.id);
+  const checked = await checkPassword(context, { email, password }, caller.deviceHash);
+  return checked.andThen((account): Outcome<Account> =>
+    account
+      ? ok(account)
+      : refuse('wrong_password', 'That password is wrong.', { field: 'password' }),
+  );
 }

@@ -2,19 +2,21 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { orThrow } from '#lib/refusal';
 import { CALLER_FRESH_MS } from '#routes/http/mount';
-import { signedIn, succeed } from '#testing/client';
-import { useTestApi } from '#testing/test-api';
-import { addDeviceKey } from './pin.service';
+import { start } from '#start';
+import { sandboxAt, signedIn, succeed } from '#testing/client';
+import { signInAgain, unlock, withPin } from '#testing/devices';
+import { TEST_ENV, useTestApi } from '#testing/test-api';
+import { emptyDatabase, onPostgres } from '#testing/test-database';
+import { addDeviceKey } from './device-keys.service';
 import { authenticate } from './sessions.service';
 import * as hashing from './slow-hash';
 import { updateUser } from './users.repository';
 
 const api = useTestApi();
 const [OLD_PIN, NEW_PIN] = ['246810', '135790'];
-const withPin = (pin: string) => ({ confirmation: `pin ${pin}` });
 const signIn = ({ email, password }) => api.anonymous.post('/auth/signin', { email, password });
 
 /** One user on two devices, the first of which has a device key. */
@@ -23,13 +25,15 @@ async function twoDevices() {
   await succeed(newcomer.put('/me/pin', { pin: OLD_PIN }));
   const key = await succeed(newcomer.post('/me/device-key', {}, withPin(OLD_PIN)));
   const phone = signedIn(api.address, { ...newcomer, ...key });
-  return { phone, tablet: signedIn(api.address, await succeed(signIn(phone))) };
+  const tablet = signedIn(api.address, await succeed(signIn(phone)));
+  await succeed(tablet.post('/auth/unlock', {}, withPin(OLD_PIN)));
+  return { phone, tablet };
 }
 
 const recover = ({ phone: { email, recoveryCode } }) =>
   succeed(api.anonymous.post('/auth/recover', { email, recoveryCode, password: 'a new password' }));
 
-/** Each takes away what the phone has proved, and is named with what the phone is then told. */
+/** Each change invalidates what the phone has just verified, and lists the refusal that it gets. */
 const CHANGES: [string, string, (devices) => Promise<unknown>][] = [
   [
     'a change of PIN',
@@ -52,7 +56,7 @@ const CHANGES: [string, string, (devices) => Promise<unknown>][] = [
   ],
 ];
 
-/** Lets something happen while the next slow hash is being worked out. */
+/** Lets something happen while the next slow hash is being computed. */
 function during(step: 'slowHash' | 'matchesSlowHash', meanwhile: () => Promise<unknown>) {
   const work: any = hashing[step];
   const spy = vi.spyOn(hashing, step).mockImplementationOnce(async (...args) => {
@@ -62,12 +66,12 @@ function during(step: 'slowHash' | 'matchesSlowHash', meanwhile: () => Promise<u
   });
 }
 
-describe.each(CHANGES)('overtaken by %s', (_name, code, change) => {
+describe.each(CHANGES)('interrupted by %s', (_name, code, change) => {
   it('a request for a device key gets none', async () => {
     const devices = await twoDevices();
     const caller = orThrow(await authenticate(api.context, devices.phone.token));
     await change(devices);
-    expect(await addDeviceKey(api.context, caller, `pin ${OLD_PIN}`)).toMatchObject({
+    expect(await addDeviceKey(api.context, caller, OLD_PIN)).toMatchObject({
       error: { code },
     });
   });
@@ -110,3 +114,27 @@ it('lets only one of two recoveries use a code', async () => {
   during('slowHash', () => recover(devices));
   await expect(recover(devices)).rejects.toThrow('unauthenticated');
 });
+
+async function countsPinsTogether() {
+  const { env, drop } = await emptyDatabase();
+  const launch = () => start({ ...TEST_ENV, ...env }, { jobs: false });
+  const servers = [await launch(), await launch()];
+  onTestFinished(async () => {
+    await Promise.all(servers.map(({ stop }) => stop()));
+    await drop();
+  });
+  const first = sandboxAt(servers[0]!.address);
+  const owner = await first.customer();
+  const sendAtOnce = (session: object, pin: string) =>
+    Array.from({ length: 60 }, (_, n) => unlock(signedIn(servers[n % 2]!.address, session), pin));
+
+  await Promise.all(sendAtOnce(await signInAgain(first, owner), owner.pin).map(succeed));
+  // The owner's session has a quick verifier, and a new one goes by Argon2.
+  for (const session of [await signInAgain(first, owner), owner]) {
+    const replies = await Promise.all(sendAtOnce(session, '000001'));
+    expect(replies.flatMap(({ body }) => body.attemptsLeft ?? []).sort()).toEqual([1, 2, 3, 4]);
+    expect(replies.filter(({ body }) => body.code === 'session_locked')).toHaveLength(56);
+  }
+}
+
+if (onPostgres) it('two servers on one database allow five wrong PINs in all', countsPinsTogether);

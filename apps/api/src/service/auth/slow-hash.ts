@@ -1,8 +1,11 @@
 import { hash, verify } from '@node-rs/argon2';
 import { perContext, type Context } from '#lib/context';
-import { deriveKey } from '#lib/secrets';
+import { deriveKey } from '#lib/secrets/crypto';
 
-/** A stolen database must not be enough to try a million PINs. Play money needs no such key. */
+/**
+ * A key from outside the database, so that a stolen copy is not enough to try all million PINs. The
+ * sandbox uses none.
+ */
 const pepper = perContext(({ config }) =>
   config.sandbox ? {} : { secret: deriveKey(config.secretKey, 'pepper') },
 );

@@ -1,4 +1,4 @@
-import { arrayOf, type Db, type Row, type Tables } from '@florin/database';
+import { toSqlArray, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
 
 /** Undefined if the email or the handle is taken. */
@@ -13,10 +13,13 @@ export const insertUser = (tx: Db, user: Insertable<Tables['users']>) =>
 export const updateUser = (db: Db, userId: string, changes: Updateable<Tables['users']>) =>
   db.updateTable('users').set(changes).where('id', '=', userId).execute();
 
+export const findUser = (db: Db, userId: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+
 const withCredentials = (db: Db) =>
   db.selectFrom('users').innerJoin('credentials', 'userId', 'id').selectAll();
 
-export const findUser = (db: Db, userId: string) =>
+export const findUserWithCredentials = (db: Db, userId: string) =>
   withCredentials(db).where('id', '=', userId).executeTakeFirstOrThrow();
 
 export const findUserByEmail = (db: Db, email: string) =>
@@ -29,7 +32,7 @@ export interface Party extends Pick<Row<'users'>, 'id' | 'handle'> {
 
 export const findVerifiedByHandles = (db: Db, handles: readonly string[]): Promise<Party[]> =>
   db.read(sql<Party>`
-    select id, handle, legal_name from users where handle = any(${arrayOf('text', handles)}) and kyc_status = 'passed'`);
+    select id, handle, legal_name from users where handle = any(${toSqlArray('text', handles)}) and kyc_status = 'passed'`);
 
 export const insertCredentials = (tx: Db, credentials: Insertable<Tables['credentials']>) =>
   tx.insertInto('credentials').values(credentials).execute();
@@ -40,7 +43,7 @@ export const updateCredentials = (
   changes: Updateable<Tables['credentials']>,
 ) => tx.updateTable('credentials').set(changes).where('userId', '=', userId).execute();
 
-/** Whatever changes a user's credentials or sessions holds this lock first. */
+/** Take this lock before changing a user's credentials or sessions. */
 export const lockCredentials = (tx: Db, userIds: readonly string[]) =>
   tx
     .selectFrom('credentials')
@@ -49,3 +52,13 @@ export const lockCredentials = (tx: Db, userIds: readonly string[]) =>
     .orderBy('userId')
     .forNoKeyUpdate()
     .execute();
+
+/** Which of these users have closed their account. */
+export async function findClosedUsers(db: Db, userIds: readonly string[]) {
+  const closures = await db
+    .selectFrom('accountClosures')
+    .select('userId')
+    .where('userId', '=', sql<string>`any(${userIds})`)
+    .execute();
+  return new Set(closures.map(({ userId }) => userId));
+}

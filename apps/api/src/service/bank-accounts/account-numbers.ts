@@ -2,13 +2,16 @@ import { randomInt } from 'node:crypto';
 import { makeIban } from '@florin/banking';
 import { Type } from '@sinclair/typebox';
 import { Result } from 'neverthrow';
-import { readSettings } from '#lib/config';
+import { readSettings } from '#lib/settings/config';
 import { perContext, type Context } from '#lib/context';
 import { couldExist } from './modulus';
 
 const MAX_DRAWS = 500;
 
-/** A country, the fixed start of its IBANs' account part, and the first and last number after it. */
+/**
+ * Each range is `COUNTRY:PREFIX:FIRST-LAST`. The prefix is the fixed part of the IBAN after its
+ * check digits, and the account number follows it.
+ */
 const RANGES = {
   ACCOUNT_RANGE_GBP: Type.Optional(Type.String({ pattern: '^GB:[A-Z]{4}\\d{6}:\\d{8}-\\d{8}$' })),
   ACCOUNT_RANGE_EUR: Type.Optional(
@@ -37,7 +40,10 @@ export const accountRanges = perContext(({ config }) => {
 
 const tryIban = Result.fromThrowable(makeIban);
 
-/** Valid IBANs from the operator's range, at random so that a slip rarely reaches a neighbour. */
+/**
+ * Yields valid IBANs from the operator's range. They are random, so that a mistyped digit rarely
+ * gives another customer's account.
+ */
 export function* drawIbans(context: Context, currency: 'GBP' | 'EUR') {
   const range = accountRanges(context)[currency];
   for (let draws = 0; range && draws < MAX_DRAWS; draws += 1) {

@@ -1,10 +1,12 @@
 import type { Db, Row } from '@florin/database';
-import { readCursor, rowsFor, toPage } from '#lib/paging';
+import type { Asset } from '@florin/money';
+import { readCursor, countRowsToRead, toPage } from '#lib/database/paging';
 
 type Arrangements = 'standingOrders' | 'directDebits';
 
 export interface AccountQuery {
   bankAccountId?: string;
+  currency?: Asset;
   limit?: number;
   cursor?: string;
 }
@@ -14,17 +16,17 @@ export const pageOfArrangements = <Table extends Arrangements, Item>(
   db: Db,
   table: Table,
   userId: string,
-  { bankAccountId, limit, cursor }: AccountQuery,
+  { bankAccountId, currency, limit, cursor }: AccountQuery,
   present: (row: Row<Table>) => Item,
 ) =>
   readCursor(cursor, ['id']).asyncMap(async position => {
     const rows = await db
-      .selectFrom(table as Arrangements)
+      .selectFrom<Arrangements>(table)
       .selectAll()
-      .where(eb => eb.and({ userId, bankAccountId }))
+      .where(eb => eb.and({ userId, bankAccountId, currency }))
       .where(eb => (position ? eb('id', '<', position[0]) : eb.lit(true)))
       .orderBy('id', 'desc')
-      .limit(rowsFor(limit))
+      .limit(countRowsToRead(limit))
       .execute();
     return toPage(
       rows,

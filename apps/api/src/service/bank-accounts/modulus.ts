@@ -4,11 +4,11 @@ import {
   normaliseRecipient,
   parseModulusTables,
   passesModulus,
-  ukAccountOf,
+  extractUkAccount,
   type BankDetails,
   type Recipient,
 } from '@florin/banking';
-import type { To } from '@florin/contract';
+import type { ToFields } from '@florin/contract';
 import { ok } from 'neverthrow';
 import { perContext, type Context } from '#lib/context';
 import { refuse, type Outcome } from '#lib/refusal';
@@ -24,7 +24,7 @@ export const modulusTables = perContext(({ config: { modulusDir } }) => {
 /** False only for a UK account that Vocalink's tables rule out. */
 export function couldExist(context: Context, details: BankDetails) {
   const tables = modulusTables(context);
-  const account = ukAccountOf(details);
+  const account = extractUkAccount(details);
   return !tables || !account || passesModulus(tables, account.sortCode, account.accountNumber);
 }
 
@@ -38,7 +38,7 @@ export const checkDetails = <T extends { handle: string } | BankDetails>(
     ? ok(to)
     : invalid('That account number does not go with that sort code. Check them both.');
 
-export const checkRecipient = (context: Context, to: To): Outcome<Recipient> =>
+export const checkRecipient = (context: Context, to: ToFields): Outcome<Recipient> =>
   normaliseRecipient(to)
     .orElse(({ message }) => invalid(message))
     .andThen(recipient => checkDetails(context, recipient));

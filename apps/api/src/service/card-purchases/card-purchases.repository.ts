@@ -14,8 +14,11 @@ export const findPendingPurchases = (tx: Db, userId: string) =>
     .where('status', '=', 'pending')
     .execute();
 
-/** Changes a purchase only from one of these statuses, so of two rival endings exactly one wins. */
-export const movePurchase = (
+/**
+ * Changes a purchase only if it has one of the `from` statuses. So if delivery and reversal race,
+ * exactly one succeeds.
+ */
+export const transitionPurchase = (
   db: Db,
   id: string,
   from: CardPurchase['status'][],

@@ -1,23 +1,23 @@
-import type { CardPurchaseRequest, ResponseOf, cardPurchasesApi } from '@florin/contract';
+import type { CardPurchaseRequest, EndpointResponse, cardPurchasesApi } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { err, ok } from 'neverthrow';
-import { MINUTE_MS, after } from '#lib/clock';
+import { MINUTE_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { Keys, once, type Operation } from '#lib/idempotency';
-import { newId } from '#lib/ids';
+import { IdempotencyKeys, withIdempotency, type Operation } from '#lib/idempotency/operations';
+import { newId } from '#lib/database/ids';
 import { BUSY, invalidField, notFound, orThrow, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
+import { inTransaction } from '#lib/database/transaction';
 import type { ChargedCard, Decline } from '#partners/card-payments/card-payments';
-import { sandboxCardPayments } from '#partners/card-payments/sandbox-card-payments';
+import { configuredCardPayments } from '#partners/card-payments/configured-card-payments';
 import { swapLegs } from '#service/exchange/exchange.service';
-import { Books } from '#service/ledger/books';
-import { credit, outOf } from '#service/ledger/legs';
-import { findQuotes, markQuotesUsed, type Quote } from '#service/quotes/quotes.repository';
-import { checkQuote } from '#service/quotes/quotes.service';
+import { LedgerBatch } from '#service/ledger/ledger-batch';
+import { credit, debitHouse } from '#service/ledger/legs';
+import { checkQuote, findQuotes, markQuotesUsed, type Quote } from '#service/quotes/quotes.service';
+import { requireUnrestricted } from '#service/restrictions/restrictions.service';
 import {
   findPendingPurchases,
   insertPurchase,
-  movePurchase,
+  transitionPurchase,
   type CardPurchase,
 } from './card-purchases.repository';
 import { reversePurchase } from './reversal.service';
@@ -25,7 +25,7 @@ import { reversePurchase } from './reversal.service';
 /** How long a charge may take. The quote's rate holds meanwhile. */
 const COMPLETE_WITHIN_MS = 2 * MINUTE_MS;
 
-type Bought = ResponseOf<typeof cardPurchasesApi.buy>;
+type CompletedPurchase = EndpointResponse<typeof cardPurchasesApi.buy>;
 
 interface Intent {
   purchase: CardPurchase;
@@ -40,17 +40,20 @@ const DECLINES: Record<Decline, Outcome<never>> = {
 };
 
 /**
- * Records the intent, charges the card outside any transaction, then delivers. Whatever stops it
- * short, the charge is reversed: here, or by the sweep if this process dies.
+ * Records the purchase, charges the card outside any transaction, then delivers the crypto. If any
+ * step fails the charge is reversed, either here or, if this process dies, by
+ * `reverseOverduePurchases`.
  */
 export async function buyWithCard(
   context: Context,
   operation: Operation,
   { quoteId, cardToken }: CardPurchaseRequest,
-): Promise<Outcome<Bought>> {
+): Promise<Outcome<CompletedPurchase>> {
   const begun = await inTransaction(context.db, async tx => {
-    const keys = await Keys.claim(tx, [operation]);
-    return keys.earlierAnswer<Bought>(operation) ?? recordIntent(context, tx, operation, quoteId);
+    const keys = await IdempotencyKeys.lockAndRead(tx, [operation]);
+    return (
+      keys.replay<CompletedPurchase>(operation) ?? recordIntent(context, tx, operation, quoteId)
+    );
   });
   if (begun.isErr()) return err(begun.error);
   if (!('purchase' in begun.value)) return ok(begun.value);
@@ -66,13 +69,18 @@ export async function buyWithCard(
   return outcome;
 }
 
-/** A repeat of a call that is under way joins its intent, whose id is the partner's key. */
+/**
+ * A retry of a call that is still running gets the same purchase. The purchase's id is the
+ * idempotency key sent to the partner, so the card is charged once.
+ */
 async function recordIntent(
   { clock }: Context,
   tx: Db,
   { userId, key, requestHash }: Operation,
   quoteId: string,
 ): Promise<Outcome<Intent>> {
+  const allowed = await requireUnrestricted(tx, userId);
+  if (allowed.isErr()) return err(allowed.error);
   const [quote] = await findQuotes(tx, [quoteId]);
   if (!quote) return notFound('quote');
   const pending = await findPendingPurchases(tx, userId);
@@ -112,9 +120,11 @@ async function chargeAndDeliver(
   token: string,
 ) {
   const { id: key, asset, total: amount } = intent.purchase;
-  const charged = await sandboxCardPayments(context).charge({ key, token, asset, amount });
+  const partner = configuredCardPayments(context);
+  if (!partner) return refuse('feature_unavailable', 'This service does not take cards.');
+  const charged = await partner.charge({ key, token, asset, amount });
   if (charged.isErr()) return DECLINES[charged.error];
-  return once(context, operation, tx => deliver(context, tx, intent, charged.value));
+  return withIdempotency(context, operation, tx => deliver(context, tx, intent, charged.value));
 }
 
 /** The charge passes through the fiat wallet, so the log shows the fee in its own currency. */
@@ -123,22 +133,22 @@ async function deliver(
   tx: Db,
   { purchase: { id, userId, asset, total }, quote }: Intent,
   { brand, last4 }: ChargedCard,
-): Promise<Outcome<Bought>> {
+): Promise<Outcome<CompletedPurchase>> {
   const change = { status: 'completed', brand, last4, reverseAt: null } as const;
-  if (!(await movePurchase(tx, id, ['pending'], change))) return DECLINES.reversed;
+  if (!(await transitionPurchase(tx, id, ['pending'], change))) return DECLINES.reversed;
   await markQuotesUsed(tx, [quote.id]);
 
   const counterparty = `${brand} •••• ${last4}`;
   const charge = { asset, amount: total };
   const arrival = [
-    outOf('clearing', charge),
+    debitHouse('clearing', charge),
     credit(userId, charge, { type: 'deposit', counterparty, reference: `To buy ${quote.toAsset}` }),
   ];
   const swap = swapLegs(userId, quote, { type: 'card_buy', counterparty });
   const accounts = [...arrival, ...swap].map(leg => leg.account);
-  const books = await Books.open(context, tx, accounts);
-  orThrow(books.post(arrival));
-  const posted = books.post(swap);
-  await books.save();
+  const ledger = await LedgerBatch.open(context, tx, accounts);
+  orThrow(ledger.post(arrival));
+  const posted = ledger.post(swap);
+  await ledger.save();
   return posted.map(({ transactionId }) => ({ id, status: 'completed', transactionId }));
 }

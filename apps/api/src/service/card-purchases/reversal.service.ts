@@ -1,27 +1,34 @@
 import { formatMoney } from '@florin/money';
-import { MINUTE_MS, after } from '#lib/clock';
+import { MINUTE_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { inTransaction } from '#lib/transaction';
-import { sandboxCardPayments } from '#partners/card-payments/sandbox-card-payments';
+import { inTransaction } from '#lib/database/transaction';
+import { configuredCardPayments } from '#partners/card-payments/configured-card-payments';
 import { notify } from '#service/notifications/notifications.service';
-import { findOverduePurchases, movePurchase } from './card-purchases.repository';
+import { findOverduePurchases, transitionPurchase } from './card-purchases.repository';
 
 const RETRY_AFTER_MS = MINUTE_MS;
 const MAX_PER_SWEEP = 200;
 
 /**
- * Ends a purchase that has not completed, and gives back whatever its card was charged. It never
- * throws: the purchase stays due until the partner has answered, so the sweep tries again.
+ * Fails an unfinished purchase and refunds any charge. It never throws: if the partner does not
+ * answer, the purchase stays overdue and the job tries again.
  */
 export async function reversePurchase(context: Context, id: string) {
   const { db, clock, log } = context;
+  const partner = configuredCardPayments(context);
+  if (!partner) return;
   try {
     const reverseAt = after(clock.now(), RETRY_AFTER_MS);
-    if (!(await movePurchase(db, id, ['pending', 'reversing'], { status: 'reversing', reverseAt })))
+    if (
+      !(await transitionPurchase(db, id, ['pending', 'reversing'], {
+        status: 'reversing',
+        reverseAt,
+      }))
+    )
       return;
-    const { refunded } = await sandboxCardPayments(context).reverse(id);
+    const { refunded } = await partner.reverse(id);
     await inTransaction(db, async tx => {
-      const failed = await movePurchase(tx, id, ['reversing'], {
+      const failed = await transitionPurchase(tx, id, ['reversing'], {
         status: 'failed',
         reverseAt: null,
       });
@@ -40,7 +47,7 @@ export async function reversePurchase(context: Context, id: string) {
   }
 }
 
-/** Picks up after a process that died between charging a card and delivering, or refunding. */
+/** Reverses the purchases that a process left unfinished, for example because it died. */
 export async function reverseOverduePurchases(context: Context) {
   const overdue = await findOverduePurchases(context.db, context.clock.now(), MAX_PER_SWEEP);
   for (const { id } of overdue) await reversePurchase(context, id);

@@ -3,14 +3,14 @@ import type { Updateable } from 'kysely';
 
 export type CardRow = Row<'cards'>;
 
-const cardOf = (db: Db, userId: string) =>
+const selectCard = (db: Db, userId: string) =>
   db.selectFrom('cards').selectAll().where('userId', '=', userId);
 
-export const findCard = (db: Db, userId: string) => cardOf(db, userId).executeTakeFirst();
+export const findCard = (db: Db, userId: string) => selectCard(db, userId).executeTakeFirst();
 
-/** Holds off a freeze or a change of wallet until the transaction ends. */
+/** Locks the card, so that a freeze or a change of wallet waits until the transaction ends. */
 export const lockCard = (tx: Db, userId: string) =>
-  cardOf(tx, userId).forUpdate().executeTakeFirst();
+  selectCard(tx, userId).forUpdate().executeTakeFirst();
 
 export const insertFirstCard = (db: Db, card: CardRow) =>
   db

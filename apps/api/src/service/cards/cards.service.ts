@@ -1,10 +1,10 @@
 import type { Card } from '@florin/contract';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
+import { newId } from '#lib/database/ids';
 import { notFound, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
-import { sandboxCardIssuer } from '#partners/card-issuer/sandbox-card-issuer';
+import { inTransaction } from '#lib/database/transaction';
+import { configuredCardIssuer } from '#partners/card-issuer/configured-card-issuer';
 import { notify } from '#service/notifications/notifications.service';
 import { findWallet } from '#service/wallets/wallets.service';
 import {
@@ -22,7 +22,7 @@ export async function readCard({ db }: Context, userId: string) {
   return { card: card ? present(card) : null };
 }
 
-/** A user has one card, so asking again for the same gives the same. */
+/** A user has one card, so a repeated request for the same wallet returns that card. */
 export async function requestCard(
   context: Context,
   userId: string,
@@ -46,13 +46,15 @@ export async function requestCard(
     return refuse('already_exists', 'You already have a card. You can change its wallet.');
   }
   if (card.status === 'requested') await issue(context, card);
-  return found(await findCard(db, userId));
+  return presentIfFound(await findCard(db, userId));
 }
 
 /** If the issuer cannot be reached, the card stays requested and the job asks again. */
 async function issue(context: Context, { id, userId }: CardRow) {
+  const issuer = configuredCardIssuer(context);
+  if (!issuer) return;
   try {
-    const { issuerRef, last4 } = await sandboxCardIssuer.issue(id);
+    const { issuerRef, last4 } = await issuer.issue(id);
     await inTransaction(context.db, async tx => {
       if (!(await updateCard(tx, userId, ['requested'], { status: 'active', issuerRef, last4 })))
         return;
@@ -79,17 +81,18 @@ export async function setCardStatus({ db }: Context, userId: string, status: 'ac
   const changed = await updateCard(db, userId, ['active', 'frozen'], { status });
   return !changed && (await findCard(db, userId))
     ? refuse('wrong_state', 'Your card has not been issued yet.')
-    : found(changed);
+    : presentIfFound(changed);
 }
 
 export async function relinkCard({ db }: Context, userId: string, walletId: string) {
   const wallet = await findWallet(db, userId, walletId);
   if (wallet.isErr()) return err(wallet.error);
   const link = { linkedWalletId: wallet.value.id, linkedAsset: wallet.value.asset };
-  return found(await updateCard(db, userId, ['requested', 'active', 'frozen'], link));
+  return presentIfFound(await updateCard(db, userId, ['requested', 'active', 'frozen'], link));
 }
 
-const found = (card?: CardRow): Outcome<Card> => (card ? ok(present(card)) : notFound('card'));
+const presentIfFound = (card?: CardRow): Outcome<Card> =>
+  card ? ok(present(card)) : notFound('card');
 
 const present = ({ id, userId, last4, status, linkedWalletId, linkedAsset }: CardRow): Card => ({
   id,

@@ -3,17 +3,17 @@ import type { Db } from '@florin/database';
 import { formatMoney } from '@florin/money';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { once, type Operation } from '#lib/idempotency';
+import { withIdempotency, type Operation } from '#lib/idempotency/operations';
 import { notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
 import { conversionLegs } from '#service/exchange/exchange.service';
 import { post } from '#service/ledger/ledger.service';
-import { debit, into, type Leg, type Line, type Money } from '#service/ledger/legs';
+import { debit, creditHouse, type Leg, type EntryDetails, type Money } from '#service/ledger/legs';
 import { notify } from '#service/notifications/notifications.service';
 import { readPrices } from '#service/prices/prices.service';
 import { priceConversion } from '#service/quotes/quotes.service';
 import { lockCard, type CardRow } from './cards.repository';
 
-/** Answers the issuer, who asks whether a purchase may go ahead. The holder hears either way. */
+/** Authorises or declines a card purchase for the issuer. The holder is notified either way. */
 export async function spendWithCard(context: Context, operation: Operation, spend: CardSpend) {
   const { userId } = operation;
   const amount = readAmount(spend.amount, spend.currency);
@@ -22,11 +22,14 @@ export async function spendWithCard(context: Context, operation: Operation, spen
   const merchant = spend.merchant.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const what = `${formatMoney(price.amount, price.asset)} at ${merchant}`;
 
-  const outcome = await once(context, operation, async tx => {
+  const outcome = await withIdempotency(context, operation, async tx => {
     const card = await lockCard(tx, userId);
     if (!card) return notFound('card');
     const paid = await pay(context, tx, card, price, merchant);
-    if (paid.isErr()) return refuse('card_declined', `Declined. ${paid.error.detail}`);
+    if (paid.isErr()) {
+      const { code, detail } = paid.error;
+      return refuse(code === 'account_restricted' ? code : 'card_declined', `Declined. ${detail}`);
+    }
     const { transactionId } = paid.value;
     await notify(context, tx, [
       {
@@ -40,7 +43,7 @@ export async function spendWithCard(context: Context, operation: Operation, spen
     return ok({ id: transactionId, status: 'completed', transactionId });
   });
 
-  if (outcome.isErr() && outcome.error.code === 'card_declined') {
+  if (outcome.isErr() && ['card_declined', 'account_restricted'].includes(outcome.error.code)) {
     await notify(context, context.db, [
       { userId, type: 'card_declined', title: what, body: outcome.error.detail },
     ]);
@@ -53,24 +56,24 @@ async function pay(context: Context, tx: Db, card: CardRow, price: Money, mercha
     const state = card.status === 'frozen' ? 'is frozen' : 'has not been issued yet';
     return refuse('wrong_state', `Your card ${state}.`);
   }
-  const line: Line = { type: 'card_spend', counterparty: merchant };
-  const funding = await fundingLegs(context, tx, card, price, line);
+  const details: EntryDetails = { type: 'card_spend', counterparty: merchant };
+  const funding = await fundingLegs(context, tx, card, price, details);
   if (funding.isErr()) return err(funding.error);
-  return post(context, tx, [...funding.value, into('clearing', price)]);
+  return post(context, tx, [...funding.value, creditHouse('clearing', price)]);
 }
 
-/** Free from a wallet in the shop's currency, and at the exchange fee from any other. */
+/** Debits the linked wallet. If it is not in the purchase's currency, the exchange fee applies. */
 async function fundingLegs(
   context: Context,
   tx: Db,
   { userId, linkedAsset }: CardRow,
   price: Money,
-  line: Line,
+  details: EntryDetails,
 ): Promise<Outcome<Leg[]>> {
-  if (linkedAsset === price.asset) return ok([debit(userId, price, line)]);
+  if (linkedAsset === price.asset) return ok([debit(userId, price, details)]);
   const wanted = { fromAsset: linkedAsset, toAsset: price.asset, toAmount: price.amount };
   const reference = `${formatMoney(price.amount, price.asset)} by card`;
   return priceConversion(await readPrices(context, tx), 'exchange', wanted).map(conversion =>
-    conversionLegs(userId, conversion, { ...line, reference }),
+    conversionLegs(userId, conversion, { ...details, reference }),
   );
 }

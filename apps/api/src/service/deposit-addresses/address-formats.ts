@@ -6,16 +6,26 @@ import { secp256k1 } from '@noble/curves/secp256k1.js';
 import { bech32, bech32m, createBase58check } from '@scure/base';
 import cashaddr from 'cashaddrjs';
 import { fromThrowable } from 'neverthrow';
-import { encodeAccountID, isValidClassicAddress } from 'ripple-address-codec';
+import {
+  classicAddressToXAddress,
+  encodeAccountID,
+  isValidClassicAddress,
+  isValidXAddress,
+  xAddressToClassicAddress,
+} from 'ripple-address-codec';
 import { publicKeyToAddress } from 'viem/accounts';
-import { getAddress } from 'viem/utils';
+import { getAddress, isAddress } from 'viem/utils';
 
 type Network = DepositAddress['network'];
 
 interface AddressFormat {
   encode(publicKey: Uint8Array, network: Network): string;
-  /** May throw in place of answering no. */
+  /** For an invalid address it may return false or throw. */
   accepts(address: string, network: Network): boolean;
+  /** Adds the network to an address, on a chain whose addresses look the same on every network. */
+  qualify?(address: string, network: Network): string;
+  /** Gives the plain address, in the case that it is stored in. May throw or give null. */
+  normalise(text: string, network: Network): string | null;
 }
 
 const hash160 = (publicKey: Uint8Array) => ripemd160(sha256(publicKey));
@@ -48,11 +58,36 @@ const bitcoinLike = (
       ? isSegwit(address, prefix)
       : isLegacy(address, versions);
   },
+  normalise(text, network) {
+    const address = text.replace(/^(bitcoin|litecoin):/i, '');
+    const lower = address.toLowerCase();
+    return lower.startsWith(`${networks[network].prefix}1`) ? lower : address;
+  },
 });
 
-const ethereumLike: AddressFormat = {
+/** Qualified as an EIP-681 link, which carries the chain's id. */
+const ethereumLike = (chainIds: Record<Network, number>): AddressFormat => ({
   encode: publicKey => publicKeyToAddress(`0x${secp256k1.Point.fromBytes(publicKey).toHex(false)}`),
   accepts: address => getAddress(address) === address,
+  qualify: (address, network) => `ethereum:${address}@${chainIds[network]}`,
+  normalise(text, network) {
+    const address = text
+      .replace(/^ethereum:/i, '')
+      .replace(new RegExp(`@${chainIds[network]}$`), '');
+    return isAddress(address) ? getAddress(address) : null;
+  },
+});
+
+/** Qualified as an XLS-5 X-address, which starts with T on a test network. */
+const xrp: AddressFormat = {
+  encode: publicKey => encodeAccountID(hash160(publicKey)),
+  accepts: isValidClassicAddress,
+  qualify: (address, network) => classicAddressToXAddress(address, false, network === 'test'),
+  normalise(text, network) {
+    if (!isValidXAddress(text)) return text;
+    const { classicAddress, test } = xAddressToClassicAddress(text);
+    return test === (network === 'test') ? classicAddress : null;
+  },
 };
 
 const CASH_PREFIX = { main: 'bitcoincash', test: 'bchtest' };
@@ -78,10 +113,13 @@ const FORMATS: Record<Chain, AddressFormat> = {
       cashaddr.encode(CASH_PREFIX[network], 'P2PKH', hash160(publicKey)),
     accepts: (address, network) =>
       cashaddr.decode(address).prefix.toLowerCase() === CASH_PREFIX[network],
+    normalise: (text, network) =>
+      (text.includes(':') ? text : `${CASH_PREFIX[network]}:${text}`).toLowerCase(),
   },
-  ETH: ethereumLike,
-  BNB: ethereumLike,
-  XRP: { encode: publicKey => encodeAccountID(hash160(publicKey)), accepts: isValidClassicAddress },
+  // The test networks are Sepolia and the BNB Smart Chain testnet.
+  ETH: ethereumLike({ main: 1, test: 11_155_111 }),
+  BNB: ethereumLike({ main: 56, test: 97 }),
+  XRP: xrp,
   ADA: {
     encode(publicKey, network) {
       const { prefix, header } = CARDANO[network];
@@ -98,6 +136,7 @@ const FORMATS: Record<Chain, AddressFormat> = {
         hash.length === CARDANO_HASH_BYTES
       );
     },
+    normalise: text => text.toLowerCase(),
   },
 };
 
@@ -106,3 +145,13 @@ export const encodeAddress = (chain: Chain, publicKey: Uint8Array, network: Netw
 
 export const isValidAddress = (chain: Chain, address: string, network: Network) =>
   fromThrowable(FORMATS[chain].accepts)(address, network).unwrapOr(false);
+
+/** An address in the form that names its network, so that a wallet on another one refuses it. */
+export const qualifyAddress = (chain: Chain, address: string, network: Network) =>
+  FORMATS[chain].qualify?.(address, network) ?? address;
+
+/** The stored form of an address as people copy it, or null if it is not one of this network's. */
+export function readAddress(chain: Chain, text: string, network: Network) {
+  const address = fromThrowable(FORMATS[chain].normalise)(text.trim(), network).unwrapOr(null);
+  return address && isValidAddress(chain, address, network) ? address : null;
+}

@@ -38,7 +38,7 @@ export function deriveAddress(
 ) {
   const publicKey = publicKeyAt(chain, accountKey, index);
   const address = publicKey && encodeAddress(chain, publicKey, network);
-  // Coins sent to a malformed address are gone for good, so none leaves here unchecked.
+  // Coins sent to a malformed address are lost, so every address is validated before use.
   if (!address || !isValidAddress(chain, address, network)) {
     throw new Error(`The ${chain} deposit key gave no valid address`);
   }

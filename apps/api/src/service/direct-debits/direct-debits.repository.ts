@@ -12,13 +12,16 @@ export const markCancelled = (db: Db, userId: string, id: string) =>
     .returningAll()
     .executeTakeFirst();
 
+export const findDebit = (db: Db, id: string) =>
+  db.selectFrom('directDebits').selectAll().where('id', '=', id).executeTakeFirst();
+
 export const lockDebit = (tx: Db, id: string) =>
   tx
     .selectFrom('directDebits')
     .selectAll()
     .where('id', '=', id)
     .forNoKeyUpdate()
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 
 /** Undefined if that collection has been made before. */
 export const claimCollection = (tx: Db, directDebitId: string, collectionId: string) =>

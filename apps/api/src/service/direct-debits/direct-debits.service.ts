@@ -3,19 +3,20 @@ import type { Db, Row } from '@florin/database';
 import { formatMoney, toDecimal } from '@florin/money';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
+import { newId } from '#lib/database/ids';
 import { notFound, readAmount, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction, lockUsers } from '#lib/transaction';
+import { inTransaction, lockUsers } from '#lib/database/transaction';
 import {
+  findAccount,
   pageOfArrangements,
   type AccountQuery,
-} from '#service/bank-accounts/arrangements.repository';
-import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
+} from '#service/bank-accounts/bank-accounts.service';
 import { post } from '#service/ledger/ledger.service';
-import { debit, into } from '#service/ledger/legs';
-import { notify, type News } from '#service/notifications/notifications.service';
+import { debit, creditHouse } from '#service/ledger/legs';
+import { notify, type NewNotification } from '#service/notifications/notifications.service';
 import {
   claimCollection,
+  findDebit,
   insertDebit,
   lockDebit,
   markCancelled,
@@ -52,7 +53,7 @@ export const setUpDirectDebit = (
       originator,
       reference,
     });
-    await tell(context, tx, mandate, {
+    await notifyOwner(context, tx, mandate, {
       type: 'direct_debit_set_up',
       title: `New direct debit to ${originator}`,
       body: 'If you do not recognise it, cancel it from your bank account.',
@@ -60,31 +61,34 @@ export const setUpDirectDebit = (
     return ok(present(mandate));
   });
 
-/** A collection is free and never flagged. It locks the mandate, so none follows a cancellation. */
+/** A collection is free and never flagged. Locking the mandate means none follows a cancellation. */
 export async function collectDirectDebit(
   context: Context,
   id: string,
   { amount: asked, collectionId = newId() }: { amount: string; collectionId?: string },
-) {
-  let unpaid: Mandate | undefined;
+): Promise<Outcome<DirectDebit>> {
+  // A mandate's owner and currency never change, so they can be read before any lock.
+  const found = await findDebit(context.db, id);
+  if (!found) return notFound('direct debit');
+  const { userId, currency: asset, originator, reference } = found;
+  const amount = readAmount(asked, asset);
+  if (amount.isErr()) return err(amount.error);
+
   const outcome = await inTransaction(context.db, async (tx): Promise<Outcome<DirectDebit>> => {
+    await lockUsers(tx, [userId]);
     const mandate = await lockDebit(tx, id);
-    if (!mandate) return notFound('direct debit');
-    const { userId, currency: asset, originator, reference } = mandate;
-    const amount = readAmount(asked, asset);
-    if (amount.isErr()) return err(amount.error);
     if (!(await claimCollection(tx, id, collectionId))) return ok(present(mandate));
     if (mandate.status === 'cancelled')
       return refuse('wrong_state', 'That direct debit has been cancelled.');
 
-    // Their payments count on nobody else spending from the wallet during their turn.
-    await lockUsers(tx, [userId]);
     const money = { asset, amount: amount.value };
-    const line = { type: 'p2p_out', counterparty: originator, reference } as const;
-    const posted = await post(context, tx, [debit(userId, money, line), into('clearing', money)]);
-    unpaid = posted.isErr() ? mandate : undefined;
+    const details = { type: 'p2p_out', counterparty: originator, reference } as const;
+    const posted = await post(context, tx, [
+      debit(userId, money, details),
+      creditHouse('clearing', money),
+    ]);
     if (posted.isErr()) return err(posted.error);
-    await tell(context, tx, mandate, {
+    await notifyOwner(context, tx, mandate, {
       type: 'direct_debit_collected',
       title: `${originator} collected ${formatMoney(money.amount, asset)}`,
       body: `Direct debit ${reference}`,
@@ -92,24 +96,28 @@ export async function collectDirectDebit(
     });
     return ok(present(await markCollected(tx, id, money.amount, context.clock.now())));
   });
-  if (unpaid && outcome.isErr()) {
-    const title = `A direct debit to ${unpaid.originator} was not paid`;
-    await tell(context, context.db, unpaid, {
+  if (
+    outcome.isErr() &&
+    ['insufficient_funds', 'account_restricted'].includes(outcome.error.code)
+  ) {
+    await notifyOwner(context, context.db, found, {
       type: 'direct_debit_failed',
-      title,
+      title: `A direct debit to ${originator} was not paid`,
       body: outcome.error.detail,
     });
   }
   return outcome;
 }
 
-const tell = (
+const notifyOwner = (
   context: Context,
   tx: Db,
   { userId, bankAccountId }: Mandate,
-  news: Omit<News, 'userId'>,
+  notification: Omit<NewNotification, 'userId'>,
 ) =>
-  notify(context, tx, [{ userId, subject: { kind: 'bank_account', id: bankAccountId }, ...news }]);
+  notify(context, tx, [
+    { userId, subject: { kind: 'bank_account', id: bankAccountId }, ...notification },
+  ]);
 
 const present = ({ lastAmount, lastCollectedAt, userId, ...mandate }: Mandate): DirectDebit => ({
   ...mandate,

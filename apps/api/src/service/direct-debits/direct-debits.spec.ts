@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { inTransaction, lockUsers } from '#lib/transaction';
+import { inTransaction, lockUsers } from '#lib/database/transaction';
 import { post } from '#service/ledger/ledger.service';
-import { debit, into } from '#service/ledger/legs';
+import { debit, creditHouse } from '#service/ledger/legs';
 import { succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 
@@ -40,17 +40,33 @@ it('refuses a collection that the balance cannot cover, and tells the customer',
   expect(await ada.balance()).toBe('0.00');
 });
 
-it("waits for the customer's turn, so a payment under way keeps its funds", async () => {
+it("waits for the customer's lock, so a payment under way keeps its funds", async () => {
   const { ada, collect } = await mandate('10');
   const all = { asset: 'GBP', amount: 10_00n } as const;
   const { collecting } = await inTransaction(api.context.db, async tx => {
     await lockUsers(tx, [ada.id]);
     const collecting = collect('10');
     await sleep(200);
-    await post(api.context, tx, [debit(ada.id, all, { type: 'p2p_out' }), into('clearing', all)]);
+    await post(api.context, tx, [
+      debit(ada.id, all, { type: 'p2p_out' }),
+      creditHouse('clearing', all),
+    ]);
     return { collecting };
   });
   expect((await collecting).body.code).toBe('insufficient_funds');
+});
+
+it("takes the customer's lock before the mandate's, like every other money call", async () => {
+  const { ada, id, collect } = await mandate('10');
+  const { collecting } = await inTransaction(api.context.db, async tx => {
+    await lockUsers(tx, [ada.id]);
+    const collecting = collect('10');
+    await sleep(200);
+    const mandates = tx.selectFrom('directDebits').select('id').where('id', '=', id);
+    expect(await mandates.forUpdate().skipLocked().execute()).toEqual([{ id }]);
+    return { collecting };
+  });
+  await succeed(collecting);
 });
 
 it('refuses collections once its owner, and nobody else, has cancelled it', async () => {

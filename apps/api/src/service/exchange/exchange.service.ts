@@ -1,18 +1,25 @@
 import type { Quote, QuoteRequest } from '@florin/contract';
 import { formatMoney, toDecimal } from '@florin/money';
 import { Result, err } from 'neverthrow';
-import { secondsUntil } from '#lib/clock';
+import { secondsUntil } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { requireAsset } from '#lib/features';
-import { once, type Operation } from '#lib/idempotency';
+import { requireAsset } from '#lib/settings/features';
+import { withIdempotency, type Operation } from '#lib/idempotency/operations';
 import { invalidField, readAmount, type Outcome } from '#lib/refusal';
 import { post } from '#service/ledger/ledger.service';
-import { credit, debit, exchangeLegs, into, type Leg, type Line } from '#service/ledger/legs';
+import {
+  credit,
+  debit,
+  exchangeLegs,
+  creditHouse,
+  type Leg,
+  type EntryDetails,
+} from '#service/ledger/legs';
 import { readPrices } from '#service/prices/prices.service';
 import {
   issueQuote,
   priceConversion,
-  spendQuote,
+  redeemQuote,
   type Conversion,
 } from '#service/quotes/quotes.service';
 
@@ -53,33 +60,37 @@ const checkSize = ({ toAmount, toAsset }: Conversion) =>
   readAmount(toDecimal(toAmount, toAsset), toAsset, 'fromAmount');
 
 export const exchange = (context: Context, operation: Operation, quoteId: string) =>
-  once(context, operation, async tx => {
+  withIdempotency(context, operation, async tx => {
     const { userId } = operation;
-    const quote = await spendQuote(context, tx, userId, 'exchange', quoteId);
+    const quote = await redeemQuote(context, tx, userId, 'exchange', quoteId);
     if (quote.isErr()) return err(quote.error);
     const { id, fromAsset, toAsset } = quote.value;
-    const line: Line = { type: 'exchange', counterparty: `${fromAsset} to ${toAsset}` };
-    const posted = await post(context, tx, swapLegs(userId, quote.value, line));
+    const details: EntryDetails = { type: 'exchange', counterparty: `${fromAsset} to ${toAsset}` };
+    const posted = await post(context, tx, swapLegs(userId, quote.value, details));
     return posted.map(({ transactionId }) => ({ id, status: 'completed', transactionId }));
   });
 
 /** Takes a conversion's cost and fee from a wallet. Another leg says where its proceeds go. */
-export function conversionLegs(userId: string, conversion: Conversion, line: Line): Leg[] {
+export function conversionLegs(
+  userId: string,
+  conversion: Conversion,
+  details: EntryDetails,
+): Leg[] {
   const { fromAsset, toAsset, fromAmount, toAmount, fee, rate } = conversion;
   const cost = { asset: fromAsset, amount: fromAmount };
   return [
-    debit(userId, cost, { ...line, fee, rate }),
-    into('fees', { asset: fromAsset, amount: fee }),
+    debit(userId, cost, { ...details, fee, rate }),
+    creditHouse('fees', { asset: fromAsset, amount: fee }),
     ...exchangeLegs(cost, { asset: toAsset, amount: toAmount }),
   ];
 }
 
 /** A conversion between two of a customer's own wallets. Each entry names both sides. */
-export function swapLegs(userId: string, conversion: Conversion, line: Line): Leg[] {
+export function swapLegs(userId: string, conversion: Conversion, details: EntryDetails): Leg[] {
   const { fromAsset, toAsset, fromAmount, toAmount, rate } = conversion;
   const reference = `${formatMoney(fromAmount, fromAsset)} for ${formatMoney(toAmount, toAsset)}`;
   return [
-    ...conversionLegs(userId, conversion, { ...line, reference }),
-    credit(userId, { asset: toAsset, amount: toAmount }, { ...line, reference, rate }),
+    ...conversionLegs(userId, conversion, { ...details, reference }),
+    credit(userId, { asset: toAsset, amount: toAmount }, { ...details, reference, rate }),
   ];
 }

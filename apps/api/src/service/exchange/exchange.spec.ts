@@ -1,6 +1,6 @@
 import { ASSETS, toDecimal, toMinor, type Asset } from '@florin/money';
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { succeed, type Customer } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 
@@ -20,6 +20,9 @@ const withPounds = (GBP: string) => api.customer({ balances: { GBP } });
 
 describe('a quote', () => {
   it('puts 1% on top and rounds what it delivers down', async () => {
+    const { clock } = api.context;
+    const stopped = vi.spyOn(clock, 'now').mockReturnValue(clock.now());
+    onTestFinished(() => stopped.mockRestore());
     expect(await succeed(quote(await withPounds('200'), '100.50'))).toMatchObject({
       fromAmount: '100.50',
       toAmount: '118.23',

@@ -35,10 +35,10 @@ export function readDetails(details: KycDetails, today: string): Outcome<KycDeta
 }
 
 /** Compared as written, since a birthday has no time zone. One on 29 February falls on 1 March. */
-export const ageOn = (dob: string, day: string) =>
+export const calculateAge = (dob: string, day: string) =>
   parseInt(day) - parseInt(dob) - Number(day.slice(5) < dob.slice(5));
 
-export const isAdult = (dob: string, today: string) => ageOn(dob, today) >= ADULT_AGE;
+export const isAdult = (dob: string, today: string) => calculateAge(dob, today) >= ADULT_AGE;
 
-export const homeCurrencyOf = (country: string): FiatAsset =>
+export const chooseHomeCurrency = (country: string): FiatAsset =>
   OWN_CURRENCIES[country] ?? (EURO_AREA.includes(country) ? 'EUR' : 'GBP');

@@ -6,13 +6,24 @@ export type Check = Row<'kycChecks'>;
 export const insertCheck = (tx: Db, check: Check) =>
   tx.insertInto('kycChecks').values(check).execute();
 
-export const findLatestCheck = (db: Db, userId: string) =>
+const checksNewestFirst = (db: Db, userId: string) =>
   db
     .selectFrom('kycChecks')
     .selectAll()
     .where('userId', '=', userId)
     .orderBy('submittedAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('id', 'desc');
+
+export const findChecks = (db: Db, userId: string) => checksNewestFirst(db, userId).execute();
+
+export const findLatestCheck = (db: Db, userId: string, purpose: Check['purpose']) =>
+  checksNewestFirst(db, userId).where('purpose', '=', purpose).executeTakeFirst();
+
+/** The latest approved check, which holds the user's current details and photos. */
+export const findVerifiedCheck = (db: Db, userId: string) =>
+  checksNewestFirst(db, userId)
+    .where('purpose', 'in', ['identity', 'details'])
+    .where('result', '=', 'passed')
     .executeTakeFirst();
 
 export const findWaitingCheck = (db: Db, id: string) =>
@@ -36,3 +47,14 @@ export const lockCheck = (tx: Db, id: string) =>
 
 export const updateCheck = (tx: Db, id: string, changes: Updateable<Tables['kycChecks']>) =>
   tx.updateTable('kycChecks').set(changes).where('id', '=', id).execute();
+
+export const insertPhoto = (tx: Db, photo: Row<'kycPhotos'>) =>
+  tx.insertInto('kycPhotos').values(photo).execute();
+
+export const findPhoto = (db: Db, checkId: string, kind: Row<'kycPhotos'>['kind']) =>
+  db
+    .selectFrom('kycPhotos')
+    .selectAll()
+    .where('checkId', '=', checkId)
+    .where('kind', '=', kind)
+    .executeTakeFirst();

@@ -1,78 +1,81 @@
 import type { KycDetails, KycState } from '@florin/contract';
 import type { Db } from '@florin/database';
-import { Result, err, ok } from 'neverthrow';
-import { DAY_MS, londonDay } from '#lib/clock';
+import { err, ok } from 'neverthrow';
+import { londonDay } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
 import { notFound, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction, lockUsers } from '#lib/transaction';
-import { findUser, updateUser } from '#service/auth/users.repository';
+import { findUser, updateUser } from '#service/auth/users.service';
 import { notify } from '#service/notifications/notifications.service';
-import { canScreen, screenName } from '#service/sanctions/sanctions.service';
-import { spendTry, type Throttle } from '#service/throttle/throttle.service';
-import { homeCurrencyOf, isAdult, readDetails } from './details';
-import { findLatestCheck, insertCheck, lockCheck, updateCheck, type Check } from './kyc.repository';
-import { cleanPhoto, storePhoto, type PhotoKind } from './photos';
+import {
+  buildCheck,
+  pickDetails,
+  prepareCheck,
+  presentCheck,
+  saveCheck,
+  withOpenAccount,
+  type ApplyDecision,
+  type Submission,
+} from './checks';
+import { applyDetailsDecision } from './details-change.service';
+import { chooseHomeCurrency, isAdult } from './details';
+import {
+  findChecks,
+  findLatestCheck,
+  insertCheck,
+  lockCheck,
+  updateCheck,
+  type Check,
+} from './kyc.repository';
+import { applyPinResetDecision } from './pin-reset.service';
 
-const SUBMISSIONS: Throttle = { name: 'kyc', tries: 30, perMs: DAY_MS, what: 'identity checks' };
 const UNDER_AGE = 'You must be 18 or older to use Florin.';
 const NOT_CONFIRMED = 'We could not confirm your identity from these details and photos.';
 
-export type Submission = KycDetails & Record<PhotoKind, Buffer>;
-
-/** Fails the under-age at once. It cannot match a face, so everyone else waits for a reviewer. */
+/**
+ * An applicant under 18 fails at once. Florin cannot match faces, so everyone else waits for a
+ * reviewer.
+ */
 export async function submitCheck(
   context: Context,
   userId: string,
   submission: Submission,
+  signal?: AbortSignal,
 ): Promise<Outcome<KycState>> {
-  const now = context.clock.now();
-  const allowed = await spendTry(context.db, SUBMISSIONS, userId);
-  if (allowed.isErr()) return err(allowed.error);
-  const read = Result.combine([
-    readDetails(submission, londonDay(now)),
-    await cleanPhoto('document', submission.document),
-    await cleanPhoto('selfie', submission.selfie),
-  ]);
-  if (read.isErr()) return err(read.error);
-  const [details, document, selfie] = read.value;
-  const adult = isAdult(details.dob, londonDay(now));
-  // With no list yet the check can still wait, since approving it screens the name again.
-  const screeningMatch = (await canScreen(context))
-    ? ((await screenName(context, details.legalName, details.dob)) ?? null)
-    : null;
-  const check: Check = {
-    ...details,
-    id: newId(),
-    userId,
-    result: !adult ? 'failed' : screeningMatch ? 'review' : 'pending',
-    reason: adult ? null : UNDER_AGE,
-    screeningMatch,
-    submittedAt: now,
-    decidedAt: adult ? null : now,
-  };
+  const prepared = await prepareCheck(context, userId, submission, signal);
+  if (prepared.isErr()) return err(prepared.error);
+  const { check: waiting, photos } = prepared.value;
+  const adult = isAdult(waiting.dob, londonDay(waiting.submittedAt));
+  const check: Check = adult
+    ? waiting
+    : { ...waiting, result: 'failed', reason: UNDER_AGE, decidedAt: waiting.submittedAt };
 
-  return inTransaction(context.db, async tx => {
-    await lockUsers(tx, [userId]);
+  return withOpenAccount(context.db, userId, async tx => {
     const { kycStatus } = await findUser(tx, userId);
     if (kycStatus === 'passed') return refuse('wrong_state', 'Your identity is already verified.');
     if (kycStatus === 'pending')
       return refuse('wrong_state', 'Your identity check is already with a reviewer.');
-    await insertCheck(tx, check);
-    await updateUser(tx, userId, { kycStatus: adult ? 'pending' : 'failed' });
     // Nobody will look at a child's photos, so they are not kept.
-    if (adult) {
-      await storePhoto(context, tx, check.id, 'document', document);
-      await storePhoto(context, tx, check.id, 'selfie', selfie);
-    }
-    return ok(present(check));
+    await saveCheck(context, tx, check, adult ? photos : {});
+    await updateUser(tx, userId, { kycStatus: adult ? 'pending' : 'failed' });
+    return ok(presentCheck(check));
   });
 }
 
 export async function readKycState({ db }: Context, userId: string): Promise<KycState> {
-  const check = await findLatestCheck(db, userId);
-  return check ? present(check) : { id: null, status: 'none', reason: null, submittedAt: null };
+  const check = await findLatestCheck(db, userId, 'identity');
+  return check
+    ? presentCheck(check)
+    : { id: null, status: 'none', reason: null, submittedAt: null };
 }
+
+export async function readAnswers({ db }: Context, userId: string) {
+  const check = await findLatestCheck(db, userId, 'identity');
+  return { answers: check ? pickDetails(check) : null };
+}
+
+/** For the customer's copy of their data. */
+export const listChecks = async (db: Db, userId: string) =>
+  (await findChecks(db, userId)).map(check => ({ purpose: check.purpose, ...presentCheck(check) }));
 
 interface Decision {
   id: string;
@@ -94,27 +97,30 @@ export async function decideCheck(
   if (check.decidedAt)
     return refuse('already_decided', 'This identity check has already been decided.');
 
-  const { userId } = check;
   await updateCheck(tx, id, {
     result: approve ? 'passed' : 'failed',
     reason: approve ? null : reason,
     decidedAt: context.clock.now(),
   });
-  await (approve ? markVerified(tx, check) : updateUser(tx, userId, { kycStatus: 'failed' }));
-  const news = approve
-    ? {
-        type: 'kyc_passed',
-        title: 'You are verified',
-        body: 'You can now add money and pay people.',
-      }
-    : {
-        type: 'kyc_failed',
-        title: 'We could not verify you',
-        body: `${reason} You can try again.`,
-      };
-  await notify(context, tx, [{ ...news, userId, subject: { kind: 'kyc', id } }]);
+  if (check.purpose === 'pin_reset')
+    return (await applyPinResetDecision(context, tx, check, approve)).map(() => check);
+  const apply = check.purpose === 'details' ? applyDetailsDecision : applyIdentityDecision;
+  const notification = await apply(tx, check, approve ? undefined : reason);
+  await notify(context, tx, [{ ...notification, userId: check.userId }]);
   return ok(check);
 }
+
+const applyIdentityDecision: ApplyDecision = async (tx, check, failure) => {
+  const subject = { kind: 'kyc', id: check.id } as const;
+  if (failure) {
+    await updateUser(tx, check.userId, { kycStatus: 'failed' });
+    const body = `${failure} You can try again.`;
+    return { type: 'kyc_failed', title: 'We could not verify you', body, subject };
+  }
+  await markVerified(tx, check);
+  const body = 'You can now add money and pay people.';
+  return { type: 'kyc_passed', title: 'You are verified', body, subject };
+};
 
 /** For the sandbox's ready-made customers, who have no photos to review. */
 export async function recordPassedCheck(
@@ -124,31 +130,13 @@ export async function recordPassedCheck(
   details: KycDetails,
 ) {
   const now = clock.now();
-  const check: Check = {
-    ...details,
-    id: newId(),
-    userId,
-    result: 'passed',
-    reason: null,
-    screeningMatch: null,
-    submittedAt: now,
-    decidedAt: now,
-  };
+  const check: Check = { ...buildCheck(userId, details, now), result: 'passed', decidedAt: now };
   await insertCheck(tx, check);
   await markVerified(tx, check);
 }
 
 async function markVerified(tx: Db, { userId, legalName, dob, country }: Check) {
-  // Everyone starts with GBP, so any other home currency is the user's own choice.
-  const { homeCurrency: current } = await findUser(tx, userId);
-  const homeCurrency = current === 'GBP' ? homeCurrencyOf(country) : current;
+  const { homeCurrencyChosen } = await findUser(tx, userId);
+  const homeCurrency = homeCurrencyChosen ? undefined : chooseHomeCurrency(country);
   await updateUser(tx, userId, { kycStatus: 'passed', legalName, dob, country, homeCurrency });
 }
-
-/** A sanctions match reads as any other wait. */
-const present = ({ id, result, reason, submittedAt }: Check): KycState => ({
-  id,
-  status: result === 'review' ? 'pending' : result,
-  reason,
-  submittedAt: submittedAt.toISOString(),
-});

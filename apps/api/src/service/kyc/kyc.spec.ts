@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES } from '@florin/contract';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { inLondon } from '#lib/clock';
+import { inLondon } from '#lib/time/clock';
 import { FICTIONAL_LIST } from '#service/sanctions/fictional-list';
 import { succeed, type Customer } from '#testing/client';
 import { applicant, identityForm, photo } from '#testing/identity';
@@ -12,12 +12,12 @@ const api = useTestApi();
 let reviewer: Customer;
 beforeAll(async () => void (reviewer = await api.reviewer()));
 
-const photoOf = (id: string, kind = 'document') =>
+const fetchPhoto = (id: string, kind = 'document') =>
   succeed(reviewer.get(`/admin/kyc/${id}/photos/${kind}`));
 const storedPhotos = (id: string) =>
   api.context.db.selectFrom('kycPhotos').selectAll().where('checkId', '=', id).execute();
 
-async function refusalOf(changes) {
+async function submitRefused(changes) {
   const user = await api.newcomer();
   const { body } = await user.post('/kyc', await identityForm(changes));
   expect(await succeed(user.get('/kyc'))).toMatchObject({ id: null, status: 'none' });
@@ -32,7 +32,7 @@ describe('photos', () => {
       .jpeg()
       .toBuffer();
     expect(document.includes('Taken at home')).toBe(true);
-    const kept = await photoOf((await applicant(api, { document })).checkId);
+    const kept = await fetchPhoto((await applicant(api, { document })).checkId);
     const { width, height, exif, icc } = await sharp(kept).metadata();
     expect({ width, height, exif, icc }).toEqual({ width: 1000, height: 2000 });
     expect(kept.includes('Taken at home')).toBe(false);
@@ -44,12 +44,12 @@ describe('photos', () => {
       selfie: await photo().webp().toBuffer(),
     });
     for (const kind of ['document', 'selfie'])
-      expect((await sharp(await photoOf(checkId, kind)).metadata()).format).toBe('jpeg');
+      expect((await sharp(await fetchPhoto(checkId, kind)).metadata()).format).toBe('jpeg');
   });
 
   it('encrypts them at rest, each bound to its own check', async () => {
     const [one, two] = [await applicant(api), await applicant(api)];
-    const [served, stored] = [await photoOf(one.checkId), await storedPhotos(one.checkId)];
+    const [served, stored] = [await fetchPhoto(one.checkId), await storedPhotos(one.checkId)];
     expect(stored).toHaveLength(2);
     for (const { sealed } of stored)
       expect(Buffer.from(sealed).includes(served.subarray(0, 16))).toBe(false);
@@ -76,7 +76,7 @@ describe('photos', () => {
     ['a field in place of a file', async () => 'selfie.jpg'],
     ['nothing', async () => undefined],
   ])('refuses %s, naming the photo', async (_, make) => {
-    expect(await refusalOf({ selfie: await make() })).toMatchObject({
+    expect(await submitRefused({ selfie: await make() })).toMatchObject({
       code: 'invalid_request',
       field: 'selfie',
     });
@@ -85,15 +85,15 @@ describe('photos', () => {
   it('takes 10 MB and not a byte more', async () => {
     const jpeg = await photo().jpeg().toBuffer();
     await applicant(api, { document: Buffer.concat([jpeg], MAX_PHOTO_BYTES) });
-    expect(await refusalOf({ document: Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1) })).toMatchObject(
-      { status: 413, code: 'too_large' },
-    );
+    expect(
+      await submitRefused({ document: Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1) }),
+    ).toMatchObject({ status: 413, code: 'too_large' });
   });
 });
 
 describe('details', () => {
   it('refuses a name with no letter to show', async () => {
-    expect(await refusalOf({ legalName: '\u200B' })).toMatchObject({ field: 'legalName' });
+    expect(await submitRefused({ legalName: '\u200B' })).toMatchObject({ field: 'legalName' });
   });
 
   it('drops direction marks from a name, and keeps a home currency that was chosen', async () => {
@@ -158,7 +158,7 @@ describe('age', () => {
     { country: 'ZZ' },
     { legalName: ' ' },
   ])('refuses %j', async wrong => {
-    expect(await refusalOf(wrong)).toMatchObject({
+    expect(await submitRefused(wrong)).toMatchObject({
       code: 'invalid_request',
       field: Object.keys(wrong)[0],
     });

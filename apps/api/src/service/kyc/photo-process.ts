@@ -1,25 +1,31 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { oneAtATime } from '#lib/long-work';
+import PQueue from 'p-queue';
 
 const WORKER = new URL('./photo-worker.js', import.meta.url);
 const IDLE_MS = 5000;
 const LONGEST_PHOTO_MS = 30_000;
 
 /**
- * Rewrites photos one at a time, in a process that ends when idle. In the API's own process the
- * decoder would keep up to 200 MB for good, and a file that crashed it would stop payments.
+ * Re-encodes photos one at a time, in a child process that exits when idle. In the API's own
+ * process the decoder would hold on to as much as 200 MB, and a file that crashed it would stop
+ * payments.
  */
 export class PhotoProcess {
   private worker?: ChildProcess;
   private deadline?: NodeJS.Timeout;
-  private readonly inTurn = oneAtATime();
+  private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(private readonly longestMs = LONGEST_PHOTO_MS) {}
 
   /** Null for a file that is not a photo, or that hangs or crashes the decoder. */
-  rewrite(upload: Buffer) {
-    return this.inTurn(() => this.ask(upload));
+  rewrite(upload: Buffer, signal?: AbortSignal) {
+    const asked = this.queue.add(() => {
+      signal?.throwIfAborted();
+      return this.ask(upload);
+    });
+    // p-queue keeps up to 100 finished tasks while it is busy, and each would keep its photo.
+    return asked.finally(() => (upload = Buffer.alloc(0)));
   }
 
   private async ask(upload: Buffer): Promise<Buffer | null> {
@@ -28,7 +34,9 @@ export class PhotoProcess {
     const answered = new AbortController();
     this.killAfter(this.longestMs);
     try {
-      worker.send(upload);
+      // A message would be copied twice on its way out, so the bytes go by the pipe.
+      worker.send(upload.length);
+      worker.stdin?.write(upload);
       return await Promise.race([
         once(worker, 'message', answered).then(([jpeg]) => jpeg as Buffer | null),
         once(worker, 'exit', answered).then(([code, signal]) => {
@@ -48,11 +56,17 @@ export class PhotoProcess {
   }
 }
 
-/** It is given none of the API's settings. The one that it has makes glibc return freed memory. */
-const startWorker = () =>
-  fork(WORKER, {
+/**
+ * The worker gets none of the API's environment. Its one variable makes glibc return freed memory.
+ */
+function startWorker() {
+  const worker = fork(WORKER, {
     serialization: 'advanced',
     execArgv: [],
+    stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
     env: { MALLOC_MMAP_THRESHOLD_: '131072' },
-    // A write to a worker that has just died fails later, and unheard would end the API.
-  }).on('error', () => undefined);
+  });
+  // A write to a worker that has just died emits an error, which would crash the API if unhandled.
+  for (const channel of [worker, worker.stdin]) channel?.on('error', () => undefined);
+  return worker;
+}

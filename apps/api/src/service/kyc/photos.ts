@@ -2,7 +2,8 @@ import type { Db, Row } from '@florin/database';
 import { Result, ok } from 'neverthrow';
 import { perContext, type Context } from '#lib/context';
 import { invalidField, notFound, refuse, type Outcome } from '#lib/refusal';
-import { deriveKey, seal, unseal } from '#lib/secrets';
+import { deriveKey, seal, unseal } from '#lib/secrets/crypto';
+import { findPhoto, insertPhoto } from './kyc.repository';
 import { PhotoProcess } from './photo-process';
 
 export type PhotoKind = Row<'kycPhotos'>['kind'];
@@ -11,9 +12,13 @@ const photoKey = perContext(({ config }) => deriveKey(config.secretKey, 'identit
 
 const photoProcess = new PhotoProcess();
 
-/** Decodes a photo and writes it anew as a JPEG, which leaves its location and other metadata behind. */
-export async function cleanPhoto(kind: PhotoKind, upload: Buffer): Promise<Outcome<Buffer>> {
-  const jpeg = await photoProcess.rewrite(upload);
+/** Re-encodes a photo as a JPEG, which drops its location and other metadata. */
+export async function cleanPhoto(
+  kind: PhotoKind,
+  upload: Buffer,
+  signal?: AbortSignal,
+): Promise<Outcome<Buffer>> {
+  const jpeg = await photoProcess.rewrite(upload, signal);
   return jpeg
     ? ok(jpeg)
     : invalidField(kind, `The ${kind} is not a JPEG, PNG or WebP photo that we can read.`);
@@ -26,10 +31,7 @@ export async function storePhoto(
   kind: PhotoKind,
   jpeg: Buffer,
 ) {
-  await tx
-    .insertInto('kycPhotos')
-    .values({ checkId, kind, sealed: seal(photoKey(context), checkId + kind, jpeg) })
-    .execute();
+  await insertPhoto(tx, { checkId, kind, sealed: seal(photoKey(context), checkId + kind, jpeg) });
 }
 
 /** A JPEG, for reviewers only. */
@@ -39,12 +41,7 @@ export async function readPhoto(
   checkId: string,
   kind: PhotoKind,
 ): Promise<Outcome<Buffer>> {
-  const photo = await db
-    .selectFrom('kycPhotos')
-    .selectAll()
-    .where('checkId', '=', checkId)
-    .where('kind', '=', kind)
-    .executeTakeFirst();
+  const photo = await findPhoto(db, checkId, kind);
   if (!photo) return notFound('photo');
   return Result.fromThrowable(unseal)(photoKey(context), photo.checkId + kind, photo.sealed).orElse(
     () => refuse('wrong_state', 'That photo was stored under a different SECRET_KEY.'),

@@ -22,7 +22,10 @@ export const collateral = (userId: string, asset: Asset): AccountRef => ({
   asset,
 });
 
-/** One of Florin's own accounts. FLN has no source but issuance, whichever is asked for. */
+/**
+ * One of the operator's own accounts. FLN comes only from being issued, so its liquidity and
+ * clearing accounts are both the issuance account.
+ */
 export function house(
   kind: Exclude<AccountKind, 'wallet' | 'collateral'>,
   asset: Asset,
@@ -31,26 +34,4 @@ export function house(
   return { ownerId: HOUSE_ID, kind: asset === 'FLN' && isSource ? 'issuance' : kind, asset };
 }
 
-/** Things kept by account. An owner has only a few, and searching those is quicker than hashing a key. */
-export class ByAccount<T extends AccountRef> {
-  private readonly byOwner = new Map<string, T[]>();
-
-  constructor(items: readonly T[]) {
-    for (const item of items) this.add(item);
-  }
-
-  get({ ownerId, kind, asset }: AccountRef) {
-    return this.byOwner.get(ownerId)?.find(item => item.kind === kind && item.asset === asset);
-  }
-
-  /** The first for each account is kept. */
-  add(item: T) {
-    const owned = this.byOwner.get(item.ownerId);
-    if (!owned) this.byOwner.set(item.ownerId, [item]);
-    else if (!this.get(item)) owned.push(item);
-  }
-
-  all() {
-    return [...this.byOwner.values()].flat();
-  }
-}
+export const toMapKey = ({ ownerId, kind, asset }: AccountRef) => `${ownerId} ${kind} ${asset}`;

@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 const MAX_PROBLEMS = 100;
 
 /** Runs a query that selects one `problem` sentence for each thing that is wrong. */
-export async function problemsFrom(tx: Db, query: RawBuilder<unknown>) {
+export async function findProblems(tx: Db, query: RawBuilder<unknown>) {
   const { rows } = await sql<{
     problem: string;
   }>`select * from (${query}) as found limit ${MAX_PROBLEMS}`.execute(tx);
@@ -20,7 +20,9 @@ const CHECKS = [
       where balance is distinct from coalesce(total, 0)`,
   sql`select format('Entry %s records a balance of %s where the entries give %s', id, balance_after, running) as problem
       from (
-        select id, balance_after, sum(change) over (partition by account_id order by created_at, seq) as running from entries
+        select id, balance_after, sum(change) over (
+          partition by account_id order by case when user_id is not null then created_at end, seq
+        ) as running from entries
       ) as replayed where balance_after <> running`,
   sql`select format('Entry %s does not belong to its account', entries.id) as problem
       from entries join accounts on accounts.id = account_id
@@ -34,6 +36,6 @@ const CHECKS = [
 
 export async function auditLedger(tx: Db) {
   const problems: string[] = [];
-  for (const check of CHECKS) problems.push(...(await problemsFrom(tx, check)));
+  for (const check of CHECKS) problems.push(...(await findProblems(tx, check)));
   return problems;
 }

@@ -2,8 +2,8 @@ import type { TransactionType } from '@florin/contract';
 import type { Asset } from '@florin/money';
 import { house, wallet, type AccountRef } from './accounts';
 
-/** How an entry reads in its owner's log. */
-export interface Line {
+/** What a wallet's entry shows in its owner's transactions. */
+export interface EntryDetails {
   type: TransactionType;
   /** The part of the change that is a fee. Another leg takes it to its account. */
   fee?: bigint;
@@ -17,8 +17,10 @@ export interface Line {
 export interface Leg {
   account: AccountRef;
   change: bigint;
-  /** Every leg on a wallet has one, and no other does. */
-  line?: Line;
+  /** Every leg on a wallet has these, and no other leg does. */
+  details?: EntryDetails;
+  /** The operator takes this money, so it goes even if the wallet's owner is restricted. */
+  byOperator?: true;
 }
 
 export interface Money {
@@ -27,33 +29,41 @@ export interface Money {
 }
 
 /** Money into a customer's wallet. */
-export const credit = (userId: string, { asset, amount }: Money, line: Line): Leg => ({
+export const credit = (userId: string, { asset, amount }: Money, details: EntryDetails): Leg => ({
   account: wallet(userId, asset),
   change: amount,
-  line,
+  details,
 });
 
-/** Money out of a customer's wallet, with the line's fee on top. */
-export const debit = (userId: string, { asset, amount }: Money, line: Line): Leg => ({
+/** Money out of a customer's wallet, with the entry's fee on top. */
+export const debit = (userId: string, { asset, amount }: Money, details: EntryDetails): Leg => ({
   account: wallet(userId, asset),
-  change: -(amount + (line.fee ?? 0n)),
-  line,
+  change: -(amount + (details.fee ?? 0n)),
+  details,
+});
+
+/** Money that the operator takes from a wallet, in a liquidation or a correction. */
+export const debitByOperator = (userId: string, money: Money, details: EntryDetails): Leg => ({
+  ...debit(userId, money, details),
+  byOperator: true,
 });
 
 type HouseKind = Parameters<typeof house>[0];
 
-export const into = (kind: HouseKind, { asset, amount }: Money): Leg => ({
+/** Money into one of the operator's accounts. */
+export const creditHouse = (kind: HouseKind, { asset, amount }: Money): Leg => ({
   account: house(kind, asset),
   change: amount,
 });
 
-export const outOf = (kind: HouseKind, { asset, amount }: Money): Leg => ({
+/** Money out of one of the operator's accounts. */
+export const debitHouse = (kind: HouseKind, { asset, amount }: Money): Leg => ({
   account: house(kind, asset),
   change: -amount,
 });
 
 /** The operator's side of a conversion: it takes one asset and gives the other. */
 export const exchangeLegs = (taken: Money, given: Money): Leg[] => [
-  into('liquidity', taken),
-  outOf('liquidity', given),
+  creditHouse('liquidity', taken),
+  debitHouse('liquidity', given),
 ];

@@ -1,6 +1,6 @@
 import { POUND, convert } from '@florin/money';
 import { house, type AccountRef } from './accounts';
-import { into, outOf, type Leg } from './legs';
+import { creditHouse, debitHouse, type Leg } from './legs';
 
 const ISSUANCE = house('issuance', 'FLN');
 const RESERVE = house('reserve', 'GBP');
@@ -14,11 +14,11 @@ export const reserveNeededFor = (issued: bigint) =>
 /** The legs that keep FLN backed one to one when a posting issues or redeems it. */
 export function reserveLegs(
   legs: readonly Leg[],
-  balanceOf: (account: AccountRef) => bigint,
+  getBalance: (account: AccountRef) => bigint,
 ): Leg[] {
   const issuing = legs.filter(leg => leg.account.kind === 'issuance');
   if (issuing.length === 0) return [];
-  const issued = -issuing.reduce((balance, leg) => balance + leg.change, balanceOf(ISSUANCE));
-  const backing = { asset: POUND.asset, amount: reserveNeededFor(issued) - balanceOf(RESERVE) };
-  return [outOf('liquidity', backing), into('reserve', backing)];
+  const issued = -issuing.reduce((balance, leg) => balance + leg.change, getBalance(ISSUANCE));
+  const backing = { asset: POUND.asset, amount: reserveNeededFor(issued) - getBalance(RESERVE) };
+  return [debitHouse('liquidity', backing), creditHouse('reserve', backing)];
 }

@@ -1,23 +1,23 @@
 import type { LoanApplication } from '@florin/contract';
 import type { Db, Row } from '@florin/database';
 import {
-  collateralWorth,
+  valueCollateral,
   hasReached,
   liquidationPrice,
   loanToValue,
   toDecimal,
   type Priced,
 } from '@florin/money';
-import { londonDay } from '#lib/clock';
+import { londonDay } from '#lib/time/clock';
 import type { Context } from '#lib/context';
 import { readPrices } from '#service/prices/prices.service';
 import type { Application } from './applications.repository';
 import { interestCharged, isOpen, owedOn, type Loan } from './loan';
 import { findLoans } from './loans.repository';
-import { readPool, shareOf, type Pool } from './pool';
+import { readPool, computeInterestShare, type Pool } from './pool';
 import { findStakes } from './pool.repository';
 
-const asAsked = (application: Application): LoanApplication => ({
+const presentApplication = (application: Application): LoanApplication => ({
   id: application.id,
   userId: application.userId,
   product: application.product,
@@ -43,7 +43,11 @@ const asAsked = (application: Application): LoanApplication => ({
   overdue: false,
 });
 
-function loanFacts(loan: Loan, price: Priced | undefined, today: string): Partial<LoanApplication> {
+function presentLoan(
+  loan: Loan,
+  price: Priced | undefined,
+  today: string,
+): Partial<LoanApplication> {
   const lasting = {
     collateralWalletId: loan.walletId,
     collateralAsset: loan.asset,
@@ -53,7 +57,7 @@ function loanFacts(loan: Loan, price: Priced | undefined, today: string): Partia
   };
   if (!isOpen(loan)) return lasting;
   const owed = owedOn(loan, today);
-  const worth = price && collateralWorth(loan.collateral, price);
+  const worth = price && valueCollateral(loan.collateral, price);
   return {
     ...lasting,
     owed: toDecimal(owed, 'GBP'),
@@ -67,14 +71,18 @@ function loanFacts(loan: Loan, price: Priced | undefined, today: string): Partia
   };
 }
 
-const stakeFacts = (stake: Row<'stakes'>, pool: Pool, today: string): Partial<LoanApplication> => ({
-  interest: toDecimal(stake.interestPaid ?? shareOf(stake, pool), 'GBP'),
+const presentStake = (
+  stake: Row<'stakes'>,
+  pool: Pool,
+  today: string,
+): Partial<LoanApplication> => ({
+  interest: toDecimal(stake.interestPaid ?? computeInterestShare(stake, pool), 'GBP'),
   dueOn: stake.dueOn,
   overdue: stake.interestPaid === null && today >= stake.dueOn,
 });
 
-/** Reads what these applications have become, and gives the function that shows each. */
-export async function presenterFor(context: Context, db: Db, applications: Application[]) {
+/** Loads the loans and stakes of these applications, and returns a function that presents each. */
+export async function loadPresenter(context: Context, db: Db, applications: Application[]) {
   const ids = applications.map(({ id }) => id);
   const loans = new Map((await findLoans(db, ids)).map(loan => [loan.id, loan]));
   const stakes = new Map((await findStakes(db, ids)).map(stake => [stake.id, stake]));
@@ -85,9 +93,9 @@ export async function presenterFor(context: Context, db: Db, applications: Appli
   return (application: Application): LoanApplication => {
     const [loan, stake] = [loans.get(application.id), stakes.get(application.id)];
     return {
-      ...asAsked(application),
-      ...(loan && loanFacts(loan, prices.last(loan.asset), today)),
-      ...(stake && stakeFacts(stake, pool, today)),
+      ...presentApplication(application),
+      ...(loan && presentLoan(loan, prices.last(loan.asset), today)),
+      ...(stake && presentStake(stake, pool, today)),
     };
   };
 }

@@ -1,5 +1,5 @@
 import type { LoanKind } from '@florin/contract';
-import { rowsOf, type Db, type Row, type Tables } from '@florin/database';
+import { toRecordset, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
 
 export type Application = Row<'loanApplications'>;
@@ -7,24 +7,24 @@ export type Application = Row<'loanApplications'>;
 export const insertApplication = (tx: Db, application: Insertable<Tables['loanApplications']>) =>
   tx.insertInto('loanApplications').values(application).returningAll().executeTakeFirstOrThrow();
 
-const applicationsOf = (db: Db, userId: string) =>
+const selectApplications = (db: Db, userId: string) =>
   db.selectFrom('loanApplications').selectAll().where('userId', '=', userId);
 
 export const findApplication = (db: Db, userId: string, id: string) =>
-  applicationsOf(db, userId).where('id', '=', id).executeTakeFirst();
+  selectApplications(db, userId).where('id', '=', id).executeTakeFirst();
 
 export function findApplications(
   db: Db,
   userId: string,
   { kind, before, limit }: { kind?: LoanKind; before?: number; limit: number },
 ) {
-  let query = applicationsOf(db, userId).orderBy('seq', 'desc').limit(limit);
+  let query = selectApplications(db, userId).orderBy('seq', 'desc').limit(limit);
   if (kind) query = query.where('product', kind === 'partner' ? '<>' : '=', 'crypto_backed');
   if (before !== undefined) query = query.where('seq', '<', before);
   return query.execute();
 }
 
-/** Takes applications to put to the partner, and keeps others off them until `retryAt`. */
+/** Claims applications that await a decision. Other processes skip them until `retryAt`. */
 export const claimUndecided = (db: Db, now: Date, retryAt: Date, limit: number) =>
   db
     .with(
@@ -46,7 +46,7 @@ export const claimUndecided = (db: Db, now: Date, retryAt: Date, limit: number) 
     .returningAll()
     .execute();
 
-/** Gives nothing if the application had already been decided. */
+/** Returns undefined if the application was already decided. */
 export const saveDecision = (
   tx: Db,
   id: string,
@@ -65,5 +65,5 @@ export const closeApplications = (
   closed: Pick<Application, 'id' | 'status' | 'reason'>[],
 ) =>
   sql`update loan_applications set status = closed.status, reason = closed.reason
-      from ${rowsOf('loanApplications', closed)} as closed
+      from ${toRecordset('loanApplications', closed)} as closed
       where loan_applications.id = closed.id`.execute(tx);

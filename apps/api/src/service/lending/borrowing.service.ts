@@ -2,7 +2,7 @@ import type { LoanEnquiry, LoanPreview, LoanRequest } from '@florin/contract';
 import type { Db } from '@florin/database';
 import {
   LOAN_TERMS,
-  collateralWorth,
+  valueCollateral,
   formatMoney,
   isFiat,
   largestLoan,
@@ -11,25 +11,25 @@ import {
   toDecimal,
 } from '@florin/money';
 import { ok, safeTry } from 'neverthrow';
-import { londonDay } from '#lib/clock';
+import { londonDay } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
+import { newId } from '#lib/database/ids';
 import { invalidField, readAmount, refuse } from '#lib/refusal';
 import { collateral as collateralAccount } from '#service/ledger/accounts';
 import { post } from '#service/ledger/ledger.service';
-import { credit, debit, outOf } from '#service/ledger/legs';
+import { credit, debit, debitHouse } from '#service/ledger/legs';
 import { readPrices } from '#service/prices/prices.service';
 import { findWallet } from '#service/wallets/wallets.service';
 import { insertApplication } from './applications.repository';
-import { dayAfter, owedOn, watched } from './loan';
+import { dayAfter, owedOn, withTriggerPrices } from './loan';
 import { insertLoan } from './loans.repository';
-import { POOL_NAME, freeToLend, lockPool, pounds, readPool, type Pool } from './pool';
+import { POOL_NAME, readLendableCash, lockPool, pounds, readPool, type Pool } from './pool';
 import { savePool } from './pool.repository';
-import { checkTermAndCurrency, needed } from './request';
+import { checkTermAndCurrency, requireField } from './request';
 
 const readPledge = (db: Db, userId: string, request: LoanEnquiry) =>
   safeTry(async function* () {
-    const walletId = yield* needed(
+    const walletId = yield* requireField(
       'collateralWalletId',
       request.collateralWalletId,
       'the wallet that holds the collateral',
@@ -37,19 +37,19 @@ const readPledge = (db: Db, userId: string, request: LoanEnquiry) =>
     const { id, asset, balance } = yield* await findWallet(db, userId, walletId);
     if (isFiat(asset)) return invalidField('collateralWalletId', 'Collateral must be crypto.');
     const field = 'collateralAmount';
-    const typed = yield* needed(field, request.collateralAmount, 'the amount of collateral');
+    const typed = yield* requireField(field, request.collateralAmount, 'the amount of collateral');
     const collateral = yield* readAmount(typed, asset, field);
     return ok({ walletId: id, asset, collateral, balance });
   });
 
-/** The loan that a request would make, or why it cannot. Preview and the real call share it. */
-const decide = (context: Context, db: Db, userId: string, request: LoanEnquiry, pool: Pool) =>
+/** Works out the loan for a request, or refuses it. The preview and `borrow` both use it. */
+const priceLoan = (context: Context, db: Db, userId: string, request: LoanEnquiry, pool: Pool) =>
   safeTry(async function* () {
     yield* checkTermAndCurrency(request);
     const { balance, ...pledge } = yield* readPledge(db, userId, request);
     const { asset, collateral } = pledge;
     const price = yield* (await readPrices(context, db)).fresh(asset);
-    const worth = collateralWorth(collateral, price);
+    const worth = valueCollateral(collateral, price);
     const largest = largestLoan(worth);
     const asked =
       request.amount === undefined ? undefined : yield* readAmount(request.amount, 'GBP');
@@ -64,11 +64,11 @@ const decide = (context: Context, db: Db, userId: string, request: LoanEnquiry, 
     }
     const now = context.clock.now();
     const today = londonDay(now);
-    if (asked && asked > (await freeToLend(db, pool, today))) {
+    if (asked && asked > (await readLendableCash(db, pool, today))) {
       const detail = 'The lenders’ pool cannot lend that much just now. Try a smaller amount.';
       return refuse('liquidity_short', detail, { field: 'amount' });
     }
-    const loan = watched({
+    const loan = withTriggerPrices({
       ...pledge,
       id: newId(),
       userId,
@@ -80,6 +80,7 @@ const decide = (context: Context, db: Db, userId: string, request: LoanEnquiry, 
       warned: false,
       lastDay: null,
       watchPrice: 0,
+      recoveryPrice: null,
     });
     return ok({ loan, price, worth, largest });
   });
@@ -89,7 +90,7 @@ export async function previewLoan(context: Context, userId: string, request: Loa
     return invalidField('product', 'Only a crypto-backed loan has a preview.');
   }
   const { db } = context;
-  return decide(context, db, userId, request, await readPool(context, db)).map(
+  return priceLoan(context, db, userId, request, await readPool(context, db)).map(
     ({ loan, price, worth, largest }): LoanPreview => ({
       largest: toDecimal(largest, 'GBP'),
       ltv: loanToValue(loan.principal, worth),
@@ -105,13 +106,13 @@ export async function previewLoan(context: Context, userId: string, request: Loa
 export const borrow = (context: Context, tx: Db, userId: string, request: LoanRequest) =>
   safeTry(async function* () {
     const pool = await lockPool(context, tx);
-    const { loan } = yield* decide(context, tx, userId, request, pool);
+    const { loan } = yield* priceLoan(context, tx, userId, request, pool);
     const { id, asset, collateral, principal } = loan;
-    const line = { counterparty: POOL_NAME };
+    const details = { counterparty: POOL_NAME };
     const { transactionId } = yield* await post(context, tx, [
-      credit(userId, pounds(principal), { ...line, type: 'loan_disbursal' }),
-      outOf('pool', pounds(principal)),
-      debit(userId, { asset, amount: collateral }, { ...line, type: 'collateral' }),
+      credit(userId, pounds(principal), { ...details, type: 'loan_disbursal' }),
+      debitHouse('pool', pounds(principal)),
+      debit(userId, { asset, amount: collateral }, { ...details, type: 'collateral' }),
       { account: collateralAccount(userId, asset), change: collateral },
     ]);
     const application = await insertApplication(tx, {

@@ -1,5 +1,5 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { DAY, advanceToNoon, askForLoan, newsOf, takeLoan } from '#testing/lending';
+import { DAY, advanceToNoon, askForLoan, listNotifications, takeLoan } from '#testing/lending';
 import { useTestApi } from '#testing/test-api';
 
 const api = useTestApi();
@@ -114,20 +114,23 @@ describe('repaying', () => {
 });
 
 describe('a falling price', () => {
-  it('warns once at 80%, and again only after a repayment has made the loan safe', async () => {
+  it('warns at 80%, and again after being below 75% or a repayment to below 80%', async () => {
     const ada = await borrower();
     const loan = await takeLoan(ada, '900');
     const warningsAt = async (price: string) => {
       await api.holdPrice('ETH', price);
-      return (await newsOf(ada, 'loan_warning')).length;
+      return (await listNotifications(ada, 'loan_warning')).length;
     };
     expect(await warningsAt('1125.01')).toBe(0);
     expect(await warningsAt('1125')).toBe(1);
-    expect(await warningsAt('2000')).toBe(1);
-    expect(await warningsAt('1000.01')).toBe(1);
+    expect(await warningsAt('1200')).toBe(1);
+    expect(await warningsAt('1125')).toBe(1);
+    expect(await warningsAt('1200.01')).toBe(1);
+    expect(await warningsAt('1125.01')).toBe(1);
+    expect(await warningsAt('1000.01')).toBe(2);
     expect(await loan.now()).toMatchObject({ status: 'active', atRisk: true });
-    await loan.repay({ amount: '500' });
-    expect(await warningsAt('500')).toBe(2);
+    await loan.repay({ amount: '120' });
+    expect(await warningsAt('975')).toBe(3);
   });
 
   it.each([
@@ -144,7 +147,7 @@ describe('a falling price', () => {
       reason: expect.stringContaining(words),
     });
     expect([await ada.balance(), await ada.balance('ETH')]).toEqual([balance, '0.00000000']);
-    expect(await newsOf(ada, 'loan_liquidated')).toHaveLength(1);
+    expect(await listNotifications(ada, 'loan_liquidated')).toHaveLength(1);
   });
 
   it('warns when interest alone carries a loan over the line', async () => {
@@ -152,9 +155,9 @@ describe('a falling price', () => {
     await takeLoan(ada, '1000');
     await api.holdPrice('ETH', '1272.50');
     await api.advance(72 * DAY);
-    expect(await newsOf(ada, 'loan_warning')).toHaveLength(0);
+    expect(await listNotifications(ada, 'loan_warning')).toHaveLength(0);
     await api.advance(DAY);
-    expect(await newsOf(ada, 'loan_warning')).toHaveLength(1);
+    expect(await listNotifications(ada, 'loan_warning')).toHaveLength(1);
   });
 });
 
@@ -163,7 +166,7 @@ describe('the end of the term', () => {
     const ada = await api.customer({ balances: { FLN: '1000' } });
     const loan = await takeLoan(ada, '365', { termMonths: 1, collateralAmount: '1000' }, 'FLN');
     await api.advance(25 * DAY);
-    expect(await newsOf(ada, 'loan_due')).toHaveLength(1);
+    expect(await listNotifications(ada, 'loan_due')).toHaveLength(1);
     expect((await loan.now()).status).toBe('active');
     await api.advance(15 * DAY);
     expect(await loan.now()).toMatchObject({ status: 'liquidated', interest: '3.60' });
@@ -178,6 +181,6 @@ describe('the end of the term', () => {
     expect(await loan.now()).toMatchObject({ status: 'active', overdue: true });
     await api.advance(DAY);
     expect((await loan.now()).status).toBe('liquidated');
-    expect(await newsOf(ada, 'loan_due')).toHaveLength(1);
+    expect(await listNotifications(ada, 'loan_due')).toHaveLength(1);
   });
 });

@@ -1,13 +1,14 @@
 import { fundsPool } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { formatMoney } from '@florin/money';
-import { MINUTE_MS, after } from '#lib/clock';
+import { MINUTE_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
 import { orThrow } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
-import type { LendingPartner, PartnerDecision } from '#partners/lending/lending.partner';
+import { inTransaction } from '#lib/database/transaction';
+import { configuredLendingPartner } from '#partners/lending/configured-lending-partner';
+import type { LendingPartner, PartnerDecision } from '#partners/lending/lending-partner';
 import { post } from '#service/ledger/ledger.service';
-import { credit, outOf } from '#service/ledger/legs';
+import { credit, debitHouse } from '#service/ledger/legs';
 import { notify } from '#service/notifications/notifications.service';
 import { claimUndecided, saveDecision, type Application } from './applications.repository';
 import { dayAfter } from './loan';
@@ -31,15 +32,15 @@ async function joinPool(context: Context, tx: Db, { id, userId, amount, termMont
 }
 
 async function refund(context: Context, tx: Db, { userId, amount }: Application) {
-  const line = { counterparty: POOL_NAME, reference: 'Application rejected' };
+  const details = { counterparty: POOL_NAME, reference: 'Application rejected' };
   const legs = [
-    credit(userId, pounds(amount), { ...line, type: 'deposit' }),
-    outOf('pool', pounds(amount)),
+    credit(userId, pounds(amount), { ...details, type: 'deposit' }),
+    debitHouse('pool', pounds(amount)),
   ];
   orThrow(await post(context, tx, legs));
 }
 
-async function record(
+async function recordDecision(
   context: Context,
   tx: Db,
   application: Application,
@@ -69,25 +70,33 @@ async function record(
   ]);
 }
 
-async function putToPartner(context: Context, partner: LendingPartner, application: Application) {
+async function requestDecision(
+  context: Context,
+  partner: LendingPartner,
+  application: Application,
+) {
   const { id, product, currency, amount, income, termMonths, purpose } = application;
   if (product === 'crypto_backed' || income === null || purpose === null) {
     throw new Error('Only a complete application goes to the partner');
   }
   const asked = { id, product, currency, amount, income, termMonths, purpose };
   const decision = await partner.decide(asked);
-  await inTransaction(context.db, tx => record(context, tx, application, decision));
+  await inTransaction(context.db, tx => recordDecision(context, tx, application, decision));
 }
 
-/** Puts waiting applications to the partner. One that gets no answer is put again in a minute. */
-export async function askPartner(context: Context, partner: LendingPartner) {
+/**
+ * Asks the partner to decide the waiting applications. One with no answer is retried in a minute.
+ */
+export async function requestDecisions(context: Context) {
+  const partner = configuredLendingPartner(context);
+  if (!partner) return;
   const { db, clock, log } = context;
   const began = clock.now();
   let claimed: Application[];
   do {
     claimed = await claimUndecided(db, began, after(clock.now(), MINUTE_MS), BATCH_SIZE);
     for (const application of claimed) {
-      await putToPartner(context, partner, application).catch((err: unknown) =>
+      await requestDecision(context, partner, application).catch((err: unknown) =>
         log.warn({ err, applicationId: application.id }, 'An application is still undecided'),
       );
     }

@@ -2,12 +2,12 @@ import type { Db } from '@florin/database';
 import { sum } from '@florin/money';
 import { sql } from 'kysely';
 import { HOUSE_ID, house } from '#service/ledger/accounts';
-import { problemsFrom } from '#service/ledger/ledger.audit';
+import { findProblems } from '#service/ledger/ledger.audit';
 import { readBalance } from '#service/ledger/ledger.service';
-import { shareOf } from './pool';
+import { computeInterestShare } from './pool';
 import { openStakes, selectPool } from './pool.repository';
 
-const balanceOf = (kind: 'pool' | 'interest') =>
+const selectBalance = (kind: 'pool' | 'interest') =>
   sql`(select coalesce(sum(balance), 0) from accounts where owner_id = ${HOUSE_ID} and kind = ${kind})`;
 
 const CHECKS = [
@@ -21,8 +21,8 @@ const CHECKS = [
         lateral (values
           ('What lenders have in the pool', staked, open_stakes + operator_stake),
           ('What the pool has lent', lent, principal),
-          ('The pool''s cash', ${balanceOf('pool')}, open_stakes + operator_stake + undecided - principal),
-          ('The interest account', ${balanceOf('interest')}, collected - shared)
+          ('The pool''s cash', ${selectBalance('pool')}, open_stakes + operator_stake + undecided - principal),
+          ('The interest account', ${selectBalance('interest')}, collected - shared)
         ) as compared (figure, found, expected)
       where found <> expected`,
   sql`select format('User %s has %s of %s locked for loans that pledge %s', owner_id, coalesce(balance, 0), asset, coalesce(pledged, 0)) as problem
@@ -39,13 +39,13 @@ const CHECKS = [
 async function auditShares(tx: Db) {
   const pool = await selectPool(tx).executeTakeFirstOrThrow();
   const stakes = await openStakes(tx).select(['amount', 'yieldAtStart']).execute();
-  const owed = sum(stakes.map(stake => shareOf(stake, pool)));
+  const owed = sum(stakes.map(stake => computeInterestShare(stake, pool)));
   const held = await readBalance(tx, house('interest', 'GBP'));
   return owed > held ? [`Lenders are owed ${owed} in interest but only ${held} is held`] : [];
 }
 
 export async function auditLending(tx: Db) {
   const problems = await auditShares(tx);
-  for (const check of CHECKS) problems.push(...(await problemsFrom(tx, check)));
+  for (const check of CHECKS) problems.push(...(await findProblems(tx, check)));
   return problems;
 }

@@ -1,6 +1,6 @@
 import type { Row } from '@florin/database';
-import { interestOn, priceAtLine } from '@florin/money';
-import { DAY_MS, inLondon, londonDay } from '#lib/clock';
+import { calculateInterest, calculateThresholdPrice, type LtvThreshold } from '@florin/money';
+import { DAY_MS, inLondon, londonDay } from '#lib/time/clock';
 
 export type Loan = Row<'loans'>;
 
@@ -9,22 +9,31 @@ export const dayAfter = (now: Date, span: { days: number } | { months: number })
 
 export const isOpen = (loan: Loan) => loan.principal > 0n;
 
-function penceDaysOn({ penceDays, principal, countedTo }: Loan, day: string) {
+function accruePenceDays({ penceDays, principal, countedTo }: Loan, day: string) {
   const days = Math.max(0, (Date.parse(day) - Date.parse(countedTo)) / DAY_MS);
   return penceDays + principal * BigInt(days);
 }
 
-/** All the interest of the loan's life up to a day, paid or not. */
-export const interestCharged = (loan: Loan, day: string) => interestOn(penceDaysOn(loan, day));
+/** All the interest charged from the loan's start up to a day, whether paid or not. */
+export const interestCharged = (loan: Loan, day: string) =>
+  calculateInterest(accruePenceDays(loan, day));
 
 export const owedOn = (loan: Loan, day: string) =>
   loan.principal + interestCharged(loan, day) - loan.interestPaid;
 
-/** Works out again the price under which the loan needs looking at. */
-export function watched(loan: Loan): Loan {
-  const line = loan.warned ? 'liquidation' : 'warning';
-  const price = priceAtLine(line, owedOn(loan, loan.dueOn), loan.collateral, loan.asset);
-  return { ...loan, watchPrice: Number(price) };
+/**
+ * Recomputes the collateral prices at which the loan must be checked. `watchPrice` uses the debt on
+ * the due date, so it stays safe as interest accrues. A warned loan may have recovered once the
+ * price is above `recoveryPrice`.
+ */
+export function withTriggerPrices(loan: Loan): Loan {
+  const priceAt = (line: LtvThreshold, day: string) =>
+    Number(calculateThresholdPrice(line, owedOn(loan, day), loan.collateral, loan.asset));
+  return {
+    ...loan,
+    watchPrice: priceAt(loan.warned ? 'liquidation' : 'warning', loan.dueOn),
+    recoveryPrice: loan.warned ? priceAt('recovery', loan.countedTo) : null,
+  };
 }
 
 export interface Repayment {
@@ -46,7 +55,7 @@ export function applyPayment(loan: Loan, amount: bigint, day: string): Repayment
       ...loan,
       principal: loan.principal - principal,
       interestPaid: loan.interestPaid + interest,
-      penceDays: penceDaysOn(loan, day),
+      penceDays: accruePenceDays(loan, day),
       countedTo: day > loan.countedTo ? day : loan.countedTo,
     },
   };

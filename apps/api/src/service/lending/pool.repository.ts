@@ -1,5 +1,6 @@
-import { rowsOf, type Db, type Row } from '@florin/database';
+import { toRecordset, type Db, type Row } from '@florin/database';
 import { sql } from 'kysely';
+import { HOUSE_ID } from '#service/ledger/accounts';
 
 export const selectPool = (db: Db) =>
   db.selectFrom('lendingPool').select(['staked', 'operatorStake', 'lent', 'yield']);
@@ -27,6 +28,19 @@ export async function sumStakesDue(db: Db, today: string) {
   return total;
 }
 
+export async function sumInterestCollected(db: Db, since: Date) {
+  const { total } = await db
+    .selectFrom('entries')
+    .innerJoin('accounts', 'accounts.id', 'entries.accountId')
+    .where('accounts.ownerId', '=', HOUSE_ID)
+    .where('accounts.kind', '=', 'interest')
+    .where('entries.createdAt', '>=', since)
+    .where('entries.change', '>', 0n)
+    .select(sql<bigint>`coalesce(sum(change), 0)`.as('total'))
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
 /** Those that have waited longest come first. */
 export const findStakesDue = (db: Db, today: string, atMost: bigint, limit: number) =>
   openStakes(db)
@@ -40,4 +54,4 @@ export const findStakesDue = (db: Db, today: string, atMost: bigint, limit: numb
 
 export const closeStakes = (tx: Db, paid: Pick<Row<'stakes'>, 'id' | 'interestPaid'>[]) =>
   sql`update stakes set interest_paid = paid.interest_paid
-      from ${rowsOf('stakes', paid)} as paid where stakes.id = paid.id`.execute(tx);
+      from ${toRecordset('stakes', paid)} as paid where stakes.id = paid.id`.execute(tx);

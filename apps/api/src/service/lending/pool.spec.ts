@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { audit } from '#service/audit/audit.service';
 import { succeed, type Customer } from '#testing/client';
-import { DAY, advanceToNoon, askForLoan, newsOf, takeLoan } from '#testing/lending';
+import { DAY, advanceToNoon, askForLoan, listNotifications, takeLoan } from '#testing/lending';
 import { startTestApi, type TestApi } from '#testing/test-api';
 
 // Each test reasons about the whole pool, so each has its own.
@@ -57,7 +57,7 @@ describe('applications', () => {
       expect(decided.partnerRef === null).toBe(status === 'submitted');
     }
     expect(await ada.balance()).toBe('0.00');
-    expect(await newsOf(ada, 'application_approved')).toHaveLength(2);
+    expect(await listNotifications(ada, 'application_approved')).toHaveLength(2);
     expect((await apply(ada, 'loan', '10', { income: undefined })).body.field).toBe('income');
     expect((await apply(ada, 'loan', '10', { purpose: ' ' })).body.field).toBe('purpose');
   });
@@ -93,7 +93,11 @@ describe('the pool', () => {
     await succeed(loan.repay());
     const late = await lender('1000', 1);
     expect(await latest(large)).toMatchObject({ status: 'active', interest: '675.00' });
+    const readReturn = async () => (await succeed(ada.get('/lending-pool'))).yearlyRate;
+    // 1,800 of interest in 90 days, on a pool of 2,001,000.
+    expect(await readReturn()).toBe('0.36');
     await api.advance(120 * DAY);
+    expect(await readReturn()).toBe('0.00');
     const balances = [await large.balance(), await small.balance(), await late.balance()];
     expect(balances).toEqual(['750675.00', '250225.00', '1000.00']);
     expect(await latest(large)).toMatchObject({ status: 'repaid', interest: '675.00' });

@@ -2,32 +2,38 @@ import type { RepaymentPreview, RepaymentRequest } from '@florin/contract';
 import type { Db } from '@florin/database';
 import {
   POUND,
-  collateralWorth,
-  costOf,
+  valueCollateral,
+  calculateCost,
   feeFor,
   formatMoney,
   hasReached,
-  rateBetween,
+  calculateRate,
   toDecimal,
 } from '@florin/money';
 import { ok, safeTry } from 'neverthrow';
-import { londonDay } from '#lib/clock';
+import { londonDay } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { once, type Operation } from '#lib/idempotency';
+import { withIdempotency, type Operation } from '#lib/idempotency/operations';
 import { notFound, readAmount, refuse } from '#lib/refusal';
 import { wallet } from '#service/ledger/accounts';
-import { shortfall } from '#service/ledger/books';
+import { refuseShortfall } from '#service/ledger/ledger-batch';
 import { post, readBalance } from '#service/ledger/ledger.service';
-import { debit, exchangeLegs, into } from '#service/ledger/legs';
+import { debit, exchangeLegs, creditHouse } from '#service/ledger/legs';
 import { readPrices } from '#service/prices/prices.service';
 import { closeApplications } from './applications.repository';
 import { releaseLegs } from './collateral';
-import { applyPayment, isOpen, owedOn, watched } from './loan';
+import { applyPayment, isOpen, owedOn, withTriggerPrices } from './loan';
 import { findLoans, updateLoans } from './loans.repository';
-import { POOL_NAME, collect, collectionLegs, lockPool, pounds } from './pool';
+import { POOL_NAME, collectRepayment, collectionLegs, lockPool, pounds } from './pool';
 import { savePool } from './pool.repository';
 
-const decide = (context: Context, db: Db, userId: string, id: string, request: RepaymentRequest) =>
+const priceRepayment = (
+  context: Context,
+  db: Db,
+  userId: string,
+  id: string,
+  request: RepaymentRequest,
+) =>
   safeTry(async function* () {
     const [loan] = await findLoans(db, [id]);
     if (loan?.userId !== userId) return notFound('loan');
@@ -43,19 +49,19 @@ const decide = (context: Context, db: Db, userId: string, id: string, request: R
     const { from = 'GBP' } = request;
     const prices = await readPrices(context, db);
     const source = yield* prices.fresh(from);
-    const cost = { asset: from, amount: costOf(amount, source, POUND) };
+    const cost = { asset: from, amount: calculateCost(amount, source, POUND) };
     const converts = from !== 'GBP';
     const fee = converts ? feeFor('exchange', cost.amount, from) : 0n;
     const total = cost.amount + fee;
-    const rate = converts ? rateBetween(source, POUND) : null;
+    const rate = converts ? calculateRate(source, POUND) : null;
     const payment = debit(userId, cost, { type: 'repayment', counterparty: POOL_NAME, fee, rate });
     const balance = await readBalance(db, wallet(userId, from));
-    if (total > balance) return shortfall(payment, total - balance);
+    if (total > balance) return refuseShortfall(payment, total - balance);
 
     const repayment = applyPayment(loan, amount, today);
     const price = prices.last(loan.asset);
     const safeAgain =
-      price && !hasReached('warning', owed - amount, collateralWorth(loan.collateral, price));
+      price && !hasReached('warning', owed - amount, valueCollateral(loan.collateral, price));
     const figures: RepaymentPreview = {
       repaid: toDecimal(amount, 'GBP'),
       owedAfter: toDecimal(owed - amount, 'GBP'),
@@ -66,12 +72,12 @@ const decide = (context: Context, db: Db, userId: string, id: string, request: R
     };
     const legs = [
       payment,
-      into('fees', { asset: from, amount: fee }),
+      creditHouse('fees', { asset: from, amount: fee }),
       ...(converts ? exchangeLegs(cost, pounds(amount)) : []),
       ...collectionLegs(repayment),
       ...(amount === owed ? releaseLegs(loan) : []),
     ];
-    const after = watched({ ...repayment.loan, warned: loan.warned && !safeAgain });
+    const after = withTriggerPrices({ ...repayment.loan, warned: loan.warned && !safeAgain });
     return ok({ repayment: { ...repayment, loan: after }, legs, figures, total });
   });
 
@@ -80,7 +86,7 @@ export const previewRepayment = (
   userId: string,
   id: string,
   request: RepaymentRequest,
-) => decide(context, context.db, userId, id, request).map(({ figures }) => figures);
+) => priceRepayment(context, context.db, userId, id, request).map(({ figures }) => figures);
 
 export const repay = (
   context: Context,
@@ -88,10 +94,10 @@ export const repay = (
   id: string,
   request: RepaymentRequest,
 ) =>
-  once(context, operation, async tx =>
+  withIdempotency(context, operation, async tx =>
     safeTry(async function* () {
       const pool = await lockPool(context, tx);
-      const { repayment, legs, figures, total } = yield* decide(
+      const { repayment, legs, figures, total } = yield* priceRepayment(
         context,
         tx,
         operation.userId,
@@ -108,7 +114,7 @@ export const repay = (
       const status = isOpen(loan) ? ('active' as const) : ('repaid' as const);
       await updateLoans(tx, [loan]);
       if (status === 'repaid') await closeApplications(tx, [{ id: loan.id, status, reason: null }]);
-      await savePool(tx, collect(pool, repayment));
+      await savePool(tx, collectRepayment(pool, repayment));
       return ok({ id: loan.id, status, owed: figures.owedAfter, transactionId });
     }),
   );

@@ -18,5 +18,9 @@ export function checkTermAndCurrency({
 }
 
 /** For a field that only some products need. */
-export const needed = (field: string, value: string | undefined, what: string): Outcome<string> =>
+export const requireField = (
+  field: string,
+  value: string | undefined,
+  what: string,
+): Outcome<string> =>
   value === undefined ? invalidField(field, `Give ${what} (${field}).`) : ok(value);

@@ -31,7 +31,7 @@ describe('ranking', () => {
       illustration: { earnings: '192.55', monthlyDeposit: '300.00' },
     });
     expect(titles(list.items)).not.toContain('Five Year Fixed Bond');
-    expect(list).toMatchObject({ total: 11, outOfRange: 1 });
+    expect(list).toMatchObject({ total: 14, outOfRange: 1 });
   });
 
   it.each([
@@ -53,16 +53,73 @@ describe('ranking', () => {
     }
   });
 
-  it('counts a mortgage’s later rate and fee', async () => {
-    const mortgages = await search('category=mortgage&amount=200000&termMonths=300');
-    const lowestRate = mortgages.find(offer => offer.initialRate === '3.89');
-    expect(mortgages.indexOf(lowestRate)).toBeGreaterThan(3);
-    expect(lowestRate.illustration.stages).toMatchObject([{ months: 24 }, { rate: '7.74' }]);
-    expect(lowestRate.illustration.aprc).toBe(lowestRate.apr);
-    expect(lowestRate.warnings).toMatchObject([{ kind: 'home_at_risk' }]);
+  it('lists the kinds on offer in a category, whichever is asked for', async () => {
+    const { kinds } = await get('/market-offers?category=insurance&kind=pet');
+
+    expect(kinds).toEqual(['home', 'life', 'pet', 'travel']);
   });
 
-  it('ranks investments by yearly cost alone, which turns on the amount', async () => {
+  it('ranks mortgages by their deal, and by their lifetime total on request', async () => {
+    const borrowing = 'category=mortgage&amount=200000&termMonths=300';
+    const mortgages = await search(borrowing);
+    const monthly = mortgages.map(({ illustration: deal }) => deal.dealCost / deal.dealMonths);
+    const twoYears = await get(`/market-offers?${borrowing}&dealMonths=24`);
+    const [lowRate, tracker, noFee] = twoYears.items;
+
+    expect(monthly).toEqual(monthly.toSorted((a, b) => a - b));
+    expect(twoYears).toMatchObject({ total: 4, dealLengths: [24, 60, 120] });
+    expect(lowRate).toMatchObject({
+      cashback: '0.00',
+      earlyRepaymentCharge: '2.00',
+      warnings: [{ kind: 'home_at_risk' }],
+      illustration: { dealCost: '16696.84', aprc: lowRate.apr, stages: [{}, { rate: '7.74' }] },
+    });
+    expect(noFee.illustration.dealCost).toBe('17377.10');
+    expect(tracker.illustration.dealCost - tracker.illustration.dealInterest).toBeCloseTo(
+      499 - 250,
+    );
+    expect(titles(await search(`${borrowing}&sort=total`)).indexOf(lowRate.title)).toBeGreaterThan(
+      3,
+    );
+    expect(titles(await search(`${borrowing}&fixedMonths=24`))).toEqual(titles([lowRate, noFee]));
+  });
+
+  it('ranks savings after tax, and offers an ISA only within the allowance', async () => {
+    const saving = 'category=savings&termMonths=24&amount=';
+    const taxed = await search(`${saving}12000&taxBand=additional`);
+    const kept = taxed.map(offer => Number(offer.illustration.afterTax));
+    const [untaxed] = await search(`${saving}12000`);
+
+    expect(kept).toEqual(kept.toSorted((a, b) => b - a));
+    expect(taxed[0]).toMatchObject({
+      isa: true,
+      illustration: { tax: '0.00', afterTax: '1041.68' },
+    });
+    expect(taxed.find(offer => offer.id === untaxed.id)).toMatchObject({
+      isa: false,
+      illustration: { earnings: '1091.76', tax: '513.13', afterTax: '578.63' },
+    });
+    expect(untaxed.illustration).not.toHaveProperty('tax');
+    expect(await search(`${saving}20000.01&isa=true`)).toEqual([]);
+    expect(await search(`${saving}12000&isa=true&isaPaidIn=8000.01`)).toEqual([]);
+  });
+
+  it('says when borrowing a little more costs less in all', async () => {
+    const borrow = (amount: string) =>
+      get(`/market-offers?category=loan&termMonths=48&amount=${amount}`);
+    const list = await borrow('7450');
+    const tiered = list.items.find((loan: any) => loan.title === 'Quillmere Personal Loan');
+
+    expect(tiered.illustration.largerLoan.amount).toBe('7500.00');
+    expect(list.largerLoan).toMatchObject({ amount: '7500.00', title: 'Larkhithe Prime Loan' });
+    expect((await borrow('7500')).items[0].illustration.totalRepayable).toBe(
+      list.largerLoan.totalRepayable,
+    );
+    expect((await borrow('7450&income=0')).largerLoan).toBeNull();
+    expect((await borrow('6000')).largerLoan).toBeNull();
+  });
+
+  it('ranks investments by yearly cost alone, which depends on the amount', async () => {
     const [small] = await search('category=investment&kind=isa&amount=1000');
     const [large] = await search('category=investment&kind=isa&amount=100000');
     expect([small.title, small.illustration]).toEqual(['Global Index ISA', { yearlyCost: '3.70' }]);
@@ -82,7 +139,7 @@ describe('ranking', () => {
       seen.push(...page.items);
       cursor = page.nextCursor;
     }
-    expect(seen).toHaveLength(40);
+    expect(seen).toHaveLength(43);
     expect(seen).toEqual(await search(''));
   });
 
@@ -90,6 +147,7 @@ describe('ranking', () => {
     ['amount=-5', 'invalid_amount'],
     ['amount=1.001', 'invalid_amount'],
     ['amount=999999999999', 'invalid_amount'],
+    ['taxBand=top', 'invalid_request'],
     ['termMonths=0', 'invalid_request'],
     ['cursor=nonsense', 'invalid_request'],
     ['category=payday', 'invalid_request'],
@@ -125,6 +183,22 @@ describe('what a customer is told', () => {
       warnings: [{ kind: 'above_fscs_limit' }],
       partner: { sharesLicenceWith: ['Pipwhistle'] },
     });
+  });
+
+  it('warns of savings with no FSCS cover', async () => {
+    await succeed(market.edit('savings-05', { protection: 'unprotected' }));
+    expect((await search('q=everyday+access'))[0].warnings).toMatchObject([
+      { kind: 'unprotected' },
+    ]);
+    await succeed(market.edit('savings-05', { protection: 'fscs' }));
+  });
+
+  it('charts only what a regular saver holds, and lists only the partner’s criteria', async () => {
+    const [{ id }] = await search('q=monthly+habit');
+    const { chart, criteria } = await get(`/market-offers/${id}?amount=8000&termMonths=12`);
+    expect([chart[0].value, chart.at(-1).value]).toEqual(['0.00', '3736.50']);
+    expect(criteria.checks).toMatchObject([{ criterion: 'amount' }]);
+    expect(await search('category=savings&amount=8000&termMonths=121')).toEqual([]);
   });
 
   it('says that Florin is a broker wherever credit shows', async () => {
@@ -164,12 +238,12 @@ it('opens a working page with only a random reference, and counts what happens',
   expect(second.reference).not.toBe(first.reference);
   expect(await (await fetch(first.url)).text()).toMatch(/Oskerby Clear Loan[^]*fictional/);
   expect((await get('/market-offers/opened')).items).toMatchObject([{ offer: { id } }]);
-  expect(await kept('loan-02')).toMatchObject({ views: 1, opens: 2, reports: 1, openReports: 1 });
+  expect(await kept('loan-02')).toMatchObject({ views: 1, opens: 2, reports: 2, openReports: 2 });
 
   const [report] = (await succeed(reviewer.get(`/admin/market-offers/${id}/reports`))).items;
   const resolved = await reviewer.post(`/admin/market-offers/${id}/reports/resolve`, {
     upTo: report.id,
   });
   expect(report.reason).toBe('broken_link');
-  expect(resolved.body).toMatchObject({ reports: 1, openReports: 0 });
+  expect(resolved.body).toMatchObject({ reports: 2, openReports: 0 });
 });

@@ -1,13 +1,6 @@
-import {
-  MAX_SAVING_MONTHS,
-  type Criterion,
-  type MarketOffer,
-  type OfferFields,
-} from '@florin/contract';
-import { roundPounds, type Pence, type Percent } from '@florin/offers';
-import { penceIfGiven, percentOf } from './figures';
-
-const DAYS_A_MONTH = 365 / 12;
+import type { Criterion, MarketOffer } from '@florin/contract';
+import { roundPounds, type Pence, type TaxSchedule } from '@florin/offers';
+import { fitsIsaAllowance, isWithin, type Limits, type Range } from '#service/catalogue/limits';
 
 /** What Florin knows of a customer, and what they typed. */
 export interface Applicant {
@@ -17,42 +10,12 @@ export interface Applicant {
   income?: Pence;
   propertyValue?: Pence;
   homeowner?: boolean;
+  tax?: TaxSchedule;
+  /** What the customer can still pay into cash ISAs this tax year. */
+  isaAllowance?: Pence;
 }
 
-interface Range {
-  least: number | undefined;
-  most: number | undefined;
-}
-
-export interface Limits {
-  amount: Range;
-  term: Range;
-  age: Range;
-  minIncome: Pence | undefined;
-  maxLtv: Percent | undefined;
-  homeownersOnly: boolean;
-}
-
-export const limitsOf = (fields: OfferFields): Limits => ({
-  amount: { least: penceIfGiven(fields.minAmount), most: penceIfGiven(fields.maxAmount) },
-  term:
-    fields.category === 'savings'
-      ? { least: monthsLockedAway(fields), most: MAX_SAVING_MONTHS }
-      : { least: fields.minMonths, most: fields.maxMonths },
-  age: { least: fields.minAge, most: fields.maxAge },
-  minIncome: penceIfGiven(fields.minIncome),
-  maxLtv: fields.maxLtv === undefined ? undefined : percentOf(fields.maxLtv),
-  homeownersOnly: fields.homeownersOnly ?? false,
-});
-
-const monthsLockedAway = ({ kind, fixedMonths, noticeDays }: OfferFields) =>
-  kind === 'fixed' ? fixedMonths : noticeDays && Math.ceil(noticeDays / DAYS_A_MONTH);
-
-/** Undefined when the customer has not said. */
-const within = (value: number | undefined, { least = 0, most = Infinity }: Range) =>
-  value === undefined ? undefined : least <= value && value <= most;
-
-function rangeText({ least, most }: Range, write: (value: number) => string, unit = '') {
+function formatRange({ least, most }: Range, write: (value: number) => string, unit = '') {
   if (least && most) return `${write(least)} to ${write(most)}${unit}`;
   if (least) return `${write(least)}${unit} or more`;
   return most && `up to ${write(most)}${unit}`;
@@ -62,27 +25,35 @@ const labelled = (label: string, text: string | 0 | undefined) => text && `${lab
 
 interface Rule {
   criterion: Criterion['criterion'];
-  /** True for an offer that has no such criterion. */
+  /**
+   * Whether the customer meets it: true if the offer does not ask, undefined if they have not said.
+   */
   test(limits: Limits, applicant: Applicant): boolean | undefined;
-  /** Nothing for an offer that has no such criterion. */
-  text(limits: Limits): string | 0 | false | undefined;
+  /** The criterion in words, or a falsy value if the offer does not have it. */
+  text(limits: Limits, applicant: Applicant): string | 0 | false | undefined;
 }
 
 const RULES: Rule[] = [
   {
     criterion: 'amount',
-    test: (limits, { amount }) => within(amount, limits.amount),
-    text: limits => labelled('An amount of', rangeText(limits.amount, roundPounds)),
+    test: (limits, { amount }) => isWithin(amount, limits.amount),
+    text: limits => labelled('An amount of', formatRange(limits.amount, roundPounds)),
+  },
+  {
+    criterion: 'isa_allowance',
+    test: fitsIsaAllowance,
+    text: ({ isCashIsa }, { isaAllowance = 0 }) =>
+      isCashIsa && `Within your ${roundPounds(isaAllowance)} of cash ISA allowance`,
   },
   {
     criterion: 'term',
-    test: (limits, { months }) => within(months, limits.term),
-    text: limits => labelled('A term of', rangeText(limits.term, String, ' months')),
+    test: (limits, { months }) => isWithin(months, limits.term),
+    text: limits => labelled('A term of', formatRange(limits.term, String, ' months')),
   },
   {
     criterion: 'age',
-    test: (limits, { age }) => within(age, limits.age),
-    text: limits => labelled('Aged', rangeText(limits.age, String)),
+    test: (limits, { age }) => isWithin(age, limits.age),
+    text: limits => labelled('Aged', formatRange(limits.age, String)),
   },
   {
     criterion: 'income',
@@ -103,16 +74,12 @@ const RULES: Rule[] = [
   },
 ];
 
-/** An offer that does not take the amount or the term has no price for them. */
-export const takesAmountAndTerm = (limits: Limits, { amount, months }: Applicant) =>
-  within(amount, limits.amount) !== false && within(months, limits.term) !== false;
-
-export const missesNothing = (limits: Limits, applicant: Applicant) =>
+export const failsNoCriterion = (limits: Limits, applicant: Applicant) =>
   RULES.every(rule => rule.test(limits, applicant) !== false);
 
 export function checkCriteria(limits: Limits, applicant: Applicant): MarketOffer['criteria'] {
   const checks = RULES.flatMap(({ criterion, test, text }): Criterion[] => {
-    const [words, met] = [text(limits), test(limits, applicant)];
+    const [words, met] = [text(limits, applicant), test(limits, applicant)];
     const outcome = met === undefined ? 'unknown' : met ? 'met' : 'missed';
     return words ? [{ criterion, outcome, text: words }] : [];
   });

@@ -14,53 +14,58 @@ import {
   WARNINGS,
   creditBrokerNotice,
   grossFromAer,
-  loanExampleText,
-  mortgageExampleText,
-  rateFor,
-  rateText,
+  formatLoanExample,
+  formatMortgageExample,
+  selectTierRate,
+  formatRate,
   repayLoan,
   repayMortgage,
   roundRate,
   type Operator,
 } from '@florin/offers';
-import { checkCriteria, takesAmountAndTerm, type Applicant } from './criteria';
+import { acceptsAmountAndTerm } from '#service/catalogue/limits';
+import { checkCriteria, type Applicant } from './criteria';
 import {
-  amountText,
-  mortgageTermsOf,
+  formatPence,
+  parseMortgageTerms,
   paymentsPerYear,
-  penceOf,
-  percentOf,
-  statedExample,
-  statedTiers,
-  tiersOf,
-} from './figures';
-import type { Listing, Partner } from './listing';
-import type { Plan } from './pricing';
-import { planFor } from './ranking';
+  parsePence,
+  parsePercent,
+  parseStatedExample,
+  listStatedTiers,
+  parseTiers,
+} from '#service/catalogue/figures';
+import type { Listing, Partner } from '#service/catalogue/listing';
+import type { Scenario } from '#service/catalogue/pricing';
+import type { createHoldingComparer } from '#service/holdings/comparison';
+import { buildScenario } from './ranking';
 
 const PUBLIC_TERMS = Object.keys(PublicTerms.properties) as (keyof OfferFields)[];
 const MAX_CHART_STEPS = 60;
 
-export interface Setting {
+export interface ViewOptions {
   applicant: Applicant;
   partner: Partner;
   sharesLicenceWith: string[];
   availability: MarketOffer['availability'];
   link: string;
   saved: boolean;
+  compareWithHoldings: ReturnType<typeof createHoldingComparer>;
 }
 
-const pricedPlan = (listing: Listing, applicant: Applicant) =>
-  takesAmountAndTerm(listing.limits, applicant) ? planFor(listing, applicant) : undefined;
+const findAcceptedScenario = (listing: Listing, applicant: Applicant) =>
+  acceptsAmountAndTerm(listing.limits, applicant) ? buildScenario(listing, applicant) : undefined;
 
-/** An offer as one customer sees it. Publishing has made sure of every fact that it needs. */
-export function viewOffer(listing: Listing, setting: Setting): MarketOffer {
+/**
+ * An offer as one customer sees it. Publishing has checked that its required fields are present.
+ */
+export function presentOffer(listing: Listing, options: ViewOptions): MarketOffer {
   const { id, fields, limits, pricing } = listing;
-  const { applicant, partner, sharesLicenceWith, availability, link, saved } = setting;
+  const { applicant, partner, sharesLicenceWith, availability, link, saved } = options;
   const published = fields as Required<OfferFields>;
-  const plan = pricedPlan(listing, applicant);
-  const illustration = plan ? pricing.illustrate(plan) : null;
-  const amount = takesAmountAndTerm(limits, { amount: applicant.amount })
+  const scenario = findAcceptedScenario(listing, applicant);
+  const illustration = scenario ? pricing.illustrate(scenario) : null;
+  const amount = acceptsAmountAndTerm(limits, { ...applicant, months: undefined })
     ? applicant.amount
     : undefined;
   return {
@@ -80,95 +85,124 @@ export function viewOffer(listing: Listing, setting: Setting): MarketOffer {
       fictional: partner.fictional,
       sharesLicenceWith,
     },
-    commission: penceOf(fields.commission) > 0 ? published.commission : null,
+    commission: parsePence(fields.commission) > 0 ? published.commission : null,
     termsCheckedOn: published.termsCheckedOn,
     endsOn: fields.endsOn ?? null,
     ...Object.fromEntries(PUBLIC_TERMS.map(term => [term, fields[term]])),
-    ...ratesFor(fields, amount),
-    tiers: statedTiers(fields),
-    protection: protectionOf(fields),
-    representativeExample: exampleOf(fields, amount, plan),
+    ...formatRates(fields, amount),
+    ...(fields.category === 'savings' && { isa: limits.isCashIsa }),
+    ...(fields.category === 'mortgage' && { cashback: fields.cashback ?? formatPence(0) }),
+    tiers: listStatedTiers(fields),
+    protection: describeProtection(fields),
+    representativeExample: buildExample(fields, amount, scenario),
     illustration,
+    pricedFor: applicant.amount
+      ? { amount: formatPence(applicant.amount), termMonths: applicant.months }
+      : null,
+    againstHoldings: options.compareWithHoldings(
+      { category: fields.category, illustration },
+      scenario,
+    ),
     criteria: checkCriteria(limits, applicant),
-    warnings: warningsOf(fields, applicant, illustration),
+    warnings: listWarnings(fields, applicant, illustration),
     saved,
   };
 }
 
-function tierRate(fields: OfferFields, headline: string | undefined, amount?: number) {
-  return amount ? rateFor(amount, percentOf(headline), tiersOf(fields)) : percentOf(headline);
+function findTierRate(fields: OfferFields, headline: string | undefined, amount?: number) {
+  return amount
+    ? selectTierRate(amount, parsePercent(headline), parseTiers(fields))
+    : parsePercent(headline);
 }
 
-function ratesFor(fields: OfferFields, amount?: number) {
-  if (fields.category === 'loan') return { apr: rateText(tierRate(fields, fields.apr, amount), 1) };
+function formatRates(fields: OfferFields, amount?: number) {
+  if (fields.category === 'loan')
+    return { apr: formatRate(findTierRate(fields, fields.apr, amount), 1) };
   if (fields.category !== 'savings') return {};
-  const aer = tierRate(fields, fields.aer, amount);
+  const aer = findTierRate(fields, fields.aer, amount);
   const gross = roundRate(grossFromAer(aer, paymentsPerYear(fields)), 2);
-  return { aer: rateText(aer), grossRate: rateText(gross) };
+  return { aer: formatRate(aer), grossRate: formatRate(gross) };
 }
 
-function protectionOf({ category, protection }: OfferFields) {
+function describeProtection({ category, protection }: OfferFields) {
   if (category === 'loan' || category === 'mortgage') return null;
   return PROTECTION[protection === 'fscs' ? category : 'unprotected'];
 }
 
-function warningsOf(fields: OfferFields, { amount = 0 }: Applicant, figures: Illustration | null) {
+function listWarnings(
+  fields: OfferFields,
+  { amount = 0 }: Applicant,
+  figures: Illustration | null,
+) {
   const { maxMonthlyDeposit, fixedMonths = 0 } = fields;
-  const room = maxMonthlyDeposit ? penceOf(maxMonthlyDeposit) * fixedMonths : Infinity;
-  const amountWithInterest = Math.min(amount, room) + penceOf(figures?.interest);
-  const insured = fields.category === 'savings' && fields.protection === 'fscs';
-  const aboveLimit = insured && amountWithInterest > FSCS_DEPOSIT_LIMIT;
-  const kind = aboveLimit ? 'above_fscs_limit' : fields.warning;
+  const room = maxMonthlyDeposit ? parsePence(maxMonthlyDeposit) * fixedMonths : Infinity;
+  const amountWithInterest = Math.min(amount, room) + parsePence(figures?.interest);
+  const overLimit = amountWithInterest > FSCS_DEPOSIT_LIMIT ? 'above_fscs_limit' : undefined;
+  const savingsWarning = fields.protection === 'fscs' ? overLimit : 'unprotected';
+  const kind = fields.category === 'savings' ? savingsWarning : fields.warning;
   return kind ? [{ kind, text: WARNINGS[kind] } as const] : [];
 }
 
-/** The partner's own example, unless the amount falls in a tier with another APR than it has. */
-function exampleOf(fields: OfferFields, amount?: number, plan?: Plan) {
-  const stated = statedExample(fields);
+/**
+ * The partner's representative example. If the customer's amount falls in a tier with a different
+ * APR, the example is recalculated for that amount.
+ */
+function buildExample(fields: OfferFields, amount?: number, scenario?: Scenario) {
+  const stated = parseStatedExample(fields);
   if (fields.category === 'mortgage') {
-    const terms = mortgageTermsOf(fields);
+    const terms = parseMortgageTerms(fields);
     const repayment = repayMortgage(stated.amount, terms, stated.months);
     const facts = { upfrontFee: terms.upfrontFee, startsFixed: fields.kind === 'fixed' };
     const worked = { ...stated, monthlyPayment: repayment.monthlyPayment, total: repayment.total };
-    return written(worked, mortgageExampleText(worked, repayment, facts));
+    return formatExample(worked, formatMortgageExample(worked, repayment, facts));
   }
   if (fields.category !== 'loan') return null;
-  const apr = tierRate(fields, fields.apr, amount);
-  if (!amount || apr === stated.apr) return written(stated, loanExampleText(stated));
-  const months = plan?.months ?? stated.months;
+  const apr = findTierRate(fields, fields.apr, amount);
+  if (!amount || apr === stated.apr) {
+    // A partner may state the total of the rounded payments, but a 0% loan repays just its amount.
+    const shown = stated.apr === 0 ? { ...stated, total: stated.amount } : stated;
+    return formatExample(shown, formatLoanExample(shown));
+  }
+  const months = scenario?.months ?? stated.months;
   const worked = { amount, months, apr, ...repayLoan(amount, apr, months) };
-  return written(worked, loanExampleText(worked));
+  return formatExample(worked, formatLoanExample(worked));
 }
 
-const written = (
-  example: ReturnType<typeof statedExample>,
+const formatExample = (
+  example: ReturnType<typeof parseStatedExample>,
   text: string,
 ): RepresentativeExample => ({
-  amount: amountText(example.amount),
+  amount: formatPence(example.amount),
   termMonths: example.months,
-  apr: rateText(example.apr, 1),
-  monthlyPayment: amountText(example.monthlyPayment),
-  totalRepayable: amountText(example.total),
+  apr: formatRate(example.apr, 1),
+  monthlyPayment: formatPence(example.monthlyPayment),
+  totalRepayable: formatPence(example.total),
   text,
 });
 
-export function chartOf(listing: Listing, applicant: Applicant): OfferDetail['chart'] {
-  const plan = pricedPlan(listing, applicant);
-  if (!plan) return [];
-  const step = Math.ceil(plan.months / MAX_CHART_STEPS);
+export function buildChart(listing: Listing, applicant: Applicant): OfferDetail['chart'] {
+  const scenario = findAcceptedScenario(listing, applicant);
+  if (!scenario) return [];
+  const step = Math.ceil(scenario.months / MAX_CHART_STEPS);
   return listing.pricing
-    .chart(plan)
-    .map((value, month) => ({ month, value: amountText(value) }))
-    .filter(({ month }) => month % step === 0 || month === plan.months);
+    .chart(scenario)
+    .map((value, month) => ({ month, value: formatPence(value) }))
+    .filter(({ month }) => month % step === 0 || month === scenario.months);
 }
 
-export function noticesFor(offers: readonly MarketOffer[], operator: Operator): MarketNotice[] {
+export const buildNotice = (kind: keyof typeof NOTICES): MarketNotice => ({
+  kind,
+  text: NOTICES[kind],
+});
+
+export function listNotices(offers: readonly MarketOffer[], operator: Operator): MarketNotice[] {
   const showsCredit = offers.some(offer => offer.representativeExample);
   return [
     ...(showsCredit
       ? [{ kind: 'credit_broker', text: creditBrokerNotice(operator) } as const]
       : []),
-    { kind: 'not_whole_market', text: NOTICES.not_whole_market },
-    { kind: 'illustration', text: NOTICES.illustration },
+    buildNotice('not_whole_market'),
+    buildNotice('illustration'),
+    ...(offers.some(offer => offer.illustration?.tax) ? [buildNotice('tax')] : []),
   ];
 }

@@ -1,74 +1,137 @@
 import { OFFER_CATEGORIES, type OfferQuery, type OfferSort } from '@florin/contract';
-import { missesNothing, takesAmountAndTerm, type Applicant } from './criteria';
-import { searchFor, type Listing } from './listing';
-import type { Plan } from './pricing';
+import { forEachPaced } from '#lib/concurrency/long-work';
+import { acceptsAmountAndTerm } from '#service/catalogue/limits';
+import { failsNoCriterion, type Applicant } from './criteria';
+import { createSearchMatcher, type Listing } from '#service/catalogue/listing';
+import {
+  SCORE_STEPS,
+  formatLargerLoan,
+  type LargerLoan,
+  type Scenario,
+} from '#service/catalogue/pricing';
 
-/** Where an offer stands: by category, since their pounds differ in kind, then score, then code. */
-export type Place = readonly [category: number, score: number, code: string];
+/** Offers sort by category first, since scores cannot be compared across categories. */
+export type SortKey = readonly [category: number, score: number, code: string];
 
 const INVESTMENT_MONTHS = 12;
-const RATE_STEPS = 1000;
 
-/** What to illustrate. An investment's cost is for a year, so it needs no term. */
-export function planFor({ category }: Listing, { amount, months }: Applicant): Plan | undefined {
+/** The amount and term to price. An investment's cost is yearly, so it needs no term. */
+export function buildScenario(
+  { category }: Listing,
+  { amount, months, tax }: Applicant,
+): Scenario | undefined {
   const term = months ?? (category === 'investment' ? INVESTMENT_MONTHS : undefined);
-  return amount && term ? { amount, months: term } : undefined;
+  return amount && term ? { amount, months: term, tax } : undefined;
 }
 
 /** Always a whole number, so that it is exact in a cursor. */
-function scoreOf(listing: Listing, sort: OfferSort, applicant: Applicant) {
+function scoreOffer(listing: Listing, sort: OfferSort, applicant: Applicant) {
   if (sort === 'checked') return -listing.checkedAt;
-  const { rateScore, poundsScore, monthlyScore = poundsScore } = listing.pricing;
-  const plan = planFor(listing, applicant);
-  if (sort === 'rate' || !plan) return Math.round(rateScore(applicant.amount) * RATE_STEPS);
-  return sort === 'monthly' ? monthlyScore(plan) : poundsScore(plan);
+  const {
+    rateScore,
+    poundsScore,
+    monthlyScore = poundsScore,
+    totalScore = poundsScore,
+  } = listing.pricing;
+  const scenario = buildScenario(listing, applicant);
+  if (sort === 'rate' || !scenario) return Math.round(rateScore(applicant.amount) * SCORE_STEPS);
+  if (sort === 'total') return totalScore(scenario);
+  return sort === 'monthly' ? monthlyScore(scenario) : poundsScore(scenario);
 }
 
-const byPlace = (a: Place, b: Place) =>
+const compareSortKeys = (a: SortKey, b: SortKey) =>
   a[0] - b[0] || a[1] - b[1] || (a[2] < b[2] ? -1 : a[2] > b[2] ? 1 : 0);
 
-function filterOf(query: OfferQuery) {
-  const { category, kind, fixedMonths, noFees, noBonus, q } = query;
-  const matches = searchFor(q);
+function createFilter(query: OfferQuery) {
+  const { category, kind, fixedMonths, noFees, noBonus, isa, q } = query;
+  const matches = createSearchMatcher(q);
   return (listing: Listing) =>
     (!category || listing.category === category) &&
     (!kind || listing.kind === kind) &&
-    (!fixedMonths || listing.fixedMonths === fixedMonths) &&
+    (!fixedMonths || (listing.fixedMonths === fixedMonths && listing.kind !== 'tracker')) &&
+    (!isa || listing.limits.isCashIsa) &&
     !(noFees && listing.chargesFees) &&
     !(noBonus && listing.hasBonus) &&
     (!q || matches(listing.words));
 }
 
-/** The first `count` offers after a place. Commission plays no part in it. */
-export function rank(
+/** The best `count` offers after the cursor's sort key. Commission plays no part in the order. */
+export async function rankOffers(
   listings: readonly Listing[],
   query: OfferQuery,
   applicant: Applicant,
-  { after, count }: { after?: Place; count: number },
+  { after, count }: { after?: SortKey; count: number },
 ) {
-  const isWanted = filterOf(query);
+  const isWanted = createFilter(query);
   let [total, outOfRange] = [0, 0];
-  let leaders: { listing: Listing; place: Place }[] = [];
-  let bar: Place | undefined;
-  const keepBest = () => leaders.sort((a, b) => byPlace(a.place, b.place)).slice(0, count);
+  const dealLengths = new Set<number>();
+  let candidates: { listing: Listing; sortKey: SortKey }[] = [];
+  let cutoff: SortKey | undefined;
+  const keepBest = () =>
+    candidates.sort((a, b) => compareSortKeys(a.sortKey, b.sortKey)).slice(0, count);
 
-  // Sorting only those that could still reach the page keeps a large catalogue linear.
-  for (const listing of listings) {
-    if (!isWanted(listing)) continue;
+  // Only offers that could still reach this page are sorted, so time grows linearly with the list.
+  await forEachPaced(listings, listing => {
+    if (!isWanted(listing)) return;
     const { category, code, limits } = listing;
-    if (!takesAmountAndTerm(limits, applicant)) {
-      outOfRange += 1;
-      continue;
+    const dealMonths = category === 'mortgage' ? listing.fixedMonths : undefined;
+    const isOtherDeal = query.dealMonths !== undefined && query.dealMonths !== dealMonths;
+    if (!acceptsAmountAndTerm(limits, applicant)) {
+      if (!isOtherDeal) outOfRange += 1;
+      return;
     }
-    if (query.meetsCriteria && !missesNothing(limits, applicant)) continue;
+    if (query.meetsCriteria && !failsNoCriterion(limits, applicant)) return;
+    if (dealMonths) dealLengths.add(dealMonths);
+    if (isOtherDeal) return;
     total += 1;
-    const score = scoreOf(listing, query.sort ?? 'best', applicant);
-    const place: Place = [OFFER_CATEGORIES.indexOf(category), score, code];
-    if ((after && byPlace(place, after) <= 0) || (bar && byPlace(place, bar) > 0)) continue;
-    if (leaders.push({ listing, place }) === 2 * count) {
-      leaders = keepBest();
-      bar = leaders.at(-1)?.place;
+    const score = scoreOffer(listing, query.sort ?? 'best', applicant);
+    const sortKey: SortKey = [OFFER_CATEGORIES.indexOf(category), score, code];
+    if (
+      (after && compareSortKeys(sortKey, after) <= 0) ||
+      (cutoff && compareSortKeys(sortKey, cutoff) > 0)
+    )
+      return;
+    if (candidates.push({ listing, sortKey }) === 2 * count) {
+      candidates = keepBest();
+      cutoff = candidates.at(-1)?.sortKey;
     }
-  }
-  return { ranked: keepBest(), total, outOfRange };
+  });
+  return {
+    ranked: keepBest(),
+    total,
+    outOfRange,
+    dealLengths: [...dealLengths].sort((a, b) => a - b),
+  };
+}
+
+/**
+ * A larger loan that repays less than the cheapest loan of the amount asked for. Neither may have a
+ * criterion that the customer misses.
+ */
+export async function findLargerLoan(
+  listings: readonly Listing[],
+  query: OfferQuery,
+  applicant: Applicant,
+) {
+  const { amount, months } = applicant;
+  if (query.category !== 'loan' || !amount || !months) return null;
+  const [scenario, anyAmount] = [
+    { amount, months },
+    { ...applicant, amount: undefined },
+  ];
+  const isWanted = createFilter(query);
+  const loans = listings.filter(loan => isWanted(loan) && failsNoCriterion(loan.limits, anyAmount));
+  let cheapest = Infinity;
+  await forEachPaced(loans, ({ limits, pricing }) => {
+    if (acceptsAmountAndTerm(limits, scenario))
+      cheapest = Math.min(cheapest, pricing.poundsScore(scenario));
+  });
+  if (cheapest === Infinity) return null;
+
+  let best: (LargerLoan & { title: string }) | undefined;
+  await forEachPaced(loans, ({ pricing, fields }) => {
+    const larger = pricing.findLargerLoan?.(scenario, best?.total ?? cheapest);
+    if (larger) best = { ...larger, title: fields.title };
+  });
+  return best ? { ...formatLargerLoan(best, cheapest), title: best.title } : null;
 }

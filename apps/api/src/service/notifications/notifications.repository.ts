@@ -1,8 +1,10 @@
-import { columns, type Db } from '@florin/database';
+import { defineColumns, type Db } from '@florin/database';
 import { sql } from 'kysely';
+import { isBlockedBy } from './blocked-senders';
 
-const newsColumns = columns({
+const notificationColumns = defineColumns({
   userId: 'uuid',
+  senderId: 'uuid',
   type: 'text',
   title: 'text',
   body: 'text',
@@ -10,9 +12,16 @@ const newsColumns = columns({
   subjectId: 'text',
 });
 
-export const notificationsWrite = (rows: Parameters<typeof newsColumns>[0], now: Date) => sql`
+const IS_UNWANTED = isBlockedBy('sent.user_id', 'sent.sender_id');
+
+/** The insert itself checks for blocks, so that a payment needs no query to do so. */
+export const buildNotificationInsert = (
+  rows: Parameters<typeof notificationColumns>[0],
+  now: Date,
+) => sql`
   insert into notifications (user_id, type, title, body, subject_kind, subject_id, created_at)
-  select ${newsColumns(rows)}, ${now}`;
+  select user_id, type, title, body, subject_kind, subject_id, ${now}
+  from (select ${notificationColumns(rows)}) as sent where not ${IS_UNWANTED}`;
 
 export const findNotifications = (db: Db, userId: string, count: number, before?: number) =>
   db
@@ -33,7 +42,10 @@ export async function findLatestIds(db: Db, userIds: readonly string[]) {
   return new Map(rows.map(row => [row.userId, row.id ?? 0]));
 }
 
-/** Never moves back, nor past the newest, which would mark what has yet to come. */
+/**
+ * The read marker never moves back, and never passes the newest notification, which would mark
+ * future ones as read.
+ */
 export async function markReadUpTo(db: Db, userId: string, upTo: string) {
   await sql`
     insert into inbox_reads

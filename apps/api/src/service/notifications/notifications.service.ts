@@ -1,29 +1,39 @@
 import type { Notification } from '@florin/contract';
 import type { Db, Row } from '@florin/database';
 import type { Context } from '#lib/context';
-import { readCursor, rowsFor, toPage } from '#lib/paging';
-import { findNotifications, notificationsWrite, markReadUpTo } from './notifications.repository';
+import { readCursor, countRowsToRead, toPage } from '#lib/database/paging';
+import {
+  findNotifications,
+  buildNotificationInsert,
+  markReadUpTo,
+} from './notifications.repository';
 import { watchers } from './watchers';
 
-export interface News extends Pick<Notification, 'type' | 'title' | 'body'> {
+export interface NewNotification extends Pick<Notification, 'type' | 'title' | 'body'> {
   userId: string;
+  /** The customer who caused it. It is dropped if the user has blocked them. */
+  senderId?: string;
   subject?: Notification['subject'];
 }
 
-/** Adds to inboxes inside the caller's transaction, so news and its cause commit together. */
-export const notify = (context: Context, tx: Db, news: readonly News[]) =>
-  tx.write(newsWrites(context, news));
+/** Writes in the caller's transaction, so that a notification commits with the event behind it. */
+export const notify = (context: Context, tx: Db, notifications: readonly NewNotification[]) =>
+  tx.write(buildNotificationWrites(context, notifications));
 
-export function newsWrites({ clock }: Context, news: readonly News[]) {
-  const rows = news.map(({ userId, type, title, body, subject }) => ({
+export function buildNotificationWrites(
+  { clock }: Context,
+  notifications: readonly NewNotification[],
+) {
+  const rows = notifications.map(({ userId, senderId, type, title, body, subject }) => ({
     userId,
+    senderId,
     type,
     title,
     body,
     subjectKind: subject?.kind,
     subjectId: subject?.id,
   }));
-  return rows.length > 0 ? [notificationsWrite(rows, clock.now())] : [];
+  return rows.length > 0 ? [buildNotificationInsert(rows, clock.now())] : [];
 }
 
 export const listNotifications = (
@@ -32,12 +42,12 @@ export const listNotifications = (
   { limit, cursor }: { limit?: number; cursor?: string },
 ) =>
   readCursor(cursor, ['number']).asyncMap(async position => {
-    const rows = await findNotifications(db, userId, rowsFor(limit), position?.[0]);
+    const rows = await findNotifications(db, userId, countRowsToRead(limit), position?.[0]);
     return toPage(rows, limit, row => [row.id], present);
   });
 
 export async function watchNotifications(context: Context, userId: string, seenId?: string) {
-  if (seenId !== undefined) await watchers(context).waitForNews(userId, Number(seenId));
+  if (seenId !== undefined) await watchers(context).waitForNewer(userId, Number(seenId));
   const [latest] = await findNotifications(context.db, userId, 1);
   return { latest: latest ? present(latest) : null };
 }

@@ -14,8 +14,9 @@ interface Watcher {
 }
 
 /**
- * The apps that are waiting for news. One query serves them all, and sees what any process wrote.
- * NOTIFY would do the same, but takes a database-wide lock at every payment's commit.
+ * The long polls that are waiting for a notification. One query serves them all, and sees what any
+ * process wrote. PostgreSQL's NOTIFY would also work, but takes a database-wide lock at every
+ * payment's commit.
  */
 export const watchers = perContext(({ db, log }) => {
   const waiting = new Set<Watcher>();
@@ -40,7 +41,7 @@ export const watchers = perContext(({ db, log }) => {
   }
 
   return {
-    waitForNews: (userId: string, seenId: number) =>
+    waitForNewer: (userId: string, seenId: number) =>
       new Promise<void>(resolve => {
         if (closed || waiting.size >= MAX_WATCHERS) return resolve();
         const wake = () => {

@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Payee as ListedPayee, To } from '@florin/contract';
+import type { Payee as ListedPayee, ToFields } from '@florin/contract';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
+import { newId } from '#lib/database/ids';
 import { notFound, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction, lockUsers } from '#lib/transaction';
+import { inTransaction, lockUsers } from '#lib/database/transaction';
 import { checkRecipient } from '#service/bank-accounts/modulus';
 import { countLookUp } from '#service/transfers/look-ups';
-import { findPayees, type Payee } from '#service/transfers/payee';
+import { loadPayees, type Payee } from '#service/transfers/payee';
 import { deleteSaved, findLastPayments, findSaved, upsertSaved } from './payees.repository';
 
 const MAX_SAVED = 200;
@@ -15,7 +15,7 @@ const MAX_RECENT = 20;
 
 export async function listPayees({ db }: Context, userId: string): Promise<ListedPayee[]> {
   const [saved, paid] = await Promise.all([findSaved(db, userId), findLastPayments(db, userId)]);
-  const references = new Map(paid.map(({ payeeKey, reference }) => [payeeKey, reference]));
+  const lastPayments = new Map(paid.map(payment => [payment.payeeKey, payment]));
   const savedKeys = new Set(saved.map(({ payeeKey }) => payeeKey));
   const recent = paid.filter(({ payeeKey }) => !savedKeys.has(payeeKey)).slice(0, MAX_RECENT);
 
@@ -24,16 +24,17 @@ export async function listPayees({ db }: Context, userId: string): Promise<Liste
       savedId: 'id' in row ? row.id : null,
       to: row.payee,
       name: row.payeeName,
-      lastReference: references.get(row.payeeKey) ?? '',
+      lastReference: lastPayments.get(row.payeeKey)?.reference ?? '',
+      lastPaidAt: lastPayments.get(row.payeeKey)?.createdAt.toISOString() ?? null,
     }),
   );
 }
 
-/** Who `to` is. It counts against the look-up limit unless it is on the user's own list. */
+/** Finds who `to` is. This counts as a look-up unless the payee is already on the user's list. */
 export async function lookUpPayee(
   context: Context,
   userId: string,
-  to: To,
+  to: ToFields,
 ): Promise<Outcome<Payee>> {
   const recipient = checkRecipient(context, to);
   if (recipient.isErr()) return err(recipient.error);
@@ -42,8 +43,8 @@ export async function lookUpPayee(
     const allowed = await countLookUp(context, userId, recipient.value);
     if (allowed.isErr()) return err(allowed.error);
   }
-  const [found] = await findPayees(context.db, [recipient.value]);
-  return (found as Outcome<Payee>).andThen(payee =>
+  const findPayee = await loadPayees(context.db, [recipient.value]);
+  return findPayee(recipient.value).andThen(payee =>
     payee.user?.id === userId ? refuse('self_payment', 'You cannot pay yourself.') : ok(payee),
   );
 }
@@ -51,7 +52,7 @@ export async function lookUpPayee(
 export async function savePayee(
   context: Context,
   userId: string,
-  to: To,
+  to: ToFields,
 ): Promise<Outcome<{ id: string }>> {
   const found = await lookUpPayee(context, userId, to);
   if (found.isErr()) return err(found.error);

@@ -10,7 +10,7 @@ const sandboxBank = (accountNumber: string, name: string) => ({
   name,
 });
 const LANDLORD = sandboxBank('10000001', 'Juniper Lettings Ltd');
-const payeesOf = async (who: any) => (await succeed(who.get('/payees'))).items;
+const listPayees = async (who: any) => (await succeed(who.get('/payees'))).items;
 
 describe('reading a recipient', () => {
   it.each([
@@ -54,9 +54,22 @@ describe('checking a payee', () => {
     const sam = await api.customer({ legalName: 'Samira Jane Okafor' });
     const { iban } = await succeed(sam.post('/bank-accounts', { currency: 'EUR' }));
 
-    for (const to of [{ handle: sam.handle }, { iban, name: 'Anyone' }]) {
+    for (const to of [
+      { handle: sam.handle },
+      { iban, name: 'Samira Jane Okafor' },
+      { iban, name: 'Samira O.' },
+    ]) {
       const check = await succeed(ada.post('/recipients/check', { to }));
       expect(check).toEqual({ to, result: 'florin', name: 'Samira O.', accountName: null });
+    }
+    for (const [name, result, accountName] of [
+      ['Somebody Else', 'no_match', null],
+      ['Samira Smith', 'no_match', null],
+      ['S Okafor', 'close_match', 'Samira O.'],
+    ]) {
+      const to = { iban, name };
+      const check = await succeed(ada.post('/recipients/check', { to }));
+      expect(check).toEqual({ to, name, result, accountName, onFlorin: true });
     }
   });
 
@@ -104,11 +117,12 @@ describe('the list of payees', () => {
     await succeed(ada.pay(sam, '1'));
     await succeed(ada.pay({ ...LANDLORD, sortCode: '99-00-00' }, '1', { reference: 'June' }));
 
-    expect(await payeesOf(ada)).toEqual([
-      { savedId: null, to: LANDLORD, name: LANDLORD.name, lastReference: 'June' },
-      { savedId: null, to: { handle: sam.handle }, name: 'Sam T.', lastReference: '' },
+    const recent = { savedId: null, lastPaidAt: expect.stringMatching(/Z$/) };
+    expect(await listPayees(ada)).toEqual([
+      { ...recent, to: LANDLORD, name: LANDLORD.name, lastReference: 'June' },
+      { ...recent, to: { handle: sam.handle }, name: 'Sam T.', lastReference: '' },
     ]);
-    expect(await payeesOf(sam)).toEqual([]);
+    expect(await listPayees(sam)).toEqual([]);
   });
 
   it('puts a saved payee first, once, until their owner removes them', async () => {
@@ -120,13 +134,16 @@ describe('the list of payees', () => {
     const renamed = { ...LANDLORD, name: 'Juniper Lettings' };
     expect(await succeed(ada.post('/payees', { to: renamed }))).toEqual({ id });
 
-    expect(await payeesOf(ada)).toMatchObject([
+    expect(await listPayees(ada)).toMatchObject([
       { savedId: id, to: renamed, lastReference: 'Rent' },
       { savedId: null },
     ]);
     expect((await sam.delete(`/payees/${id}`)).status).toBe(404);
     expect((await ada.delete(`/payees/${id}`)).status).toBe(204);
-    expect(await payeesOf(ada)).toMatchObject([{ savedId: null }, { savedId: null, to: LANDLORD }]);
+    expect(await listPayees(ada)).toMatchObject([
+      { savedId: null },
+      { savedId: null, to: LANDLORD },
+    ]);
   });
 
   it('holds 200 saved payees and no more', async () => {
@@ -146,6 +163,6 @@ describe('the list of payees', () => {
       ),
     );
     expect(replies.map(({ body }) => body.code).sort()).toEqual(['limit_exceeded', undefined]);
-    expect(await payeesOf(ada)).toHaveLength(200);
+    expect(await listPayees(ada)).toHaveLength(200);
   });
 });

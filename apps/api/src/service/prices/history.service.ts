@@ -1,9 +1,9 @@
 import type { PriceHistory, PriceRange } from '@florin/contract';
-import { rateBetween, type Asset, type FiatAsset } from '@florin/money';
+import { calculateRate, type Asset, type FiatAsset } from '@florin/money';
 import Big from 'big.js';
-import { HOUR_MS, after } from '#lib/clock';
+import { HOUR_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { requireAsset } from '#lib/features';
+import { requireAsset } from '#lib/settings/features';
 import { findPriceSeries } from './prices.repository';
 import { percentChange, priceAt } from './prices.service';
 
@@ -12,14 +12,17 @@ const SAMPLING: Record<PriceRange, { steps: number; stepMs: number }> = {
   '30d': { steps: 30 * 6, stepMs: 4 * HOUR_MS },
 };
 
-interface Wanted {
+interface HistoryQuery {
   asset: Asset;
   range?: PriceRange;
   currency?: FiatAsset;
 }
 
-/** Moments from before an asset's first price are left out. */
-export const readHistory = (context: Context, { asset, range = '7d', currency = 'GBP' }: Wanted) =>
+/** Samples a price at regular intervals, leaving out times before the asset's first price. */
+export const readHistory = (
+  context: Context,
+  { asset, range = '7d', currency = 'GBP' }: HistoryQuery,
+) =>
   requireAsset(context, asset).asyncMap(async (): Promise<PriceHistory> => {
     const { steps, stepMs } = SAMPLING[range];
     const now = context.clock.now();
@@ -31,7 +34,7 @@ export const readHistory = (context: Context, { asset, range = '7d', currency = 
     const points = moments.flatMap((at, n) => {
       const from = priceAt(context, asset, at, ofAsset[n]);
       const to = priceAt(context, currency, at, ofCurrency[n]);
-      return from && to ? { at: at.toISOString(), price: rateBetween(from, to) } : [];
+      return from && to ? { at: at.toISOString(), price: calculateRate(from, to) } : [];
     });
     const ends = [points[0], points.at(-1)].map(point => point && new Big(point.price));
     return { asset, currency, range, points, change: percentChange(...ends) };

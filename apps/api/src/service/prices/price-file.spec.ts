@@ -3,7 +3,7 @@ import { readPriceFile } from './price-file';
 
 const NOW = new Date('2027-07-10T12:00:00Z');
 const read = (file: string | Buffer) => readPriceFile(Buffer.from(file), NOW);
-const pricesIn = (file: string | Buffer) => read(file)._unsafeUnwrap().prices;
+const pricesIn = async (file: string | Buffer) => (await read(file))._unsafeUnwrap().prices;
 
 describe('a price file', () => {
   it.each([
@@ -14,9 +14,11 @@ describe('a price file', () => {
     ['grouped with spaces', 'asset\tgbp\n ETH \t2\u202F400,5 GBP\nXRP\t1,625'],
     ['in UTF-16', Buffer.from('\uFEFFasset\tgbp\r\nETH\t2400.5\r\nXRP\t1.625\r\n', 'utf16le')],
     ['with exponents and noise', 'asset,gbp\nETH,2.4005E+03\nXRP,1.6250000000000002'],
+    ['with a totals row', 'asset,gbp\nETH,2400.5\nXRP,1.625\nTotal,2402.125'],
+    ['with its header repeated', 'asset,gbp\nETH,2400.5\nasset,gbp\nXRP,1.625'],
     ['with pegs and repeats', 'asset,gbp\nGBP,1.00\nETH,2400.5\nETH,2400.50\nXRP,1.625'],
-  ])('is read %s', (_, file) => {
-    expect(pricesIn(file)).toEqual([
+  ])('is read %s', async (_, file) => {
+    expect(await pricesIn(file)).toEqual([
       { asset: 'ETH', gbp: '2400.5', at: NOW },
       { asset: 'XRP', gbp: '1.625', at: NOW },
     ]);
@@ -27,13 +29,20 @@ describe('a price file', () => {
     ['2027-07-01 09:30:00 UTC', '2027-07-01T09:30:00Z'],
     ['2027-07-01 09:30', '2027-07-01T08:30:00Z'],
     ['1/7/2027 9:30', '2027-07-01T08:30:00Z'],
+    ['4 Jan 2027', '2027-01-04T00:00:00Z'],
+    ['04-Jan-27', '2027-01-04T00:00:00Z'],
+    ['2027/01/04', '2027-01-04T00:00:00Z'],
+    ['46391', '2027-01-04T00:00:00Z'],
+    ['04/01/2027 2:30 PM', '2027-01-04T14:30:00Z'],
     ['02.01.27', '2027-01-02T00:00:00Z'],
-  ])('reads the time %s', (typed, moment) => {
-    expect(pricesIn(`date,asset,gbp\n${typed},ETH,1`)[0]?.at).toEqual(new Date(moment));
+  ])('reads the time %s', async (typed, moment) => {
+    expect((await pricesIn(`date,asset,gbp\n${typed},ETH,1`))[0]?.at).toEqual(new Date(moment));
   });
 
-  it('joins a date and a time, and names the columns that it ignores', () => {
-    expect(read('Date,Time,Asset,GBP,Source\n01/07/2027,09:30,ETH,1,x')._unsafeUnwrap()).toEqual({
+  it('joins a date and a time, and names the columns that it ignores', async () => {
+    expect(
+      (await read('Date,Time,Asset,GBP,Source\n01/07/2027,09:30,ETH,1,x'))._unsafeUnwrap(),
+    ).toEqual({
       prices: [{ asset: 'ETH', gbp: '1', at: new Date('2027-07-01T08:30:00Z') }],
       ignoredColumns: ['Source'],
     });
@@ -58,15 +67,19 @@ describe('a price file', () => {
     ['asset,gbp\nETH,1\nETH,2', /already has another price/],
     ['asset,gbp,at\nETH,1,', /not a time/],
     ['asset,gbp,at\nETH,1,01/31/2027', /day first/],
+    ['asset,gbp,at\nETH,1,7/8/2027', /the day comes first/],
+    ['asset,gbp,note\nETH,1', /Row 2 has fewer cells than the header/],
     ['asset,gbp,time\nETH,1,09:30', /not a time/],
     ['asset,gbp,at\nETH,1,2027-07-11', /in the future/],
     [Buffer.from('asset,gbp\nETH,£5', 'latin1'), /CSV UTF-8/],
-  ])('refuses %j', (file, problem) => {
-    expect(read(file)._unsafeUnwrapErr()).toMatch(problem);
+  ])('refuses %j', async (file, problem) => {
+    expect((await read(file))._unsafeUnwrapErr()).toMatch(problem);
   });
 
-  it('has at most 20,000 rows', () => {
-    expect(pricesIn(`asset,gbp\n${'ETH,1\n'.repeat(20_000)}`)).toHaveLength(1);
-    expect(read(`asset,gbp\n${'ETH,1\n'.repeat(20_001)}`)._unsafeUnwrapErr()).toMatch(/at most/);
+  it('has at most 20,000 rows', async () => {
+    expect(await pricesIn(`asset,gbp\n${'ETH,1\n'.repeat(20_000)}`)).toHaveLength(1);
+    expect((await read(`asset,gbp\n${'ETH,1\n'.repeat(20_001)}`))._unsafeUnwrapErr()).toMatch(
+      /at most/,
+    );
   });
 });

@@ -1,12 +1,12 @@
 import type { Db } from '@florin/database';
 import { PRICE_DECIMALS, isFiat, type Asset, type Priced } from '@florin/money';
-import type Big from 'big.js';
+import Big from 'big.js';
 import { ok } from 'neverthrow';
-import { HOUR_MS, MINUTE_MS } from '#lib/clock';
+import { HOUR_MS, MINUTE_MS } from '#lib/time/clock';
 import type { Context } from '#lib/context';
 import { refuse, type Outcome } from '#lib/refusal';
 import { simulatedPrice } from '#partners/prices/simulated-prices';
-import { findPricesAt, upsertPrices } from './prices.repository';
+import { findPricesAt } from './prices.repository';
 
 const FRESH_FOR_MS = { fiat: HOUR_MS, crypto: 5 * MINUTE_MS };
 const PRICE = new RegExp(`^(?=.*[1-9])\\d{1,12}(\\.\\d{1,${PRICE_DECIMALS}})?$`);
@@ -14,10 +14,12 @@ const PRICE = new RegExp(`^(?=.*[1-9])\\d{1,12}(\\.\\d{1,${PRICE_DECIMALS}})?$`)
 export const isPegged = (asset: Asset) => asset === 'GBP' || asset === 'FLN';
 
 /** Every asset's price at one moment. */
-export interface PriceBoard {
-  /** However old: good enough to show a balance's worth. */
+export interface CurrentPrices {
+  /** The last price, however old. Use it only for display, such as a balance's value. */
   last(asset: Asset): Priced | undefined;
-  /** Refused when stale: needed to convert or liquidate. */
+  /** The higher of the last price and a held one, so that a typo cannot lower a 24-hour total. */
+  highest(asset: Asset): Priced | undefined;
+  /** The price to convert or liquidate at. Refused if it is old, or while a jump is held. */
   fresh(asset: Asset): Outcome<Priced>;
 }
 
@@ -31,24 +33,29 @@ export async function readPrices(
   context: Context,
   db: Db,
   at = context.clock.now(),
-): Promise<PriceBoard> {
+): Promise<CurrentPrices> {
   const fed = new Map((await findPricesAt(db, at)).map(price => [price.asset, price]));
 
   const last = (asset: Asset) => priceAt(context, asset, at, fed.get(asset)?.gbp);
 
+  function highest(asset: Asset) {
+    const [price, held] = [last(asset), fed.get(asset)?.heldGbp];
+    return price && held && new Big(held).gt(price.gbp) ? { asset, gbp: held } : price;
+  }
+
   function fresh(asset: Asset) {
     const price = last(asset);
-    const age = at.getTime() - (fed.get(asset)?.at.getTime() ?? 0);
+    const age = at.getTime() - (fed.get(asset)?.at?.getTime() ?? 0);
     const current =
       context.config.sandbox ||
       isPegged(asset) ||
       age <= FRESH_FOR_MS[isFiat(asset) ? 'fiat' : 'crypto'];
-    return price && current
+    return price && current && !fed.get(asset)?.heldGbp
       ? ok(price)
       : refuse('price_unavailable', `We have no up-to-date price for ${asset}. Try again later.`);
   }
 
-  return { last, fresh };
+  return { last, highest, fresh };
 }
 
 export function checkPrice({ asset, gbp }: Priced): Outcome {
@@ -62,9 +69,6 @@ export function checkPrice({ asset, gbp }: Priced): Outcome {
         { field: 'gbp' },
       );
 }
-
-export const recordPrice = ({ db, clock }: Context, price: Priced) =>
-  checkPrice(price).asyncMap(() => upsertPrices(db, [{ ...price, at: clock.now() }]));
 
 /** How far a price has moved, in per cent to two decimals. */
 export const percentChange = (before?: Big, now?: Big) =>

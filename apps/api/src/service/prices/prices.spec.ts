@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, HOUR_MS, after } from '#lib/clock';
+import { DAY_MS, HOUR_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
 import { offerQuote } from '#service/exchange/exchange.service';
 import { succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
+import { forcePrice } from './feed.service';
 import { readHistory } from './history.service';
-import { recordPrice } from './prices.service';
 
 const api = useTestApi();
 const CSV = { 'content-type': 'text/csv' };
@@ -73,7 +73,7 @@ describe('outside the sandbox', () => {
       );
     expect(await quote('BTC')).toBe('feature_unavailable');
     expect(await quote('SGD')).toBe('price_unavailable');
-    await recordPrice(live(), { asset: 'SGD', gbp: '0.6' });
+    await forcePrice(live(), { asset: 'SGD', gbp: '0.6' });
     expect(await quote('SGD')).toBe('10.00');
     await api.advance(HOUR_MS / 1000 + 1);
     expect(await quote('SGD')).toBe('price_unavailable');

@@ -1,12 +1,19 @@
 import { QUOTE_SECONDS } from '@florin/contract';
 import type { Db } from '@florin/database';
-import { costOf, delivered, feeFor, rateBetween, type Asset, type FeeKind } from '@florin/money';
+import {
+  calculateCost,
+  calculateProceeds,
+  feeFor,
+  calculateRate,
+  type Asset,
+  type FeeKind,
+} from '@florin/money';
 import { Result, ok } from 'neverthrow';
-import { DAY_MS, SECOND_MS, after } from '#lib/clock';
+import { DAY_MS, SECOND_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
+import { newId } from '#lib/database/ids';
 import { notFound, refuse, type Outcome } from '#lib/refusal';
-import type { PriceBoard } from '#service/prices/prices.service';
+import type { CurrentPrices } from '#service/prices/prices.service';
 import {
   deleteUnusedQuotes,
   findQuotes,
@@ -14,6 +21,8 @@ import {
   markQuotesUsed,
   type Quote,
 } from './quotes.repository';
+
+export { findQuotes, markQuotesUsed, usedQuoteWrites, type Quote } from './quotes.repository';
 
 export const QUOTE_EXPIRED = refuse(
   'quote_expired',
@@ -28,25 +37,26 @@ export type Conversion = Pick<
 >;
 
 /** A conversion with one side fixed. */
-export type Wanted = { fromAsset: Asset; toAsset: Asset } & (
+export type ConversionRequest = { fromAsset: Asset; toAsset: Asset } & (
   { fromAmount: bigint } | { toAmount: bigint }
 );
 
 /** Prices a conversion at fresh prices, with no markup and the fee on top. */
 export function priceConversion(
-  prices: PriceBoard,
+  prices: CurrentPrices,
   feeKind: FeeKind,
-  wanted: Wanted,
+  wanted: ConversionRequest,
 ): Outcome<Conversion> {
   const { fromAsset, toAsset } = wanted;
   return Result.combine([prices.fresh(fromAsset), prices.fresh(toAsset)]).andThen(([from, to]) => {
     const fromAmount =
-      'fromAmount' in wanted ? wanted.fromAmount : costOf(wanted.toAmount, from, to);
-    const toAmount = 'toAmount' in wanted ? wanted.toAmount : delivered(fromAmount, from, to);
+      'fromAmount' in wanted ? wanted.fromAmount : calculateCost(wanted.toAmount, from, to);
+    const toAmount =
+      'toAmount' in wanted ? wanted.toAmount : calculateProceeds(fromAmount, from, to);
     if (toAmount === 0n)
       return refuse('invalid_amount', `That is too little to buy any ${toAsset}.`);
     const fee = feeFor(feeKind, fromAmount, fromAsset);
-    return ok({ fromAsset, toAsset, fromAmount, toAmount, fee, rate: rateBetween(from, to) });
+    return ok({ fromAsset, toAsset, fromAmount, toAmount, fee, rate: calculateRate(from, to) });
   });
 }
 
@@ -74,8 +84,8 @@ export function checkQuote(
   return quote.expiresAt > now ? ok(quote) : QUOTE_EXPIRED;
 }
 
-/** Uses a quote up. Called inside `once`, whose lock on the owner lets only one caller through. */
-export async function spendQuote(
+/** Checks a quote and marks it used. The caller holds the owner's lock, so only one call can. */
+export async function redeemQuote(
   { clock }: Context,
   tx: Db,
   userId: string,

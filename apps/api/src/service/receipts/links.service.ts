@@ -1,33 +1,29 @@
 import { randomBytes } from 'node:crypto';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { issuerOf } from '#lib/documents/wording';
+import { describeIssuer } from '#lib/documents/wording';
 import { notFound, refuse, type Outcome } from '#lib/refusal';
-import { deriveKey, digest, seal, unseal } from '#lib/secrets';
-import { missingPage, paymentPage } from './receipt-page';
+import { deriveKey, digest, seal, unseal } from '#lib/secrets/crypto';
+import { TOKEN_BYTES, hashTypedToken } from '#lib/secrets/link-tokens';
+import { renderMissingPage, renderPaymentPage } from './receipt-page';
 import {
   deleteLink,
   findLinkedPayment,
   findOwnEntry,
   findPayment,
-  keepLink,
+  saveLink,
   type Payment,
 } from './receipts.repository';
 
-const TOKEN_BYTES = 16;
+const deriveLinkKey = ({ config }: Context) => deriveKey(config.secretKey, 'receipt links');
 
-/** Hex, since chat apps cut a closing dash or underscore from a link. A full stop after it is ignored. */
-const TOKEN = /^[\da-f]{32}(?!\w)/;
-
-const keyOf = ({ config }: Context) => deriveKey(config.secretKey, 'receipt links');
-
-function urlOf(context: Context, transferId: string, sealedToken: Buffer) {
-  const token = unseal(keyOf(context), transferId, sealedToken).toString('hex');
+function buildUrl(context: Context, transferId: string, sealedToken: Buffer) {
+  const token = unseal(deriveLinkKey(context), transferId, sealedToken).toString('hex');
   return `${context.config.publicUrl}/r/${token}`;
 }
 
-export const linkOf = (context: Context, { id, sealedToken }: Payment) =>
-  sealedToken ? urlOf(context, id, sealedToken) : undefined;
+export const readLinkUrl = (context: Context, { id, sealedToken }: Payment) =>
+  sealedToken ? buildUrl(context, id, sealedToken) : undefined;
 
 async function findSentPayment(
   { db }: Context,
@@ -45,21 +41,24 @@ export async function makeLink(
   context: Context,
   userId: string,
   entryId: string,
-): Promise<Outcome<{ url: string }>> {
+  choice: { showsDetails?: boolean } = {},
+): Promise<Outcome<{ url: string; showsDetails: boolean }>> {
   const found = await findSentPayment(context, userId, entryId);
   if (found.isErr()) return err(found.error);
   const { id, status } = found.value;
-  const url = linkOf(context, found.value);
-  if (url) return ok({ url });
-  if (status !== 'completed')
+  const url = readLinkUrl(context, found.value);
+  const showsDetails = choice.showsDetails ?? found.value.showsDetails ?? false;
+  if (url && choice.showsDetails === undefined) return ok({ url, showsDetails });
+  if (!url && status !== 'completed')
     return refuse('wrong_state', 'Only a completed payment can have a link.');
   const token = randomBytes(TOKEN_BYTES);
-  const { sealedToken } = await keepLink(context.db, {
+  const { sealedToken } = await saveLink(context.db, {
     transferId: id,
     tokenHash: digest(token.toString('hex')),
-    sealedToken: seal(keyOf(context), id, token),
+    sealedToken: seal(deriveLinkKey(context), id, token),
+    showsDetails,
   });
-  return ok({ url: urlOf(context, id, sealedToken) });
+  return ok({ url: buildUrl(context, id, sealedToken), showsDetails });
 }
 
 export const revokeLink = async (context: Context, userId: string, entryId: string) =>
@@ -69,9 +68,9 @@ export const revokeLink = async (context: Context, userId: string, entryId: stri
 
 /** A revoked link and one that never was get the same page. */
 export async function checkLink({ db, clock, config }: Context, typed: string) {
-  const [token] = TOKEN.exec(typed.toLowerCase()) ?? [];
-  const payment = token && (await findLinkedPayment(db, digest(token)));
+  const tokenHash = hashTypedToken(typed);
+  const payment = tokenHash && (await findLinkedPayment(db, tokenHash));
   return payment
-    ? { status: 200, body: paymentPage(payment, issuerOf(config), clock.now()) }
-    : { status: 404, body: missingPage(issuerOf(config)) };
+    ? { status: 200, body: renderPaymentPage(payment, describeIssuer(config), clock.now()) }
+    : { status: 404, body: renderMissingPage(describeIssuer(config)) };
 }

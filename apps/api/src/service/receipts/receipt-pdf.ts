@@ -1,33 +1,31 @@
-import { STATUS_NAMES, type Receipt, type TimelineStep } from '@florin/contract';
+import { OUTCOME_NAMES, type Receipt, type TimelineStep } from '@florin/contract';
 import { abs, formatMoney, toMinor, type Asset } from '@florin/money';
 import QRCode from 'qrcode';
 import { COLORS } from '#lib/documents/look';
 import { LABEL, Pdf } from '#lib/documents/pdf';
-import { kindNameOf, showMoment, type Issuer } from '#lib/documents/wording';
+import { formatKind, formatDateTime, type Issuer } from '#lib/documents/wording';
 
 const QR_SIZE = 84;
 
 const NAMES: Record<Receipt['outcome'] | TimelineStep['step'], string> = {
-  ...STATUS_NAMES,
+  ...OUTCOME_NAMES,
   created: 'Created',
   in_review: 'In review',
   approved: 'Approved',
   sent_to_bank: 'Sent to the bank',
-  undone: 'Undone',
-  returned: 'Returned',
 };
 
 const show = (amount: string, asset: Asset) => formatMoney(abs(toMinor(amount, asset)), asset);
 
 /** `url` is the payment's checkable link, if it has one. */
-export function receiptPdf(receipt: Receipt, issuer: Issuer, url?: string) {
+export function renderReceiptPdf(receipt: Receipt, issuer: Issuer, url?: string) {
   const { status, outcome, amount, asset, failureReason, timeline } = receipt;
   const isProof = status === 'completed';
   const pdf = new Pdf(isProof ? 'Receipt' : 'Not proof of payment', issuer);
   pdf.row([
     [
       {
-        text: isProof ? kindNameOf(receipt) : 'Payment not completed',
+        text: isProof ? formatKind(receipt) : 'Payment not completed',
         size: 12,
         bold: true,
         color: 'muted',
@@ -47,7 +45,7 @@ export function receiptPdf(receipt: Receipt, issuer: Issuer, url?: string) {
     );
   }
   pdf.y += 8;
-  for (const [label, value, note] of factsOf(receipt)) {
+  for (const [label, value, note] of listFacts(receipt)) {
     if (!value) continue;
     const right = { x: 120, align: 'right' } as const;
     pdf.row(
@@ -66,12 +64,15 @@ export function receiptPdf(receipt: Receipt, issuer: Issuer, url?: string) {
   return pdf.finish();
 }
 
-function factsOf(receipt: Receipt): [label: string, value?: string | null, note?: string | null][] {
+function listFacts(
+  receipt: Receipt,
+): [label: string, value?: string | null, note?: string | null][] {
   const { from, to, asset, conversion, fee, total } = receipt;
   const hasFee = toMinor(fee, asset) > 0n;
   return [
     ['From', from.name, from.detail],
     ['To', to.name, to.detail],
+    ['Why', receipt.refundReason],
     ['Amount', show(receipt.amount, asset)],
     ['Fee', show(fee, asset)],
     ['Total', hasFee ? show(total, asset) : null],
@@ -87,7 +88,7 @@ function factsOf(receipt: Receipt): [label: string, value?: string | null, note?
         : receipt.rate,
     ],
     ['Reference', receipt.reference],
-    ['Date', showMoment(receipt.createdAt)],
+    ['Date', formatDateTime(receipt.createdAt)],
     ['Receipt ID', receipt.id],
   ];
 }
@@ -104,7 +105,7 @@ function writeTimeline(pdf: Pdf, timeline: TimelineStep[], isProof: boolean) {
     pdf.row(
       [
         { text: NAMES[step], x: 16, size: 10, bold: true },
-        { text: showMoment(at), size: 10, color: 'muted', align: 'right' },
+        { text: formatDateTime(at), size: 10, color: 'muted', align: 'right' },
       ],
       { padding: 2 },
     );

@@ -1,15 +1,15 @@
 import { TRANSACTION_TYPES } from '@florin/contract';
 import type { Db, Row } from '@florin/database';
 import type { NotNull } from 'kysely';
-import { customerEntries, type Entry } from '#service/activity/activity.repository';
+import { selectCustomerEntries, type Entry } from '#service/activity/customer-entries';
 import { HOUSE_ID } from '#service/ledger/accounts';
 
 export const findOwnEntry = (db: Db, userId: string, id: string) =>
-  customerEntries(db).where('id', '=', id).where('userId', '=', userId).executeTakeFirst();
+  selectCustomerEntries(db).where('id', '=', id).where('userId', '=', userId).executeTakeFirst();
 
 /** A posting's entries share one time, so the indexes by time find them. */
 export const findSiblings = (db: Db, { id, userId, postingId, createdAt }: Entry) =>
-  customerEntries(db)
+  selectCustomerEntries(db)
     .where('userId', '=', userId)
     .where('type', 'in', TRANSACTION_TYPES)
     .where('createdAt', '=', createdAt)
@@ -36,7 +36,7 @@ export const findConversionLegs = (db: Db, { postingId, createdAt }: Entry) =>
     .execute();
 
 export const findRefunds = (db: Db, { id, senderId, createdAt }: Row<'transfers'>) =>
-  customerEntries(db)
+  selectCustomerEntries(db)
     .where('userId', '=', senderId)
     .where('type', '=', 'deposit')
     .where('createdAt', '>=', createdAt)
@@ -50,7 +50,12 @@ const transfers = (db: Db) =>
     .innerJoin('users as sender', 'sender.id', 'senderId')
     .leftJoin('receiptLinks', 'receiptLinks.transferId', 'transfers.id')
     .selectAll('transfers')
-    .select(['sender.legalName as senderName', 'sender.handle as senderHandle', 'sealedToken'])
+    .select([
+      'sender.legalName as senderName',
+      'sender.handle as senderHandle',
+      'sealedToken',
+      'showsDetails',
+    ])
     .$narrowType<{ senderName: NotNull }>();
 
 export const findPayment = (db: Db, id: string) =>
@@ -61,13 +66,13 @@ export type Payment = Awaited<ReturnType<typeof findPayment>>;
 export const findLinkedPayment = (db: Db, tokenHash: string) =>
   transfers(db).where('tokenHash', '=', tokenHash).executeTakeFirst();
 
-/** Gives the link that stands, which is an earlier one if there is one. */
-export const keepLink = (db: Db, link: Row<'receiptLinks'>) =>
+/** A payment that has a link keeps its token, and takes only the choice of what it shows. */
+export const saveLink = (db: Db, link: Row<'receiptLinks'>) =>
   db
     .insertInto('receiptLinks')
     .values(link)
     .onConflict(conflict =>
-      conflict.column('transferId').doUpdateSet({ transferId: link.transferId }),
+      conflict.column('transferId').doUpdateSet({ showsDetails: link.showsDetails }),
     )
     .returning('sealedToken')
     .executeTakeFirstOrThrow();

@@ -11,7 +11,8 @@ beforeAll(async () => void (reviewer = await api.reviewer()));
 
 const waiting = async (q = '') =>
   (await succeed(reviewer.get(`/admin/queues?q=${encodeURIComponent(q)}`))).kyc.items;
-const logOf = async (id: string) => (await succeed(reviewer.get(`/admin/log?caseId=${id}`))).items;
+const fetchLog = async (id: string) =>
+  (await succeed(reviewer.get(`/admin/log?caseId=${id}`))).items;
 
 describe('the identity queue', () => {
   it('lists checks oldest first, a page at a time, and marks the overdue', async () => {
@@ -67,7 +68,9 @@ describe('deciding an identity check', () => {
     const told = JSON.stringify([await succeed(user.get('/kyc')), await user.notifications()]);
     expect(told).toContain('We could not read your document');
     expect(told).not.toContain('forged');
-    expect(await logOf(user.checkId)).toMatchObject([{ action: 'rejected', note: 'Looks forged' }]);
+    expect(await fetchLog(user.checkId)).toMatchObject([
+      { action: 'rejected', note: 'Looks forged' },
+    ]);
   });
 
   it('lets one of two reviewers win, and tells the other who did', async () => {
@@ -82,11 +85,12 @@ describe('deciding an identity check', () => {
       code: 'already_decided',
       detail: `@${won.body.reviewerHandle} has already ${won.body.action} this case.`,
     });
-    expect(await logOf(user.checkId)).toEqual([won.body]);
+    expect(await fetchLog(user.checkId)).toEqual([won.body]);
   });
 
   it("keeps a reviewer's own check from them", async () => {
     const user = await applicant(api);
+    await succeed(user.put('/me/pin', { pin: '246810' }));
     await api.context.db
       .updateTable('users')
       .set({ role: 'reviewer' })
@@ -104,7 +108,7 @@ describe('deciding an identity check', () => {
     expect((await succeed(user.get(`/admin/log?caseId=${id}`))).items).toEqual([]);
   });
 
-  it('does not find what is no case', async () => {
+  it('answers not_found for an id that is not a case', async () => {
     expect((await reviewer.post(`/admin/${randomUUID()}/approve`)).body.code).toBe('not_found');
   });
 });
@@ -120,7 +124,7 @@ describe('the log', () => {
       ]);
     }
     expect((await user.get(`/admin/kyc/${user.checkId}/photos/selfie`)).status).toBe(403);
-    const views = await logOf(user.checkId);
+    const views = await fetchLog(user.checkId);
     expect(views.map(view => view.action)).toEqual([
       'viewed_selfie',
       'viewed_selfie',

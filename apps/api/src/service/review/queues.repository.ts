@@ -1,71 +1,48 @@
 import type { TransferQueueQuery } from '@florin/contract';
 import type { Db } from '@florin/database';
-import { FIAT_ASSETS, readTypedAmount } from '@florin/money';
-import { sql, type RawBuilder } from 'kysely';
-import { LAST_WORD, PAYEE_NAME, checks, transfers } from './cases.repository';
+import { sql } from 'kysely';
+import { followsPosition } from '#lib/database/paging';
+import { IS_IN_REVIEW } from '#service/transfers/status';
+import { LAST_AUTHOR, PAYEE_NAME, selectChecks, selectTransfers } from './cases.repository';
+import { matchSearch } from './queue-search';
 
 /** Where the page before ended: a time, then an id. */
-export type Place = readonly [Date, string];
+export type QueuePosition = readonly [Date, string];
 
-export interface Wanted extends Omit<TransferQueueQuery, 'cursor' | 'limit'> {
+export interface QueueFilter extends Omit<TransferQueueQuery, 'cursor' | 'limit'> {
   reviewerId: string;
-  from?: Place;
+  from?: QueuePosition;
   count: number;
 }
 
 const ALWAYS = sql<boolean>`true`;
-const REPLIED = sql<boolean>`(cancel_requested_at is not null or ${LAST_WORD} = 'customer')`;
+const REPLIED = sql<boolean>`(cancel_requested_at is not null or ${LAST_AUTHOR} = 'customer')`;
 
 // The states are literals, so that a prepared plan can use the partial indexes.
 const waitingCheck = (reviewerId: string) =>
   sql<boolean>`result in ('pending', 'review') and user_id <> ${reviewerId}`;
 
 const waitingTransfer = (reviewerId: string) =>
-  sql<boolean>`status = 'flagged' and sender_id <> ${reviewerId} and recipient_id is distinct from ${reviewerId}`;
+  sql<boolean>`${IS_IN_REVIEW} and sender_id <> ${reviewerId} and recipient_id is distinct from ${reviewerId}`;
 
-const past = (columns: string, from?: Place) =>
-  from ? sql<boolean>`(${sql.raw(columns)}) > (${from[0]}, ${from[1]})` : ALWAYS;
+const transferMatches = (q?: string) =>
+  matchSearch(q, {
+    text: sql`handle, legal_name, ${PAYEE_NAME}, payee ->> 'handle', reference, asset,
+      case when recipient_id is null then payee_key end`,
+    ids: sql`transfers.id, entry_id, sender_id`,
+    hasAmount: true,
+  });
 
-/** Every word must be somewhere in these columns, in any order. */
-function holdsWords(columns: RawBuilder<unknown>, q: string) {
-  const wanted = q.toLowerCase();
-  const words = wanted.split(/[\s@-]+/).filter(Boolean);
-  // In the C locale `lower` knows only A to Z, so the search's own letters are folded by name.
-  const letters = [...wanted]
-    .filter(letter => letter.toUpperCase().length === letter.length)
-    .join('');
-  const text = sql`translate(lower(concat_ws(' ', ${columns})), ${letters.toUpperCase()}, ${letters})`;
-  return sql<boolean>`0 < all (select strpos(${text}, word) from unnest(${words}::text[]) as word)`;
-}
-
-function transferMatches(q?: string) {
-  if (!q) return ALWAYS;
-  const account = sql`case when recipient_id is null then payee_key end`;
-  const words = holdsWords(
-    sql`handle, legal_name, ${PAYEE_NAME}, payee ->> 'handle', ${account}, reference`,
-    q,
-  );
-  const amounts = FIAT_ASSETS.flatMap(asset =>
-    readTypedAmount(q, { asset, locale: 'en-GB' }).match(
-      amount => [sql`(asset = ${asset} and amount = ${amount})`],
-      () => [],
-    ),
-  );
-  return sql<boolean>`(${sql.join([words, isId('transfers.id', q), ...amounts], sql` or `)})`;
-}
-
-const isId = (column: string, q: string) =>
-  sql<boolean>`${sql.ref(column)}::text = lower(${q.trim()})`;
-
-export const findWaitingChecks = (db: Db, { reviewerId, q, from, count }: Wanted) =>
-  checks(db)
+export const findWaitingChecks = (db: Db, { reviewerId, q, from, count }: QueueFilter) =>
+  selectChecks(db)
     .where(waitingCheck(reviewerId))
     .where(
-      q
-        ? sql<boolean>`(${holdsWords(sql`handle, email, kyc_checks.legal_name`, q)} or ${isId('kycChecks.id', q)})`
-        : ALWAYS,
+      matchSearch(q, {
+        text: sql`handle, email, kyc_checks.legal_name`,
+        ids: sql`kyc_checks.id, user_id`,
+      }),
     )
-    .where(past('submitted_at, kyc_checks.id', from))
+    .where(followsPosition(['submittedAt', 'kycChecks.id'], 'asc', from))
     .orderBy('submittedAt')
     .orderBy('kycChecks.id')
     .limit(count)
@@ -73,20 +50,20 @@ export const findWaitingChecks = (db: Db, { reviewerId, q, from, count }: Wanted
 
 export const findWaitingTransfers = (
   db: Db,
-  { reviewerId, q, userId, replied, from, count }: Wanted,
+  { reviewerId, q, userId, replied, from, count }: QueueFilter,
 ) =>
-  transfers(db)
+  selectTransfers(db)
     .where(waitingTransfer(reviewerId))
     .where(transferMatches(q))
     .where(userId ? sql<boolean>`sender_id = ${userId}` : ALWAYS)
     .where(replied ? REPLIED : ALWAYS)
-    .where(past('review_due_at, transfers.id', from))
+    .where(followsPosition(['reviewDueAt', 'transfers.id'], 'asc', from))
     .orderBy('reviewDueAt')
     .orderBy('transfers.id')
     .limit(count)
     .execute();
 
-export const findWaitingSenders = (db: Db, { reviewerId, q, from, count }: Wanted) =>
+export const findWaitingSenders = (db: Db, { reviewerId, q, from, count }: QueueFilter) =>
   db
     .selectFrom('transfers')
     .innerJoin('users', 'users.id', 'senderId')
@@ -100,9 +77,9 @@ export const findWaitingSenders = (db: Db, { reviewerId, q, from, count }: Wante
     ])
     .$narrowType<{ legalName: string; dueAt: Date }>()
     .where(waitingTransfer(reviewerId))
-    .where(q ? holdsWords(sql`handle, legal_name`, q) : ALWAYS)
     .groupBy('users.id')
-    .having(past('min(review_due_at), users.id', from))
+    .having(sql<boolean>`bool_or(${transferMatches(q)})`)
+    .having(followsPosition([sql`min(review_due_at)`, 'users.id'], 'asc', from))
     .orderBy('dueAt')
     .orderBy('users.id')
     .limit(count)

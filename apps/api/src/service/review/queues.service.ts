@@ -1,36 +1,27 @@
-import type {
-  Page,
-  QueueCounts,
-  QueueQuery,
-  QueuedSender,
-  TransferQueueQuery,
-} from '@florin/contract';
+import type { Page, QueueQuery, QueuedSender, TransferQueueQuery } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { toDecimal } from '@florin/money';
 import { Result, err, ok } from 'neverthrow';
-import { after } from '#lib/clock';
 import type { Context } from '#lib/context';
-import { readCursor, rowsFor, toPage } from '#lib/paging';
+import { readCursor, countRowsToRead, toPage } from '#lib/database/paging';
 import { invalidField, type Outcome } from '#lib/refusal';
 import {
-  countChecks,
-  countTransfers,
   findWaitingChecks,
   findWaitingSenders,
   findWaitingTransfers,
-  type Place,
-  type Wanted,
+  type QueuePosition,
+  type QueueFilter,
 } from './queues.repository';
-import { CHECK_DUE_MS, due, summariseCheck, summariseTransfer } from './summaries';
+import { describeDeadline, summariseCheck, summariseTransfer } from './summaries';
 
 /** A cursor names its queue, since `/admin/queues` takes the cursors of two. */
 const CURSOR = ['text', 'time', 'id'] as const;
 
-const queue =
+export const defineQueue =
   <R, T>(
     name: string,
-    find: (db: Db, wanted: Wanted) => Promise<R[]>,
-    placeOf: (row: R) => Place,
+    find: (db: Db, filter: QueueFilter) => Promise<R[]>,
+    getPosition: (row: R) => QueuePosition,
     present: (row: R, now: Date) => T,
   ) =>
   async (
@@ -44,39 +35,39 @@ const queue =
     if (position && position[0] !== name)
       return invalidField('cursor', 'That cursor belongs to another list.');
     const from = position && ([position[1], position[2]] as const);
-    const rows = await find(db, { ...filters, reviewerId, from, count: rowsFor(limit) });
+    const rows = await find(db, { ...filters, reviewerId, from, count: countRowsToRead(limit) });
     const now = clock.now();
     return ok(
       toPage(
         rows,
         limit,
-        row => [name, ...placeOf(row)],
+        row => [name, ...getPosition(row)],
         row => present(row, now),
       ),
     );
   };
 
-export const listChecks = queue(
+export const listChecks = defineQueue(
   'kyc',
   findWaitingChecks,
   check => [check.submittedAt, check.id],
   summariseCheck,
 );
 
-export const listTransfers = queue(
+export const listTransfers = defineQueue(
   'transfers',
   findWaitingTransfers,
   transfer => [transfer.reviewDueAt, transfer.id],
   summariseTransfer,
 );
 
-export const listSenders = queue(
+export const listSenders = defineQueue(
   'senders',
   findWaitingSenders,
   sender => [sender.dueAt, sender.userId],
   (sender, now): QueuedSender => ({
     ...sender,
-    ...due(sender.dueAt, now),
+    ...describeDeadline(sender.dueAt, now),
     gbpValue: toDecimal(sender.gbpValue, 'GBP'),
   }),
 );
@@ -94,21 +85,4 @@ export async function listQueues(
     continued === 'transfers' ? nothing : await listChecks(context, reviewerId, query),
     continued === 'kyc' ? nothing : await listTransfers(context, reviewerId, query),
   ]).map(([kyc, transfers]) => ({ kyc, transfers }));
-}
-
-export async function countWaiting(
-  { db, clock }: Context,
-  reviewerId: string,
-): Promise<QueueCounts> {
-  const now = clock.now();
-  const [checks, transfers] = await Promise.all([
-    countChecks(db, reviewerId, after(now, -CHECK_DUE_MS)),
-    countTransfers(db, reviewerId, now),
-  ]);
-  return {
-    kyc: checks.waiting,
-    transfers: transfers.waiting,
-    replied: transfers.replied,
-    overdue: checks.overdue + transfers.overdue,
-  };
 }

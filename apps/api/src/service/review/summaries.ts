@@ -1,22 +1,23 @@
 import type { QueuedCheck, QueuedTransfer } from '@florin/contract';
 import type { Row } from '@florin/database';
 import { toDecimal } from '@florin/money';
-import { DAY_MS, after } from '#lib/clock';
+import { DAY_MS, after } from '#lib/time/clock';
 import type { CheckRow, TransferRow } from './cases.repository';
 
 export const CHECK_DUE_MS = DAY_MS;
 
-export const due = (dueAt: Date, now: Date) => ({
+export const describeDeadline = (dueAt: Date, now: Date) => ({
   dueAt: dueAt.toISOString(),
   overdue: dueAt < now,
 });
 
 export const summariseCheck = (check: CheckRow, now: Date): QueuedCheck => ({
-  ...due(after(check.submittedAt, CHECK_DUE_MS), now),
+  ...describeDeadline(after(check.submittedAt, CHECK_DUE_MS), now),
   id: check.id,
   userId: check.userId,
   handle: check.handle,
   legalName: check.legalName,
+  purpose: check.purpose,
   country: check.country,
   submittedAt: check.submittedAt.toISOString(),
   screened: check.screeningMatch !== null,
@@ -31,13 +32,16 @@ export const summarisePayment = (payment: Row<'transfers'> & { fullPayeeName: st
   createdAt: payment.createdAt.toISOString(),
 });
 
-export const summariseTransfer = (transfer: TransferRow, now: Date): QueuedTransfer => ({
+export const summariseTransfer = (
+  transfer: Omit<TransferRow, 'messageCount' | 'fraudCaseId'>,
+  now: Date,
+): QueuedTransfer => ({
   ...summarisePayment(transfer),
-  ...due(transfer.reviewDueAt, now),
+  ...describeDeadline(transfer.reviewDueAt, now),
   userId: transfer.senderId,
   handle: transfer.handle,
   legalName: transfer.legalName,
-  rules: transfer.flagReasons.map(reason => reason.rule),
+  rules: [...new Set(transfer.flagReasons.map(reason => reason.rule))],
   lastWord: transfer.lastWord,
   cancelRequested: transfer.cancelRequestedAt !== null,
 });

@@ -17,6 +17,16 @@ list('Yusuf Karim', 'Al-Warraqani');
 list('Zoë', "O'Fennimore-Blyth");
 list('', 'Greywater Arms Trading LLC');
 list('', 'Big Tom', { weak: true });
+list('', 'JOINT STOCK COMPANY KRASMETALLIK');
+list('', 'ORVANOIL OIL COMPANY');
+list('', 'DELMARO PETROCHEM FZE');
+list('', 'NORTH STAR TRADING LLC');
+list('Aleksandr Petrovich', 'TARNOVETSKY');
+list('Muhammad Husayn', 'AL-QARDUSI');
+list('Abd al-Rahman Yusuf', 'AL-MUTAYRANI');
+list('Jürgen', 'MÜHLBÖCK');
+list('Yevhen', 'SHCHERBYNETS');
+list('Долматов Игнат Семёнович', '', { uniqueId: 'Dolmatov' });
 
 it.each([
   ['ZHELEZKOVSKY, Yuriy', 'Zhelezkovsky'],
@@ -29,6 +39,28 @@ it.each([
   ['Zoe O Fennimore Blyth', "O'Fennimore-Blyth"],
   ['Grey Water Arms Trading Ltd', 'Greywater Arms Trading LLC'],
   ['big tom', 'Big Tom'],
+  ['JSC Krasmetallik', 'JOINT STOCK COMPANY KRASMETALLIK'],
+  ['AO Krasmetallik', 'JOINT STOCK COMPANY KRASMETALLIK'],
+  ['Krasmetallik', 'JOINT STOCK COMPANY KRASMETALLIK'],
+  ['JSCKRASMETALLIK', 'JOINT STOCK COMPANY KRASMETALLIK'],
+  ['Акционерное общество «Красметаллик»', 'JOINT STOCK COMPANY KRASMETALLIK'],
+  ['Krasmetallik Trading p.l.c.', 'JOINT STOCK COMPANY KRASMETALLIK'],
+  ['Orvanoil Oil Co', 'ORVANOIL OIL COMPANY'],
+  ['Delmaro Petrochem', 'DELMARO PETROCHEM FZE'],
+  ['Northstar Trading (Cyprus) Ltd', 'NORTH STAR TRADING LLC'],
+  ['Alexander Tarnovetsky', 'TARNOVETSKY'],
+  ['Aleksandr Tarnovetsky Consulting Services', 'TARNOVETSKY'],
+  ['Aleksandr Tarnovetsky Kitchens and Bathrooms', 'TARNOVETSKY'],
+  ['Aleksnadr Tarn0vetsky', 'TARNOVETSKY'],
+  ['Mohammed Al Qardusi', 'AL-QARDUSI'],
+  ['محمد حسين القردوسي', 'AL-QARDUSI'],
+  ['Abdulrahman Al Mutairani', 'AL-MUTAYRANI'],
+  ['Abdurrahman Almutairani', 'AL-MUTAYRANI'],
+  ['Yevhen Shcherbynes', 'SHCHERBYNETS'],
+  ['Juergen Muehlboeck', 'MÜHLBÖCK'],
+  ['JurgenMuhlbock', 'MÜHLBÖCK'],
+  ['Evgeny Shcherbinets', 'SHCHERBYNETS'],
+  ['Ignat Dolmatov', 'Dolmatov'],
 ])('takes %s for %s', (name, listed) => expect(index.find(name)?.uniqueId).toBe(listed));
 
 it.each([
@@ -38,6 +70,9 @@ it.each([
   'Yusuf Karim Al-Amin',
   'The Greywater Arms',
   'Big Tom Plumbing',
+  'Star Trading North Wales',
+  'Delmaro Bakery',
+  'Aleksandr Ivanovich Tarnovetsky',
   '',
 ])('clears %j', name => expect(index.find(name)).toBeUndefined());
 

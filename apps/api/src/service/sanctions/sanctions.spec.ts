@@ -1,6 +1,6 @@
 import { request } from 'node:http';
 import { expect, it } from 'vitest';
-import { MAX_IMPORT_BYTES } from '#lib/import-file';
+import { MAX_IMPORT_BYTES } from '#lib/imports/import-file';
 import { useTestApi } from '#testing/test-api';
 import { screenName } from './sanctions.service';
 

@@ -1,11 +1,16 @@
 import type { Db } from '@florin/database';
-import { DAY_MS, SECOND_MS, after } from '#lib/clock';
+import { MINUTE_MS, SECOND_MS } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
-import { inTransaction } from '#lib/transaction';
-import type { BankRail, RailBatch, RailNews } from '#partners/bank-rail/bank-rail';
+import { newId } from '#lib/database/ids';
+import { inTransaction } from '#lib/database/transaction';
+import type { BankRail, RailBatch, RailStatus } from '#partners/bank-rail/bank-rail';
 import { configuredRail } from '#partners/bank-rail/configured-rail';
+import { holdPayment } from '#service/transfers/holding.service';
+import { isRefunded } from '#service/transfers/status';
 import { bookRefusal, bookReturn, bookSettlements } from './outcomes';
+import { OVERDUE_AFTER_MS } from './overdue.service';
+import { toRailPayment } from './payment-views';
+import { listRailPayouts } from './payouts.service';
 import { toRailId } from './rail-ids';
 import {
   chooseDraft,
@@ -22,10 +27,11 @@ import {
 import { explainReturn } from './return-reasons';
 
 const BATCH_SIZE = 500;
-const RETRY_AFTER_MS = 20 * SECOND_MS;
-const OVERDUE_AFTER_MS = 3 * DAY_MS;
+const RETRY_WAITS = { firstMs: 20 * SECOND_MS, longestMs: 10 * MINUTE_MS };
 
-/** Sends the bank payments whose undo window has closed, and follows those already sent. */
+/**
+ * Sends the bank payments whose undo window has closed, and asks the rail about those already sent.
+ */
 export async function dispatchPayments(context: Context) {
   const rail = configuredRail(context);
   while (await commitBatch(context, rail));
@@ -33,32 +39,46 @@ export async function dispatchPayments(context: Context) {
   while (rail && (await enquire(context, rail)));
 }
 
-/** Fixes a batch's id and contents before the rail sees any of it. Says whether more may wait. */
+/** Commits a batch's id and payments before the rail sees them. Returns true if more may be due. */
 const commitBatch = (context: Context, rail?: BankRail) =>
   inTransaction(context.db, async tx => {
     const now = context.clock.now();
     const due = await claimDueTransfers(tx, now, BATCH_SIZE);
-    const carried = due.filter(({ receivedAsset }) => rail?.carries(receivedAsset));
-    for (const transfer of due.filter(transfer => !carried.includes(transfer))) {
-      await bookRefusal(
-        context,
-        tx,
-        transfer,
-        `Florin cannot send ${transfer.receivedAsset} to a bank just now.`,
-      );
+    const carried: typeof due = [];
+    for (const transfer of due) {
+      const { missedFraudMark, receivedAsset } = transfer;
+      if (missedFraudMark) await holdPayment(context, tx, transfer, { rule: 'fraud_payee' });
+      else if (rail?.carries(receivedAsset)) carried.push(transfer);
+      else
+        await bookRefusal(
+          context,
+          tx,
+          transfer,
+          `Florin cannot send ${receivedAsset} to a bank just now.`,
+        );
     }
     if (carried.length > 0) await insertBatch(tx, newId(), now, carried);
     return due.length === BATCH_SIZE;
   });
 
-/** One draft is chosen for good before any is released, so the bank gets a batch exactly once. */
+/**
+ * Sends one batch to the bank. The draft's name is saved before it is released, and every retry
+ * releases that same draft, so the bank gets the batch exactly once.
+ */
 async function submitBatch({ db, clock, log }: Context, rail: BankRail) {
   const now = clock.now();
-  const batch = await leaseBatch(db, now, after(now, RETRY_AFTER_MS));
+  const batch = await leaseBatch(db, now, RETRY_WAITS);
   if (!batch) return false;
+  const messageId = toRailId(batch.id);
+  const { attempts, submitAt: retryAt } = batch;
   if (batch.draft)
-    log.warn({ messageId: toRailId(batch.id) }, 'Resuming a hand-over. Check that the bank has it');
-  await rail.release(toRailId(batch.id), batch.draft ?? (await stageBatch(db, rail, batch)));
+    log.warn({ messageId, attempts }, 'Resuming a hand-over. Check that the bank has it');
+  try {
+    await rail.release(messageId, batch.draft ?? (await stageBatch(db, rail, batch)));
+  } catch (error) {
+    log.error({ messageId, attempts, retryAt }, 'A payment file did not reach the bank');
+    throw error;
+  }
   await inTransaction(db, tx =>
     markSubmitted(tx, batch.id, rail.enquire ? now : null, OVERDUE_AFTER_MS),
   );
@@ -66,15 +86,8 @@ async function submitBatch({ db, clock, log }: Context, rail: BankRail) {
 }
 
 async function stageBatch(db: Db, rail: BankRail, { id, createdAt }: Omit<RailBatch, 'payments'>) {
-  const payments = (await findBatchPayments(db, id)).map(payment => ({
-    endToEndId: toRailId(payment.id),
-    rail: payment.rail,
-    payee: payment.payee,
-    payerName: payment.payerName,
-    amount: payment.receivedAmount,
-    currency: payment.receivedAsset,
-    reference: payment.reference,
-  }));
+  const transfers = (await findBatchPayments(db, id)).map(toRailPayment);
+  const payments = [...transfers, ...(await listRailPayouts(db, id))];
   return chooseDraft(db, id, await rail.stage({ id: toRailId(id), createdAt, payments }));
 }
 
@@ -82,31 +95,31 @@ async function enquire(context: Context, rail: BankRail) {
   if (!rail.enquire) return false;
   const now = context.clock.now();
   const waiting = await findToEnquire(context.db, now, BATCH_SIZE);
-  const news = new Map<string, RailNews>();
+  const statuses = new Map<string, RailStatus>();
   for (const { id, payee, dispatchAt } of waiting)
-    news.set(id, await rail.enquire(payee, dispatchAt, now));
+    statuses.set(id, await rail.enquire(payee, dispatchAt, now));
   // A refund locks its sender's wallet, so each has a short transaction of its own.
-  const ids = [...news.keys()];
-  const isRefund = (id: string) => (news.get(id)?.outcome?.kind ?? 'settled') !== 'settled';
+  const ids = [...statuses.keys()];
+  const isRefund = (id: string) => (statuses.get(id)?.outcome?.kind ?? 'settled') !== 'settled';
   const groups = [ids.filter(id => !isRefund(id)), ...ids.filter(isRefund).map(id => [id])];
   for (const group of groups.filter(({ length }) => length > 0)) {
     await inTransaction(context.db, async tx => {
       // Another process may have asked about one meanwhile.
       const payments = (await lockPayments(tx, group))
         .filter(({ enquireAt }) => enquireAt && enquireAt <= now)
-        .map(payment => ({ ...payment, ...news.get(payment.id) }));
-      await bookNews(context, tx, payments);
+        .map(payment => ({ ...payment, ...statuses.get(payment.id) }));
+      await bookRailStatuses(context, tx, payments);
     });
   }
   return waiting.length === BATCH_SIZE;
 }
 
-async function bookNews(context: Context, tx: Db, payments: (SentPayment & RailNews)[]) {
+async function bookRailStatuses(context: Context, tx: Db, payments: (SentPayment & RailStatus)[]) {
   await setEnquiries(
     tx,
     payments.map(({ id, askAgainAt = null }) => ({ transferId: id, enquireAt: askAgainAt })),
   );
-  const open = payments.filter(({ status }) => status !== 'failed');
+  const open = payments.filter(payment => !isRefunded(payment));
   await bookSettlements(
     context,
     tx,

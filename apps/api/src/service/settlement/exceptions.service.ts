@@ -1,85 +1,59 @@
 import { normaliseRecipient } from '@florin/banking';
-import type {
-  BankAction,
-  BankException,
-  BankExceptionKind,
-  BankResolution,
-} from '@florin/contract';
-import { insertAll, type Db, type Row } from '@florin/database';
+import type { BankAction, BankException, BankResolution } from '@florin/contract';
+import type { Db } from '@florin/database';
 import { toDecimal } from '@florin/money';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
-import { newId } from '#lib/ids';
-import { readCursor, rowsFor, toPage } from '#lib/paging';
+import { readCursor, countRowsToRead, toPage } from '#lib/database/paging';
 import { invalidField, notFound, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
-import { findVerifiedByHandles } from '#service/auth/users.repository';
-import { post } from '#service/ledger/ledger.service';
-import { into, outOf } from '#service/ledger/legs';
-import { findException, findExceptions, markResolved } from './exceptions.repository';
-import { creditCustomers } from './incoming';
-import { bookRefusal, bookSettlements } from './outcomes';
-import { toRailId } from './rail-ids';
+import { findVerifiedByHandles, type Party } from '#service/auth/users.service';
+import { postAll } from '#service/ledger/ledger.service';
+import { creditHouse, debitHouse } from '#service/ledger/legs';
 import {
-  claimOverdue,
-  lockPayment,
-  updatePayments,
-  type SentPayment,
-} from './rail-payments.repository';
+  REOPENED,
+  findException,
+  findExceptions,
+  updateException,
+  type ExceptionRow,
+} from './exceptions.repository';
+import { bookRefusal, bookSettlements } from './outcomes';
+import { lockPayout } from './payouts.repository';
+import { cancelPayout, settlePayout } from './payouts.service';
+import { findByEndToEndIds } from './rail-payments.repository';
+import { creditFromSuspense } from './returns';
+import { ACTIONS, listActions } from './suspense';
 
-const BATCH_SIZE = 500;
+export { countOpenExceptions } from './exceptions.repository';
+
 const OWN_CASE = refuse('forbidden', 'Another reviewer must decide where your own money goes.');
 
-const ACTIONS: Record<BankExceptionKind, BankAction[]> = {
-  unmatched_credit: ['credit_customer', 'fund_conversions', 'dismiss'],
-  unmatched_debit: ['dismiss'],
-  unsettled: ['confirm_paid', 'refund'],
-};
-
-/** Silence never refunds: a payment that the bank has not confirmed goes to a reviewer. */
-export async function raiseOverduePayments({ db, clock }: Context) {
-  const raise = async (tx: Db) => {
-    const createdAt = clock.now();
-    const overdue = await claimOverdue(tx, createdAt, BATCH_SIZE);
-    if (overdue.length === 0) return false;
-    await updatePayments(
-      tx,
-      overdue.map(({ id }) => id),
-      { overdueAt: null },
-    );
-    await insertAll(
-      tx,
-      'bankExceptions',
-      overdue
-        .filter(({ status }) => status === 'pending')
-        .map(payment => ({
-          id: newId(),
-          kind: 'unsettled' as const,
-          why: 'The bank has not confirmed this payment in three days. Ask it what happened.',
-          transferId: payment.id,
-          currency: payment.receivedAsset,
-          amount: payment.receivedAmount,
-          counterparty: payment.payeeName,
-          reference: payment.reference,
-          endToEndId: toRailId(payment.id),
-          createdAt,
-        })),
-    );
-    return true;
-  };
-  while (await inTransaction(db, raise));
-}
+const NOT_SENT = 'The bank did not send it.';
 
 export const listExceptions = (
   { db }: Context,
+  reviewerId: string,
   { status, limit, cursor }: { status?: string; limit?: number; cursor?: string },
 ) =>
   readCursor(cursor, ['time', 'id']).asyncMap(async position => {
-    const rows = await findExceptions(db, status !== 'resolved', rowsFor(limit), position);
+    const rows = await findExceptions(
+      db,
+      reviewerId,
+      status !== 'resolved',
+      countRowsToRead(limit),
+      position,
+    );
     return toPage(rows, limit, row => [row.resolvedAt ?? row.createdAt, row.id], present);
   });
 
-/** Also names the customer whose money it was, if any. On a refusal the caller must roll back. */
+export async function readException({ db }: Context, reviewerId: string, id: string) {
+  const exception = await findException(db, reviewerId, id);
+  return exception ? ok(present(exception)) : notFound('bank exception');
+}
+
+/**
+ * Carries out a reviewer's decision. Returns the exception and the id of the customer whose money
+ * it was, if any. On a refusal the caller must roll back.
+ */
 export async function resolveException(
   context: Context,
   tx: Db,
@@ -87,76 +61,101 @@ export async function resolveException(
   id: string,
   { action, note, handle }: BankResolution,
 ): Promise<Outcome<{ exception: BankException; customerId: string | null }>> {
-  const exception = await findException(tx, id);
+  // Lock the payment before the exception, as a statement import does, to avoid a deadlock.
+  const { payment, payout } = await lockSubject(tx, await findException(tx, reviewer.id, id));
+  const exception = await findException(tx, reviewer.id, id, { lock: true });
   if (!exception) return notFound('bank exception');
-  if (!ACTIONS[exception.kind].includes(action)) {
-    return invalidField('action', `This one takes ${ACTIONS[exception.kind].join(' or ')}.`);
-  }
-  // The payment is locked first, as it is when a statement settles it.
-  const payment = exception.transferId ? await lockPayment(tx, exception.transferId) : undefined;
   if (payment?.senderId === reviewer.id) return OWN_CASE;
-  const resolution = { action, note, resolvedBy: reviewer.id, resolvedAt: context.clock.now() };
-  if (!(await markResolved(tx, 'id', [id], resolution))) {
-    return refuse('already_decided', 'This has already been resolved.');
-  }
+  const allowed = checkAction(exception, action);
+  if (allowed.isErr()) return err(allowed.error);
+  const resolution =
+    action === 'reopen'
+      ? REOPENED
+      : { action, note, resolvedBy: reviewer.id, resolvedAt: context.clock.now() };
+  await updateException(tx, id, resolution);
 
-  let customerId = payment?.senderId ?? null;
-  if (payment) await endPayment(context, tx, payment, action);
+  let customerId = payment?.senderId ?? exception.customerId;
+  if (payment && action === 'confirm_paid') await bookSettlements(context, tx, [payment]);
+  if (payment && action === 'refund') await bookRefusal(context, tx, payment, NOT_SENT);
+  if (payout && action === 'confirm_paid') await settlePayout(context, tx, payout);
+  if (payout && action === 'cancel_payout') await cancelPayout(context, tx, payout, NOT_SENT);
   if (action === 'credit_customer') {
-    const credited = await creditByHandle(context, tx, reviewer.id, exception, handle);
+    const intended = exception.kind === 'listed_payer' ? exception.customerHandle : null;
+    const customer = await findCustomerToCredit(tx, reviewer.id, handle ?? intended ?? '');
+    if (customer.isErr()) return err(customer.error);
+    customerId = customer.value.id;
+    const credit = { ...exception, userId: customerId, source: 'suspense' } as const;
+    const credited = await creditFromSuspense(context, tx, credit, payment);
     if (credited.isErr()) return err(credited.error);
-    customerId = credited.value;
   }
-  if (action === 'fund_conversions') {
-    const money = { asset: exception.currency, amount: exception.amount };
-    await post(context, tx, [outOf('clearing', money), into('liquidity', money)]);
-  }
+  const money = { asset: exception.currency, amount: exception.amount };
+  if (action === 'fund_conversions')
+    await postAll(context, tx, [[debitHouse('suspense', money), creditHouse('liquidity', money)]]);
+  if (action === 'write_off')
+    await postAll(context, tx, [[debitHouse('fees', money), creditHouse('suspense', money)]]);
   return ok({
-    exception: present({ ...exception, ...resolution, handle: reviewer.handle }),
+    exception: present({ ...exception, ...resolution, resolverHandle: reviewer.handle }),
     customerId,
   });
 }
 
-const endPayment = (context: Context, tx: Db, payment: SentPayment, action: BankAction) =>
-  action === 'refund'
-    ? bookRefusal(context, tx, payment, 'The bank did not send it.')
-    : bookSettlements(context, tx, [payment]);
+/** The payment or payout that an exception asks about, or whose return its money may be. */
+async function lockSubject(tx: Db, { kind, endToEndId }: Partial<ExceptionRow> = {}) {
+  if (!endToEndId) return {};
+  if (kind === 'unsettled_payout') return { payout: await lockPayout(tx, endToEndId) };
+  if (kind !== 'unsettled' && kind !== 'unmatched_credit' && kind !== 'listed_payer') return {};
+  const [payment] = (await findByEndToEndIds(tx, [endToEndId], { lock: true })).values();
+  return { payment };
+}
 
-async function creditByHandle(
-  context: Context,
-  tx: Db,
+function checkAction(exception: ExceptionRow, action: BankAction): Outcome {
+  const choices = ACTIONS[exception.kind];
+  if (action !== 'reopen' && !choices.includes(action))
+    return invalidField('action', `This one takes ${choices.join(' or ')}.`);
+  if (action === 'return_to_payer')
+    return invalidField('action', 'A return is proposed at /admin/bank-exceptions/{id}/return.');
+  if (listActions(exception).includes(action)) return ok();
+  if (exception.resolvedAt) return refuse('already_decided', 'This has already been resolved.');
+  return exception.correctionId
+    ? refuse('wrong_state', 'Its return to the payer is waiting for approval.')
+    : refuse('wrong_state', 'This is already open.');
+}
+
+/** The customer whom a reviewer's typed handle would credit. */
+export async function findCustomerToCredit(
+  db: Db,
   reviewerId: string,
-  exception: Row<'bankExceptions'>,
   typed = '',
-): Promise<Outcome<string>> {
+): Promise<Outcome<Party>> {
   const to = normaliseRecipient({ handle: typed }).unwrapOr(undefined);
-  const [customer] = to && 'handle' in to ? await findVerifiedByHandles(tx, [to.handle]) : [];
+  const [customer] = to && 'handle' in to ? await findVerifiedByHandles(db, [to.handle]) : [];
   if (!customer)
     return refuse('recipient_not_found', 'No verified customer has that handle.', {
       field: 'handle',
     });
-  if (customer.id === reviewerId) return OWN_CASE;
-  await creditCustomers(context, tx, [{ ...exception, userId: customer.id }]);
-  return ok(customer.id);
+  return customer.id === reviewerId ? OWN_CASE : ok(customer);
 }
 
-const present = (row: Row<'bankExceptions'> & { handle: string | null }): BankException => ({
+const present = (row: ExceptionRow): BankException => ({
   id: row.id,
   kind: row.kind,
   why: row.why,
   amount: toDecimal(row.amount, row.currency),
   currency: row.currency,
   counterparty: row.counterparty,
+  counterpartyAccount: row.counterpartyAccount,
+  customerHandle: row.customerHandle,
   reference: row.reference,
   endToEndId: row.endToEndId,
   createdAt: row.createdAt.toISOString(),
-  actions: row.resolvedAt ? [] : ACTIONS[row.kind],
+  actions: listActions(row),
+  correctionId: row.correctionId,
   resolution:
     row.action && row.resolvedAt
       ? {
           action: row.action,
           note: row.note ?? '',
-          by: row.handle && `@${row.handle}`,
+          by: row.resolverHandle && `@${row.resolverHandle}`,
           at: row.resolvedAt.toISOString(),
         }
       : null,

@@ -1,25 +1,27 @@
-import type { BankAction } from '@florin/contract';
 import type { Db } from '@florin/database';
 import type { Context } from '#lib/context';
+import type { Money } from '#service/ledger/legs';
 import {
   completeTransfers,
   failTransfer,
   returnTransfer,
 } from '#service/transfers/lifecycle.service';
-import type { TransferRow } from '#service/transfers/transfers.repository';
+import type { TransferRow } from '#service/transfers/transfers.service';
 import { markResolved } from './exceptions.repository';
 import { explainReturn } from './return-reasons';
 
-// The three ways in which a locked bank payment ends. Each takes it off the reviewers' queue.
+// The three ways in which a bank payment ends. Each expects the payment to be locked, and resolves
+// any open exception about it.
 
 export async function bookSettlements(context: Context, tx: Db, transfers: TransferRow[]) {
   if (transfers.length === 0) return;
-  await stopChasing(context, tx, transfers, 'confirm_paid');
+  const ids = transfers.map(({ id }) => id);
+  await markResolved(tx, ids, 'confirm_paid', context.clock.now());
   await completeTransfers(context, tx, transfers);
 }
 
 export async function bookRefusal(context: Context, tx: Db, transfer: TransferRow, reason: string) {
-  await stopChasing(context, tx, [transfer], 'refund');
+  await markResolved(tx, [transfer.id], 'refund', context.clock.now());
   await failTransfer(context, tx, transfer, reason);
 }
 
@@ -28,21 +30,9 @@ export async function bookReturn(
   tx: Db,
   transfer: TransferRow,
   code: string,
-  cameBack?: bigint,
+  cameBack = transfer.receivedAmount,
+  credited?: Money,
 ) {
-  await stopChasing(context, tx, [transfer], 'refund');
-  await returnTransfer(context, tx, transfer, explainReturn(code), cameBack);
+  await markResolved(tx, [transfer.id], 'refund', context.clock.now());
+  return returnTransfer(context, tx, transfer, explainReturn(code), cameBack, credited);
 }
-
-const stopChasing = ({ clock }: Context, tx: Db, transfers: TransferRow[], action: BankAction) =>
-  markResolved(
-    tx,
-    'transferId',
-    transfers.map(({ id }) => id),
-    {
-      action,
-      note: null,
-      resolvedBy: null,
-      resolvedAt: clock.now(),
-    },
-  );

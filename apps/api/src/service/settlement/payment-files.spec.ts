@@ -90,6 +90,23 @@ it('waits out an outbox that cannot be written', async () => {
   expect(collectFiles(outbox)).toEqual([expect.stringContaining(endToEndId)]);
 });
 
+it('counts its attempts, and waits twice as long after each, up to ten minutes', async () => {
+  await duePayment();
+  const { context, outbox } = liveProcess();
+  writeFileSync(outbox, '');
+  for (const [before, seconds] of [20, 40, 80, 160, 320, 600, 600].entries()) {
+    await expect(dispatchPayments(context)).rejects.toThrow();
+    wait(seconds - 10);
+    await dispatchPayments(context);
+    const waiting = context.db.selectFrom('railBatches').where('submitAt', 'is not', null);
+    expect(await waiting.select('attempts').execute()).toEqual([{ attempts: before + 1 }]);
+    wait(10);
+  }
+  rmSync(outbox);
+  await dispatchPayments(context);
+  expect(collectFiles(outbox)).toEqual([expect.stringMatching(/<EndToEndId>\w{31}</)]);
+});
+
 it('leaves out, and refunds, a currency that the operator has no account in', async () => {
   const { state } = await duePayment({ iban: 'DE89370400440532013000' }, 'EUR');
   await dispatchPayments(liveProcess().context);

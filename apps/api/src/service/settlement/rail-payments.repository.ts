@@ -1,16 +1,22 @@
-import { insertAll, rowsOf, type Db, type Row, type Tables } from '@florin/database';
+import { insertAll, toRecordset, type Db, type Row, type Tables } from '@florin/database';
 import type { FiatAsset } from '@florin/money';
 import { sql, type Updateable } from 'kysely';
-import type { Payee } from '#partners/bank-rail/bank-rail';
+import type { Payee, TypedAddress } from '#partners/bank-rail/bank-rail';
+import { IS_PENDING } from '#service/transfers/status';
+import { END_TO_END_LENGTH, readEndToEndId, toEndToEndId } from './rail-ids';
 
-/** Undoing a payment locks the same row, so only one of the two happens. */
+/** A payment made at the moment that its payee was marked as fraud is neither flagged nor held. */
+const MISSED_FRAUD_MARK = sql<boolean>`(decided_at is null
+  and exists (select from fraud_payees where payee_key = transfers.payee_key))`;
+
+/** Locks the payments that are due. Undo locks the same row, so a payment is either sent or undone. */
 export const claimDueTransfers = (tx: Db, now: Date, limit: number) =>
   tx
     .selectFrom('transfers')
     .innerJoin('users', 'users.id', 'senderId')
     .selectAll('transfers')
-    .select('legalName')
-    .where('status', '=', 'pending')
+    .select(['legalName', MISSED_FRAUD_MARK.as('missedFraudMark')])
+    .where(IS_PENDING)
     .where('dispatchAt', '<=', now)
     .where('dispatchedAt', 'is', null)
     .orderBy('dispatchAt')
@@ -33,7 +39,12 @@ export async function insertBatch(
   await insertAll(
     tx,
     'railPayments',
-    transfers.map(({ id, legalName }) => ({ transferId: id, batchId, payerName: legalName })),
+    transfers.map(({ id, legalName }) => ({
+      transferId: id,
+      batchId,
+      endToEndId: toEndToEndId(id),
+      payerName: legalName,
+    })),
   );
   await tx
     .updateTable('transfers')
@@ -46,11 +57,17 @@ export async function insertBatch(
     .execute();
 }
 
-/** Takes a batch that is due, and keeps other processes off it until `retryAt`. */
-export const leaseBatch = (db: Db, now: Date, retryAt: Date) =>
+/**
+ * Takes a batch that is due, and keeps other processes off it until its next attempt. Each wait is
+ * twice the one before, up to the longest.
+ */
+export const leaseBatch = (db: Db, now: Date, waits: { firstMs: number; longestMs: number }) =>
   db
     .updateTable('railBatches')
-    .set({ submitAt: retryAt })
+    .set({
+      attempts: sql`attempts + 1`,
+      submitAt: sql`${now}::timestamptz + interval '1 millisecond' * least(${waits.firstMs} * 2 ^ least(attempts, 30), ${waits.longestMs})`,
+    })
     .where(
       'id',
       '=',
@@ -63,10 +80,12 @@ export const leaseBatch = (db: Db, now: Date, retryAt: Date) =>
         .forNoKeyUpdate()
         .skipLocked(),
     )
-    .returning(['id', 'createdAt', 'draft'])
+    .returning(['id', 'createdAt', 'draft', 'attempts', 'submitAt'])
     .executeTakeFirst();
 
-/** Gives the batch's draft: this one, unless a process that outlived its lease got in first. */
+/**
+ * Saves this draft as the batch's, unless another process saved one first. Returns the saved draft.
+ */
 export async function chooseDraft(db: Db, batchId: string, offered: string) {
   const { draft } = await db
     .updateTable('railBatches')
@@ -78,17 +97,27 @@ export async function chooseDraft(db: Db, batchId: string, offered: string) {
   return draft;
 }
 
-const payments = (db: Db) =>
+const selectPayments = (db: Db) =>
   db
     .selectFrom('railPayments')
     .innerJoin('transfers', 'transfers.id', 'transferId')
     .selectAll()
     .$narrowType<{ receivedAsset: FiatAsset; dispatchAt: Date; payee: Payee }>();
 
-export type SentPayment = Awaited<ReturnType<typeof findBatchPayments>>[number];
+export type SentPayment = Awaited<ReturnType<typeof lockPayments>>[number];
 
+const SENDER_ADDRESS = sql<TypedAddress | null>`(
+  select json_build_object('text', address, 'country', country) from kyc_checks
+  where user_id = sender_id and result = 'passed' and purpose in ('identity', 'details')
+  order by submitted_at desc, kyc_checks.id desc limit 1)`;
+
+/** A batch's payments, each with its sender's verified address. */
 export const findBatchPayments = (db: Db, batchId: string) =>
-  payments(db).where('batchId', '=', batchId).orderBy('transferId').execute();
+  selectPayments(db)
+    .select(SENDER_ADDRESS.as('payerAddress'))
+    .where('batchId', '=', batchId)
+    .orderBy('transferId')
+    .execute();
 
 /** The wait for the bank is counted from the end of each payment's undo window. */
 export async function markSubmitted(
@@ -104,23 +133,23 @@ export async function markSubmitted(
     .set({ enquireAt, overdueAt: sql`dispatch_at + ${overdueAfterMs} * interval '1 millisecond'` })
     .whereRef('transfers.id', '=', 'transferId')
     .where('batchId', '=', batchId)
-    .where('status', '=', 'pending')
+    .where(IS_PENDING)
     .execute();
 }
 
 export const findToEnquire = (db: Db, now: Date, limit: number) =>
-  payments(db).where('enquireAt', '<=', now).orderBy('enquireAt').limit(limit).execute();
+  selectPayments(db).where('enquireAt', '<=', now).orderBy('enquireAt').limit(limit).execute();
 
 export const setEnquiries = (
   tx: Db,
   next: Pick<Row<'railPayments'>, 'transferId' | 'enquireAt'>[],
 ) =>
   sql`update rail_payments set enquire_at = new.enquire_at
-      from ${rowsOf('railPayments', next)} as new
+      from ${toRecordset('railPayments', next)} as new
       where rail_payments.transfer_id = new.transfer_id`.execute(tx);
 
 export const claimOverdue = (tx: Db, now: Date, limit: number) =>
-  payments(tx)
+  selectPayments(tx)
     .where('overdueAt', '<=', now)
     .orderBy('overdueAt')
     .limit(limit)
@@ -129,11 +158,25 @@ export const claimOverdue = (tx: Db, now: Date, limit: number) =>
     .execute();
 
 export const lockPayments = (tx: Db, transferIds: string[]) =>
-  payments(tx)
+  selectPayments(tx)
     .where('transferId', '=', sql<string>`any(${transferIds})`)
     .orderBy('transferId')
     .forNoKeyUpdate()
     .execute();
+
+/** Finds the payments that a bank's file names. The map is keyed by `readEndToEndId`. */
+export async function findByEndToEndIds(
+  db: Db,
+  written: (string | undefined)[],
+  { lock = false } = {},
+) {
+  const ids = written.flatMap(id => readEndToEndId(id) ?? []);
+  const query = selectPayments(db)
+    .where(sql<boolean>`left(end_to_end_id, ${sql.lit(END_TO_END_LENGTH)}) = any(${ids})`)
+    .orderBy('transferId');
+  const found = ids.length > 0 ? await (lock ? query.forNoKeyUpdate() : query).execute() : [];
+  return new Map(found.map(payment => [readEndToEndId(payment.endToEndId), payment]));
+}
 
 export const lockPayment = async (tx: Db, transferId: string) =>
   (await lockPayments(tx, [transferId]))[0];

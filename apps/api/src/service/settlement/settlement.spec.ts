@@ -3,6 +3,7 @@ import { succeed, type Customer } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 import { checkPayeeName } from '#partners/bank-rail/name-check';
 import { dispatchPayments } from './dispatch.service';
+import { toEndToEndId } from './rail-ids';
 
 const api = useTestApi();
 const HOUR = 3600;
@@ -20,7 +21,7 @@ async function pay(to: object, more = {}) {
 
 const exceptionFor = async (reviewer: Customer, id: string) =>
   (await succeed(reviewer.get('/admin/bank-exceptions'))).items.find(
-    (item: any) => item.endToEndId === id.replaceAll('-', ''),
+    (item: any) => item.endToEndId === toEndToEndId(id),
   );
 
 describe('the sandbox rail', () => {

@@ -1,96 +1,139 @@
-import type { Db } from '@florin/database';
+import type { RefusalCode, Transfer } from '@florin/contract';
+import type { Db, Row } from '@florin/database';
 import { toDecimal } from '@florin/money';
-import { batcher } from '#lib/batcher';
-import { londonDay } from '#lib/clock';
+import { batcher } from '#lib/concurrency/batcher';
+import { londonDay } from '#lib/time/clock';
 import type { Context } from '#lib/context';
 import type { Outcome } from '#lib/refusal';
-import { inTransaction, lockUsers } from '#lib/transaction';
-import { notify, type News } from '#service/notifications/notifications.service';
-import type { Order } from '#service/transfers/plans';
-import { readOrder, sendWithin } from '#service/transfers/transfers.service';
-import { earliestRuns, type Run } from './schedule';
+import { inTransaction, lockUsers } from '#lib/database/transaction';
+import { notify, type NewNotification } from '#service/notifications/notifications.service';
+import {
+  parsePaymentRequest,
+  type PaymentRequest,
+  type Sender,
+} from '#service/transfers/payment-request';
+import { sendWithin } from '#service/transfers/transfers.service';
+import {
+  buildRetryNotification,
+  buildSentNotification,
+  buildUnpaidNotification,
+} from './notifications';
+import { earliestRuns, moveOn, type Run } from './schedule';
 import {
   findDueOrders,
   lockOrders,
-  moveOrdersOn,
+  saveRunStates,
   type DueOrder,
+  type RunState,
 } from './standing-orders.repository';
 
 const RUNS_AT_A_TIME = 500;
 
-/** One order's share of a batch. */
-interface Turn {
+/** These can clear up within the day. Any other refusal skips the date at once. */
+const RETRIED: RefusalCode[] = ['insufficient_funds', 'price_unavailable', 'liquidity_short'];
+
+/** An order, the dates that it pays in this batch, and the payment that it makes on each. */
+interface BatchItem {
   order: DueOrder;
   runs: Run<DueOrder>[];
-  payment: Outcome<Order>;
+  request: Outcome<PaymentRequest>;
 }
 
-/** Makes every payment that is due, oldest first, including any missed while Florin was stopped. */
+/**
+ * Makes every payment that is due, oldest first, including any missed while Florin was stopped.
+ * It finds the orders to retry by their wallets' balances, so money that arrives does no extra work.
+ */
 export async function runStandingOrders(context: Context) {
   const today = londonDay(context.clock.now());
-  const take = batcher({ maxSize: RUNS_AT_A_TIME }, (turns: Turn[]) =>
-    inTransaction(context.db, tx => payAll(context, tx, turns)).then(() => turns),
+  const enqueue = batcher({ maxSize: RUNS_AT_A_TIME }, (items: BatchItem[]) =>
+    inTransaction(context.db, tx => payAll(context, tx, items, today)).then(() => items),
   );
-  // One that cannot be run waits for the job's next turn, and holds no other up.
-  const stuckIds: string[] = [];
+  // An order that throws or has been retried waits for the job's next tick, and holds up no other.
+  const setAsideIds: string[] = [];
   const setAside = (standingOrderId: string) => (err: unknown) => {
-    stuckIds.push(standingOrderId);
+    setAsideIds.push(standingOrderId);
     context.log.error({ err, standingOrderId }, 'A standing order failed');
   };
 
   for (;;) {
-    const due = await findDueOrders(context.db, today, stuckIds, RUNS_AT_A_TIME);
+    const due = await findDueOrders(context.db, today, setAsideIds, RUNS_AT_A_TIME);
     if (due.length === 0) return;
-    const turns: Turn[] = [];
+    const items: BatchItem[] = [];
     for (const [order, runs] of earliestRuns(due, today, RUNS_AT_A_TIME)) {
-      await paymentOf(context, order).then(
-        payment => turns.push({ order, runs, payment }),
+      if (isRetryingOn(order, today)) setAsideIds.push(order.id);
+      await parseOrderPayment(context, { ...order, id: order.userId }, order).then(
+        request => items.push({ order, runs, request }),
         setAside(order.id),
       );
     }
-    await Promise.all(turns.map(turn => take(turn).catch(setAside(turn.order.id))));
+    await Promise.all(items.map(item => enqueue(item).catch(setAside(item.order.id))));
   }
 }
 
-function paymentOf(context: Context, order: DueOrder) {
-  const { userId: id, handle, legalName, payee: to, currency, reference } = order;
-  const amount = toDecimal(order.amount, currency);
-  return readOrder(context, { id, handle, legalName }, { to, amount, currency, reference });
+const isRetryingOn = ({ isRetrying, nextDate }: DueOrder, date: string) =>
+  isRetrying && nextDate === date;
+
+export function parseOrderPayment(
+  context: Context,
+  sender: Sender,
+  order: Row<'standingOrders'>,
+  amount = toDecimal(order.amount, order.currency),
+) {
+  const { payee: to, currency, recipientCurrency, reference } = order;
+  const body = { to, amount, currency, recipientCurrency, reference };
+  return parsePaymentRequest(context, sender, body);
 }
 
-/** The payments and the moves to the next dates commit together, so each date pays at most once. */
-async function payAll(context: Context, tx: Db, turns: Turn[]) {
-  const orders = turns.map(({ order }) => order);
+/**
+ * The payments and the moves to the next dates commit together, so each date pays at most once. An
+ * order that was run or changed since it was read has a new version, and is left to be read again.
+ */
+async function payAll(context: Context, tx: Db, items: BatchItem[], today: string) {
+  const orders = items.map(({ order }) => order);
   await lockUsers(
     tx,
     orders.map(({ userId }) => userId),
   );
-  const nextDates = await lockOrders(tx, orders);
-  const runs = turns
-    .filter(({ order }) => nextDates.get(order.id) === order.nextDate)
-    .flatMap(({ runs, payment }) => runs.map(run => ({ ...run, payment })))
+  const versions = await lockOrders(tx, orders);
+  const runs = items
+    .filter(({ order }) => versions.get(order.id) === order.version)
+    .flatMap(({ runs, request }) => runs.map(run => ({ ...run, request })))
     .sort((a, b) => a.place - b.place);
   if (runs.length === 0) return;
 
-  const payable = runs.flatMap(({ payment }) => (payment.isOk() ? [payment.value] : []));
-  const sent = await sendWithin(context, tx, payable);
-  const results = runs.map(({ order, nextDate, payment }) => {
-    const outcome = payment.isOk() ? sent.shift() : payment;
-    return { order, nextDate, lastProblem: outcome?.isErr() ? outcome.error.detail : null };
-  });
-  const latest = new Map(results.map(({ order: { id }, ...state }) => [id, { id, ...state }]));
-  await moveOrdersOn(tx, [...latest.values()]);
+  const results = await sendWithin(context, tx, runs);
+  const changes = results.flatMap(run => decideRun(run, run.outcome, today) ?? []);
+  if (changes.length === 0) return;
+  // An order that paid several dates keeps the state of the last.
+  await saveRunStates(tx, [...new Map(changes.map(({ state }) => [state.id, state])).values()]);
   await notify(
     context,
     tx,
-    results.flatMap(({ order, lastProblem }) => (lastProblem ? notPaid(order, lastProblem) : [])),
+    changes.flatMap(({ notification }) => notification ?? []),
   );
 }
 
-const notPaid = ({ userId, payeeName, bankAccountId }: DueOrder, body: string): News => ({
-  userId,
-  type: 'standing_order_failed',
-  title: `Your standing order to ${payeeName} was not paid`,
-  body,
-  subject: { kind: 'bank_account', id: bankAccountId },
-});
+/** What a run leaves its order as, and tells its owner. A retry that fails changes nothing. */
+function decideRun(
+  { order, date }: Run<DueOrder>,
+  outcome: Outcome<Transfer>,
+  today: string,
+): { state: RunState; notification?: NewNotification } | undefined {
+  const movedOn = { id: order.id, ...moveOn(order, date), isRetrying: false };
+  if (outcome.isOk()) {
+    const { id, status } = outcome.value;
+    return {
+      state: { ...movedOn, lastProblem: null, lastTransferId: id },
+      notification: status === 'flagged' ? undefined : buildSentNotification(order, id),
+    };
+  }
+  const { code, detail } = outcome.error;
+  const unpaid = { ...movedOn, lastProblem: detail, lastTransferId: null };
+  if (date < today || !RETRIED.includes(code))
+    return { state: unpaid, notification: buildUnpaidNotification(order, detail) };
+  if (isRetryingOn(order, date)) return undefined;
+  return {
+    state: { ...unpaid, status: 'active', nextDate: date, isRetrying: true },
+    notification: buildRetryNotification(order, detail),
+  };
+}

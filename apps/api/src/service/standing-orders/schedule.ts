@@ -1,6 +1,6 @@
 import type { Frequency } from '@florin/contract';
 import { DateTime } from 'luxon';
-import { DAY_MS } from '#lib/clock';
+import { DAY_MS, inLondon } from '#lib/time/clock';
 
 interface Schedule {
   id: string;
@@ -12,14 +12,16 @@ interface Schedule {
 /** One date's payment of one order. */
 export interface Run<Order> {
   order: Order;
-  /** Its place among the runs of every order. */
+  /** Its position when the runs of all the orders are put in date order. */
   place: number;
-  /** The order's date after this one. */
-  nextDate: string;
+  date: string;
 }
 
+export const findTomorrow = (now: Date) => inLondon(now).plus({ days: 1 }).toFormat('yyyy-MM-dd');
+
 /** The payment date that follows `date`. Counting from the start keeps a 31st from becoming a 28th. */
-export function dateAfter(date: string, firstDate: string, frequency: Frequency): string {
+export function dateAfter(date: string, firstDate: string, frequency: Frequency) {
+  if (frequency === 'once') return undefined;
   if (frequency === 'weekly')
     return new Date(Date.parse(date) + 7 * DAY_MS).toISOString().slice(0, 10);
   const first = DateTime.fromISO(firstDate, { zone: 'utc' });
@@ -28,23 +30,32 @@ export function dateAfter(date: string, firstDate: string, frequency: Frequency)
   return first.plus({ months }).toFormat('yyyy-MM-dd');
 }
 
-/** Each order's share of the first `limit` runs due by `today`. They go by date, then oldest order. */
+/** An order's status and next date once the payment of `date` has been made or skipped. */
+export function moveOn({ firstDate, frequency }: Schedule, date: string) {
+  const nextDate = dateAfter(date, firstDate, frequency);
+  return { status: nextDate ? 'active' : 'finished', nextDate: nextDate ?? date } as const;
+}
+
+/** The first `limit` runs due by `today`, by date and then oldest order, grouped by their order. */
 export function earliestRuns<Order extends Schedule>(
   orders: Order[],
   today: string,
   limit: number,
 ) {
   const waiting = orders.map(order => ({ order, date: order.nextDate }));
-  const shares = new Map<Order, Run<Order>[]>();
-  for (let place = 0; place < limit; place += 1) {
+  const byOrder = new Map<Order, Run<Order>[]>();
+  for (let place = 0; place < limit && waiting.length > 0; place += 1) {
     const first = waiting.reduce((a, b) =>
       (a.date === b.date ? a.order.id < b.order.id : a.date < b.date) ? a : b,
     );
     if (first.date > today) break;
-    const { order } = first;
-    first.date = dateAfter(first.date, order.firstDate, order.frequency);
-    const run = { order, place, nextDate: first.date };
-    if (!shares.get(order)?.push(run)) shares.set(order, [run]);
+    const { order, date } = first;
+    const following = dateAfter(date, order.firstDate, order.frequency);
+    if (following) first.date = following;
+    else waiting.splice(waiting.indexOf(first), 1);
+    const runs = byOrder.get(order) ?? [];
+    runs.push({ order, place, date });
+    byOrder.set(order, runs);
   }
-  return shares;
+  return byOrder;
 }

@@ -1,60 +1,91 @@
-import type { NewStandingOrder, StandingOrder } from '@florin/contract';
-import type { Row } from '@florin/database';
+import { MAX_YEARS_AHEAD, type NewStandingOrder, type StandingOrder } from '@florin/contract';
+import type { Db, Row } from '@florin/database';
 import { toDecimal } from '@florin/money';
 import { err, ok } from 'neverthrow';
-import { inLondon, londonDay } from '#lib/clock';
+import { inLondon, londonDay } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { once, type Operation } from '#lib/idempotency';
-import { newId } from '#lib/ids';
+import { withIdempotency, type Operation } from '#lib/idempotency/operations';
+import { newId } from '#lib/database/ids';
 import { invalidField, notFound, refuse, type Outcome } from '#lib/refusal';
 import {
+  findUserAccounts,
   pageOfArrangements,
   type AccountQuery,
-} from '#service/bank-accounts/arrangements.repository';
-import { findAccount } from '#service/bank-accounts/bank-accounts.repository';
-import { countAnswer } from '#service/transfers/look-ups';
-import { planOrders, type Plan } from '#service/transfers/plans';
-import { readOrder, type Sender } from '#service/transfers/transfers.service';
-import { countActiveOrders, insertOrder, updateOrder } from './standing-orders.repository';
+} from '#service/bank-accounts/bank-accounts.service';
+import { requireUnrestricted } from '#service/restrictions/restrictions.service';
+import { countPayeeAnswer } from '#service/transfers/look-ups';
+import { parsePaymentRequest, type Sender } from '#service/transfers/payment-request';
+import { pricePayment } from '#service/transfers/pricing';
+import { presentOrder } from './order-view';
+import { findTomorrow } from './schedule';
+import { findUpcomingOrders } from './shortfalls.repository';
+import { countActiveOrders, findFailureReasons, insertOrder } from './standing-orders.repository';
+
+type Order = Row<'standingOrders'>;
 
 const MAX_ACTIVE_ORDERS = 100;
-const MAX_YEARS_AHEAD = 5;
 
-type Draft = Omit<Row<'standingOrders'>, 'status' | 'lastProblem'>;
+/** The wallet that pays, named by its currency or its bank account, which it need not have. */
+async function findSource(
+  { db }: Context,
+  userId: string,
+  { bankAccountId, currency }: NewStandingOrder,
+): Promise<Outcome<Pick<Order, 'bankAccountId' | 'currency'>>> {
+  const accounts = await findUserAccounts(db, userId);
+  if (!bankAccountId) {
+    const account = accounts.find(each => each.currency === currency);
+    return currency
+      ? ok({ bankAccountId: account?.id ?? null, currency })
+      : invalidField('currency', 'Give the currency to pay from, or a bankAccountId.');
+  }
+  const account = accounts.find(({ id }) => id === bankAccountId.toLowerCase());
+  if (!account) return notFound('bank account');
+  return currency && currency !== account.currency
+    ? invalidField('currency', `That bank account pays in ${account.currency}.`)
+    : ok({ bankAccountId: account.id, currency: account.currency });
+}
 
 /** Checks all that a payment would, except for funds, which matter only on the day. */
-async function draft(
+async function draftOrder(
   context: Context,
   caller: Sender,
   request: NewStandingOrder,
-): Promise<Outcome<Draft>> {
-  const { db, clock } = context;
-  const account = await findAccount(db, request.bankAccountId);
-  if (account?.userId !== caller.id) return notFound('bank account');
-  const { currency } = account;
-  const { to, amount, reference, frequency, nextDate = londonDay(clock.now()) } = request;
-  const order = await readOrder(context, caller, { to, amount, currency, reference });
-  if (order.isErr()) return err(order.error);
-  const [plan] = (await planOrders(context, db, [order.value])) as [Outcome<Plan>];
-  const payee = order.value.instruction.to;
+): Promise<Outcome<Order>> {
+  const source = await findSource(context, caller.id, request);
+  if (source.isErr()) return err(source.error);
+  const { bankAccountId, currency } = source.value;
+  const { to, amount, recipientCurrency, reference, frequency } = request;
+  const { nextDate = londonDay(context.clock.now()) } = request;
+  const body = { to, amount, currency, recipientCurrency, reference };
+  const payment = await parsePaymentRequest(context, caller, body);
+  if (payment.isErr()) return err(payment.error);
+  const payee = payment.value.to;
+  const answer = await pricePayment(context, payment.value);
 
-  return (await countAnswer(context, caller.id, payee, plan)).map(({ terms }) => ({
+  return (await countPayeeAnswer(context, caller.id, payee, answer)).map(priced => ({
     id: newId(),
     userId: caller.id,
-    bankAccountId: account.id,
+    bankAccountId,
     payee,
     payeeName: 'handle' in payee ? `@${payee.handle}` : payee.name,
     currency,
-    amount: terms.amount,
-    fee: terms.fee,
-    reference: terms.reference,
+    recipientCurrency: priced.receivedAsset,
+    amount: priced.amount,
+    fee: priced.fee,
+    reference: priced.reference,
     frequency,
     firstDate: nextDate,
     nextDate,
+    status: 'active',
+    isRetrying: false,
+    lastProblem: null,
+    lastTransferId: null,
+    warnedFor: null,
+    version: 1,
   }));
 }
 
-function checkFirstDate({ clock }: Context, { firstDate }: Draft): Outcome {
+function checkFirstDate({ clock }: Context, { firstDate }: Order): Outcome {
   const latest = inLondon(clock.now()).plus({ years: MAX_YEARS_AHEAD }).toJSDate();
   if (firstDate < londonDay(clock.now()))
     return invalidField('nextDate', 'The first payment cannot be in the past.');
@@ -68,9 +99,9 @@ export const previewStandingOrder = async (
   caller: Sender,
   request: NewStandingOrder,
 ) =>
-  (await draft(context, caller, request))
+  (await draftOrder(context, caller, request))
     .andThrough(order => checkFirstDate(context, order))
-    .map(order => present({ ...order, status: 'active', lastProblem: null }));
+    .map(order => presentOrder(order));
 
 export async function createStandingOrder(
   context: Context,
@@ -78,39 +109,44 @@ export async function createStandingOrder(
   operation: Operation,
   request: NewStandingOrder,
 ) {
-  const drafted = await draft(context, caller, request);
-  // Refused only under the key, so that a repeat on a later day still gets its first answer.
-  return once(context, operation, async (tx): Promise<Outcome<StandingOrder>> => {
-    const order = drafted.andThrough(order => checkFirstDate(context, order));
+  const drafted = await draftOrder(context, caller, request);
+  // Any refusal waits for the idempotency check, so a repeat on a later day gets its first answer.
+  return withIdempotency(context, operation, async (tx): Promise<Outcome<StandingOrder>> => {
+    const order = (await requireUnrestricted(tx, caller.id))
+      .andThen(() => drafted)
+      .andThrough(order => checkFirstDate(context, order));
     if (order.isErr()) return err(order.error);
     if ((await countActiveOrders(tx, caller.id)) >= MAX_ACTIVE_ORDERS) {
       return refuse(
         'limit_exceeded',
-        `You can have ${MAX_ACTIVE_ORDERS} standing orders. Cancel one first.`,
+        `You can have ${MAX_ACTIVE_ORDERS} upcoming payments and standing orders. Cancel one first.`,
       );
     }
-    return ok(present(await insertOrder(tx, order.value)));
+    return ok(presentOrder(await insertOrder(tx, order.value)));
   });
 }
 
+const findLatestFailures = (db: Db, orders: Order[]) =>
+  findFailureReasons(
+    db,
+    orders.flatMap(order => order.lastTransferId ?? []),
+  );
+
 export const listStandingOrders = ({ db }: Context, userId: string, query: AccountQuery) =>
-  pageOfArrangements(db, 'standingOrders', userId, query, present);
+  pageOfArrangements(db, 'standingOrders', userId, query, order => order).map(async page => {
+    const reasons = await findLatestFailures(db, page.items);
+    return { ...page, items: page.items.map(order => presentOrder(order, reasons)) };
+  });
 
-export async function cancelStandingOrder({ db }: Context, userId: string, id: string) {
-  const order = await updateOrder(db, { id, userId }, { status: 'cancelled' });
-  return order ? ok(present(order)) : notFound('standing order');
+/** A shortfall is given only up to tomorrow, since wages may well come before a later date. */
+export async function listUpcomingPayments({ db, clock }: Context, userId: string) {
+  const orders = await findUpcomingOrders(db, userId);
+  const reasons = await findLatestFailures(db, orders);
+  const tomorrow = findTomorrow(clock.now());
+  const items = orders.map(({ shortfall, ...order }) => ({
+    ...presentOrder(order, reasons),
+    shortfall:
+      shortfall > 0n && order.nextDate <= tomorrow ? toDecimal(shortfall, order.currency) : null,
+  }));
+  return { items, nextCursor: null };
 }
-
-const present = ({
-  userId,
-  firstDate,
-  payee,
-  payeeName,
-  ...order
-}: Row<'standingOrders'>): StandingOrder => ({
-  ...order,
-  to: payee,
-  payee: payeeName,
-  amount: toDecimal(order.amount, order.currency),
-  fee: toDecimal(order.fee, order.currency),
-});

@@ -37,7 +37,7 @@ const list = (facts: Fact[]) =>
 const row = ({ date, description, detail, moneyOut, moneyIn, balance }: StatementLine) =>
   htmlEscape`<tr><td>${date}</td><td><strong><bdi>${description}</bdi></strong><small>${detail}</small></td><td>${moneyOut}</td><td>${moneyIn}</td><td>${balance}</td></tr>\n`;
 
-async function* pieces({
+async function* writeHtml({
   title,
   heading,
   period,
@@ -62,5 +62,5 @@ async function* pieces({
   yield pageEnd(issuer);
 }
 
-export const statementHtml = (statement: Statement) =>
-  Readable.from(pieces(statement), { objectMode: false });
+export const renderStatementHtml = (statement: Statement) =>
+  Readable.from(writeHtml(statement), { objectMode: false });

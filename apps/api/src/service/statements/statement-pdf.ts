@@ -1,5 +1,6 @@
+import PQueue from 'p-queue';
 import { LABEL, PAGE_WIDTH, Pdf, type Cell } from '#lib/documents/pdf';
-import { oneAtATime, paced } from '#lib/long-work';
+import { paced } from '#lib/concurrency/long-work';
 import {
   COLUMN_NAMES,
   NOTHING_MOVED,
@@ -12,18 +13,21 @@ const FIGURE_WIDTH = 76;
 const figureColumn = (fromRight: number) =>
   ({ x: PAGE_WIDTH - fromRight * FIGURE_WIDTH, width: FIGURE_WIDTH, align: 'right' }) as const;
 
-const DATE = { x: 0, width: 44 };
-const DESCRIPTION = { x: 48, width: PAGE_WIDTH - 48 - 3 * FIGURE_WIDTH };
+const DATE = { x: 0, width: 62 };
+const DESCRIPTION = { x: 66, width: PAGE_WIDTH - 66 - 3 * FIGURE_WIDTH };
 const [OUT, IN, BALANCE] = [figureColumn(3), figureColumn(2), figureColumn(1)];
 const COLUMNS = [DATE, DESCRIPTION, OUT, IN, BALANCE];
 
-const [longOnes, shortOnes] = [oneAtATime(), oneAtATime()];
+const [longQueue, shortQueue] = [new PQueue({ concurrency: 1 }), new PQueue({ concurrency: 1 })];
 
-/** Many at once would finish no sooner, and would crowd out payments. A short one waits for no long one. */
-export const statementPdf = (statement: Statement) =>
-  (statement.isLong ? longOnes : shortOnes)(() => write(statement));
+/**
+ * Writing many PDFs at once would be no faster and would slow payments. Short statements have their
+ * own queue, so that they never wait behind a long one.
+ */
+export const renderStatementPdf = (statement: Statement, signal?: AbortSignal) =>
+  (statement.isLong ? longQueue : shortQueue).add(() => write(statement, signal), { signal });
 
-async function write(statement: Statement) {
+async function write(statement: Statement, signal?: AbortSignal) {
   const { title, issuer, lines, summary } = statement;
   const pdf = new Pdf(title, issuer);
   writeHead(pdf, statement);
@@ -43,7 +47,8 @@ async function write(statement: Statement) {
     );
   pdf.onNewPage();
   for await (const batch of lines) {
-    for await (const line of paced(batch)) pdf.row(cellsOf(line), { padding: 5, ruled: true });
+    signal?.throwIfAborted();
+    for await (const line of paced(batch)) pdf.row(buildCells(line), { padding: 5, ruled: true });
   }
   for (const { label, value } of summary.slice(-1)) {
     const closing = { size: 9, bold: true };
@@ -97,9 +102,9 @@ function writeSummary(pdf: Pdf, summary: Fact[]) {
   pdf.y += 14;
 }
 
-function cellsOf(line: StatementLine): (Cell | Cell[])[] {
+function buildCells(line: StatementLine): (Cell | Cell[])[] {
   // A very large figure shrinks, since one that wrapped could be misread.
-  const sizeOf = (figure: string) => Math.min(9, 118 / figure.length);
+  const fitSize = (figure: string) => Math.min(9, 118 / figure.length);
   // The spreads come last: adding keys to a copy is several times slower.
   return [
     { text: line.date, size: 9, ...DATE },
@@ -107,8 +112,8 @@ function cellsOf(line: StatementLine): (Cell | Cell[])[] {
       { text: line.description, size: 9, bold: true, ...DESCRIPTION },
       { text: line.detail, size: 8, color: 'muted', ...DESCRIPTION },
     ],
-    { text: line.moneyOut, size: sizeOf(line.moneyOut), ...OUT },
-    { text: line.moneyIn, size: sizeOf(line.moneyIn), color: 'positive', ...IN },
-    { text: line.balance, size: sizeOf(line.balance), ...BALANCE },
+    { text: line.moneyOut, size: fitSize(line.moneyOut), ...OUT },
+    { text: line.moneyIn, size: fitSize(line.moneyIn), color: 'positive', ...IN },
+    { text: line.balance, size: fitSize(line.balance), ...BALANCE },
   ];
 }

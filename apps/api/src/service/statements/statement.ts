@@ -10,7 +10,7 @@ export interface Statement {
   account: Fact[];
   /** From the opening balance to the closing one. */
   summary: Fact[];
-  /** In batches, oldest first. Undefined for a month in which nothing moved. */
+  /** In batches, oldest first. Undefined for a period in which nothing moved. */
   lines?: AsyncIterable<StatementLine[]>;
   isLong: boolean;
   issuer: Issuer;
@@ -31,4 +31,4 @@ export interface StatementLine {
 }
 
 export const COLUMN_NAMES = ['Date', 'Description', 'Money out', 'Money in', 'Balance'] as const;
-export const NOTHING_MOVED = 'There were no transactions in this month.';
+export const NOTHING_MOVED = 'There were no transactions in this period.';

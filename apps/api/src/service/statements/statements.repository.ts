@@ -1,8 +1,8 @@
 import type { Db } from '@florin/database';
 import { sql, type NotNull, type SqlBool } from 'kysely';
-import { ENTRY_STATUS } from '#service/transfers/entry-status';
+import { ENTRY_OUTCOME } from '#service/transfers/entry-status';
 
-/** A stretch of one wallet's entries. */
+/** One wallet's entries between two times. */
 export interface Period {
   walletId: string;
   since: Date;
@@ -48,7 +48,7 @@ export const findLines = (
 ) =>
   within(db, period)
     .selectAll()
-    .select(ENTRY_STATUS.as('status'))
+    .select(ENTRY_OUTCOME.as('outcome'))
     .$narrowType<{ type: NotNull }>()
     .$if(after !== undefined, query =>
       query.where(sql<SqlBool>`(created_at, seq) > (${after?.createdAt}, ${after?.seq})`),

@@ -3,7 +3,7 @@ import type { Db } from '@florin/database';
 import { toDecimal } from '@florin/money';
 import type { Backing, Operator } from '@florin/token';
 import type { Context } from '#lib/context';
-import { inSnapshot } from '#lib/transaction';
+import { inSnapshot } from '#lib/database/transaction';
 import { house } from '#service/ledger/accounts';
 import { readBalance } from '#service/ledger/ledger.service';
 import { findContracts, saveContract } from './token.repository';
@@ -30,8 +30,11 @@ export async function showBacking({ db }: Context): Promise<TokenBacking> {
   };
 }
 
-/** Makes the chain's supply and attested reserve the ledger's, deploying the contract if need be. */
-export async function matchChain({ db, clock }: Context, operator: Operator, redeploy = false) {
+/**
+ * Sets the chain's supply and attested reserve to the ledger's. Deploys the contract if there is
+ * none.
+ */
+export async function syncChain({ db, clock }: Context, operator: Operator, redeploy = false) {
   const { chainId } = operator;
   const known = (await findContracts(db)).find(contract => contract.chainId === chainId);
   const deployed = redeploy ? undefined : known?.address;

@@ -5,7 +5,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { takeLoan } from '#testing/lending';
 import { useTestApi } from '#testing/test-api';
 import { auditToken } from './token.audit';
-import { matchChain } from './token.service';
+import { syncChain } from './token.service';
 
 const api = useTestApi();
 
@@ -39,11 +39,11 @@ it('deploys once, then keeps the chain matched to the ledger', { timeout: 120_00
     );
   const operator = await connect();
   await api.customer({ balances: { FLN: '1' } });
-  const { address } = await matchChain(api.context, operator);
+  const { address } = await syncChain(api.context, operator);
   const ada = await api.customer({ balances: { FLN: '20' } });
-  const refused = await matchChain(api.context, await connect()).catch(explain);
+  const refused = await syncChain(api.context, await connect()).catch(explain);
   expect(refused).toEqual(new Error('That key does not own the contract.'));
-  await matchChain(api.context, operator);
+  await syncChain(api.context, operator);
 
   expect(steps).toEqual(['deploy', 'attest', 'mint', 'attest', 'mint']);
   const { issued, contract } = (await ada.get('/token')).body;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { inTransaction } from '#lib/transaction';
+import { inTransaction } from '#lib/database/transaction';
 import { succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 import { returnTransfer } from './lifecycle.service';
@@ -143,12 +143,19 @@ describe('converting while sending', () => {
     const sender = await holding('500');
     const { quote } = await quoted(sender, { amount: '100' });
     const { id } = await succeed(sender.pay(GERMAN, '100', { ...abroad, quoteId: quote.id }));
-    for (let heard = 0; heard < 2; heard += 1) {
-      await inTransaction(api.context.db, async tx =>
-        returnTransfer(api.context, tx, (await lockTransfers(tx, [id]))[0], 'Closed.', 11000n),
+    const comesBack = (cents: bigint) =>
+      inTransaction(api.context.db, async tx =>
+        returnTransfer(api.context, tx, (await lockTransfers(tx, [id]))[0], 'Closed.', cents),
       );
-    }
-    expect([await sender.balance(), await sender.balance('EUR')]).toEqual(['400.00', '110.00']);
+    await comesBack(11000n);
+    await comesBack(100n);
+    await expect(comesBack(11000n)).rejects.toThrow('More came back');
+
+    expect([await sender.balance(), await sender.balance('EUR')]).toEqual(['400.00', '111.00']);
+    expect((await succeed(sender.get(`/transfers/${id}`))).returned).toBe('111.00');
+    expect((await sender.notifications())[1].body).toMatch(
+      /^Part of your payment of €.* €110.00 is in your EUR wallet. The £0.50 fee is back in your GBP wallet. €.* has not come back.$/,
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { inLondon } from '#lib/clock';
+import { inLondon } from '#lib/time/clock';
 import { succeed } from '#testing/client';
 import { useTestApi } from '#testing/test-api';
 
@@ -16,7 +16,7 @@ async function wealthy() {
     sender,
     payee,
     pay,
-    statusOf: async (amount, more?) => (await pay(amount, more)).status,
+    readStatus: async (amount, more?) => (await pay(amount, more)).status,
   };
 }
 
@@ -33,49 +33,49 @@ describe('the daily total', () => {
       ['flagged', 'flagged'],
     ],
   ])('makes %j go as %j', async (amounts, statuses) => {
-    const { statusOf } = await wealthy();
+    const { readStatus } = await wealthy();
     for (const [index, amount] of amounts.entries())
-      expect(await statusOf(amount)).toBe(statuses[index]);
+      expect(await readStatus(amount)).toBe(statuses[index]);
   });
 
   it('rolls over 24 hours, not at midnight', async () => {
-    const { statusOf } = await wealthy();
+    const { readStatus } = await wealthy();
     const now = inLondon(api.context.clock.now());
     await api.advance(
       Math.round(now.plus({ days: 1 }).set({ hour: 23, minute: 50 }).diff(now).as('seconds')),
     );
-    expect(await statusOf('6000')).toBe('completed');
+    expect(await readStatus('6000')).toBe('completed');
     await api.advance(20 * 60);
-    expect(await statusOf('6000')).toBe('flagged');
+    expect(await readStatus('6000')).toBe('flagged');
     await api.advance(24 * 3600 - 10 * 60);
-    expect(await statusOf('4000')).toBe('completed');
-    expect(await statusOf('0.01')).toBe('flagged');
+    expect(await readStatus('4000')).toBe('completed');
+    expect(await readStatus('0.01')).toBe('flagged');
   });
 
   it('flags exactly one of two at once', async () => {
-    const { statusOf } = await wealthy();
-    expect((await Promise.all([statusOf('6000'), statusOf('6000')])).sort()).toEqual([
+    const { readStatus } = await wealthy();
+    expect((await Promise.all([readStatus('6000'), readStatus('6000')])).sort()).toEqual([
       'completed',
       'flagged',
     ]);
   });
 
   it('adds every asset and rail at its value when sent, without fees', async () => {
-    const { sender, statusOf } = await wealthy();
+    const { sender, readStatus } = await wealthy();
     await api.holdPrice('ETH', '2000');
-    expect(await statusOf('2', { currency: 'ETH' })).toBe('completed');
+    expect(await readStatus('2', { currency: 'ETH' })).toBe('completed');
     await api.holdPrice('ETH', '9000');
     expect((await succeed(sender.pay(GERMAN, '6000'))).status).toBe('pending');
-    expect(await statusOf('0.00000001', { currency: 'ETH' })).toBe('flagged');
+    expect(await readStatus('0.00000001', { currency: 'ETH' })).toBe('flagged');
   });
 
   it('leaves out what was undone or rejected', async () => {
-    const { sender, pay, statusOf } = await wealthy();
+    const { sender, pay, readStatus } = await wealthy();
     await succeed(sender.post(`/transfers/${(await succeed(sender.pay(GERMAN, '9000'))).id}/undo`));
     await succeed(
       (await api.reviewer()).post(`/admin/${(await pay('12000')).id}/reject`, { note: 'No.' }),
     );
-    expect(await statusOf('10000')).toBe('completed');
+    expect(await readStatus('10000')).toBe('completed');
   });
 });
 

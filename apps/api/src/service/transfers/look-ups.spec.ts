@@ -20,7 +20,7 @@ async function prober() {
     preview: to => ada.post('/transfers/preview', { to, amount: '1', currency: 'GBP' }),
     'refused preview': to => ada.post('/transfers/preview', { to, amount: '99', currency: 'GBP' }),
     'short payment': to => ada.pay(to, '99'),
-    'payment in the wrong currency': to => ada.pay(to, '1', { recipientCurrency: 'EUR' }),
+    'payment in the wrong currency': to => ada.pay(to, '1', { recipientCurrency: 'BTC' }),
     'standing order preview': to => ada.post('/standing-orders/preview', { ...order, to }),
     'standing order': to => ada.post('/standing-orders', { ...order, to }),
   };

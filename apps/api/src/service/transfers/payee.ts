@@ -1,15 +1,15 @@
-import { ukAccountOf, type BankDetails, type Recipient } from '@florin/banking';
+import { toAccountKey, type Recipient } from '@florin/banking';
 import type { Db } from '@florin/database';
 import type { Asset } from '@florin/money';
 import { ok } from 'neverthrow';
 import { refuse, type Outcome } from '#lib/refusal';
-import { findVerifiedByHandles, type Party } from '#service/auth/users.repository';
+import { findVerifiedByHandles, type Party } from '#service/auth/users.service';
 import { shortName } from '#service/auth/users.service';
-import { findFlorinAccounts } from '#service/bank-accounts/bank-accounts.service';
+import { findIssuedAccounts } from '#service/bank-accounts/bank-accounts.service';
 
 export interface Payee {
   to: Recipient;
-  /** The same for every way of writing this payee. */
+  /** Identifies the payee, whichever way their details were written. */
   key: string;
   name: string;
   /** Set when the money stays inside Florin. */
@@ -18,48 +18,41 @@ export interface Payee {
   accountCurrency?: Asset;
 }
 
-/** Who each recipient turns out to be, in the order asked. */
-export async function findPayees(
-  db: Db,
-  recipients: readonly Recipient[],
-): Promise<Outcome<Payee>[]> {
+/** Looks these recipients up together, and returns a function that says who any of them is. */
+export async function loadPayees(db: Db, recipients: readonly Recipient[]) {
   const handles = recipients.flatMap(to => ('handle' in to ? [to.handle] : []));
   const banks = recipients.flatMap(to => ('handle' in to ? [] : [to]));
-  const users = new Map(
-    (handles.length > 0 ? await findVerifiedByHandles(db, handles) : []).map(user => [
-      user.handle,
-      user,
-    ]),
-  );
-  const accounts = await findFlorinAccounts(db, banks);
+  const [verified, issued] = await Promise.all([
+    handles.length > 0 ? findVerifiedByHandles(db, handles) : [],
+    findIssuedAccounts(db, banks),
+  ]);
+  const users = new Map(verified.map(user => [user.handle, user]));
+  const accounts = new Map(banks.map((to, index) => [toAccountKey(to), issued[index]]));
 
-  return recipients.map(to => {
+  return (to: Recipient): Outcome<Payee> => {
     if ('handle' in to) {
       const user = users.get(to.handle);
       return user
-        ? ok(florinPayee(to, user))
+        ? ok(buildFlorinPayee(to, user))
         : refuse('recipient_not_found', `Nobody on Florin can be paid as @${to.handle}.`);
     }
-    const account = accounts[banks.indexOf(to)];
+    const account = accounts.get(toAccountKey(to));
+    if (account && !account.isOpen) return refuse('recipient_not_found', 'That account is closed.');
     return ok(
       account
-        ? { ...florinPayee(to, account.owner), accountCurrency: account.currency }
-        : { to, key: bankKey(to), name: to.name },
+        ? { ...buildFlorinPayee(to, account.owner), accountCurrency: account.currency }
+        : { to, key: toAccountKey(to), name: to.name },
     );
-  });
+  };
 }
 
-const florinPayee = (to: Recipient, user: Party): Payee => ({
+const buildFlorinPayee = (to: Recipient, user: Party): Payee => ({
   to,
   key: user.id,
   name: shortName(user.legalName),
   user,
 });
 
-function bankKey(details: BankDetails) {
-  const account = ukAccountOf(details) ?? details;
-  return 'iban' in account ? account.iban : account.sortCode + account.accountNumber;
-}
-
-/** How one user appears in another's log. */
-export const labelOf = ({ legalName, handle }: Party) => `${shortName(legalName)} (@${handle})`;
+/** How one user appears in another's transactions. */
+export const formatCounterparty = ({ legalName, handle }: Party) =>
+  `${shortName(legalName)} (@${handle})`;

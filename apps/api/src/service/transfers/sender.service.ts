@@ -3,21 +3,20 @@ import type { Db } from '@florin/database';
 import { err, ok } from 'neverthrow';
 import type { Context } from '#lib/context';
 import { notFound, refuse, type Outcome } from '#lib/refusal';
-import { inTransaction } from '#lib/transaction';
+import { inTransaction } from '#lib/database/transaction';
+import { addCustomerMessage, findMessages } from '#service/conversations/conversations.service';
 import { refundTransfer } from './lifecycle.service';
-import { canUndo, presentTransfer } from './transfer-view';
+import { canUndo, isInReview } from './status';
+import { presentTransfer } from './transfer-view';
 import {
   findTransfer,
-  insertMessage,
   lockTransfers,
-  messagesOf,
-  updateTransfers,
+  updateTransfer,
   type TransferRow,
 } from './transfers.repository';
 
 // What a sender can do with a payment that they have made.
 
-const MAX_MESSAGES = 100;
 const NOT_IN_REVIEW = refuse('already_decided', 'This payment is not in review any more.');
 
 export async function readTransfer(
@@ -29,46 +28,38 @@ export async function readTransfer(
   const transfer = await findTransfer(db, id);
   if (transfer?.senderId !== senderId) return notFound('payment');
   return ok(
-    presentTransfer(transfer, clock.now(), transfer.reviewDueAt ? await messagesOf(db, id) : []),
+    presentTransfer(transfer, clock.now(), transfer.reviewDueAt ? await findMessages(db, id) : []),
   );
 }
 
 export const undoTransfer = (context: Context, senderId: string, id: string) =>
-  change(context, senderId, id, async (tx, transfer) => {
+  changeOwnTransfer(context, senderId, id, async (tx, transfer) => {
     if (transfer.failure === 'undone') return ok();
-    if (transfer.status === 'flagged')
+    if (isInReview(transfer))
       return refuse('wrong_state', 'This payment is in review. You can ask to cancel it.');
     if (!canUndo(transfer))
       return refuse('already_decided', 'It is too late to undo this payment.');
-    return ok(await refundTransfer(context, tx, transfer, 'undone', 'You undid this payment.'));
+    return ok(await refundTransfer(context, tx, transfer, 'undo', 'You undid this payment.'));
   });
 
 export const answerReviewer = (context: Context, senderId: string, id: string, text: string) =>
-  change(context, senderId, id, async (tx, transfer) => {
-    if (transfer.status !== 'flagged') return NOT_IN_REVIEW;
-    if ((await messagesOf(tx, id)).length >= MAX_MESSAGES)
-      return refuse('limit_exceeded', 'This conversation is full.');
-    return ok(
-      await insertMessage(tx, {
-        transferId: id,
-        author: 'customer',
-        text: text.trim(),
-        createdAt: context.clock.now(),
-      }),
-    );
+  changeOwnTransfer(context, senderId, id, async (tx, transfer) => {
+    if (!isInReview(transfer)) return NOT_IN_REVIEW;
+    return addCustomerMessage(context, tx, id, text);
   });
 
 export const askToCancel = (context: Context, senderId: string, id: string) =>
-  change(context, senderId, id, async (tx, transfer) => {
-    if (transfer.status !== 'flagged') return NOT_IN_REVIEW;
+  changeOwnTransfer(context, senderId, id, async (tx, transfer) => {
+    if (!isInReview(transfer)) return NOT_IN_REVIEW;
     return ok(
-      await updateTransfers(tx, [id], {
+      await updateTransfer(tx, id, {
         cancelRequestedAt: transfer.cancelRequestedAt ?? context.clock.now(),
       }),
     );
   });
 
-const change = (
+/** Runs `work` on the sender's locked payment, and returns the payment as it then stands. */
+const changeOwnTransfer = (
   context: Context,
   senderId: string,
   id: string,

@@ -1,14 +1,15 @@
 import type { ReviewMessage, TimelineStep, Transfer } from '@florin/contract';
 import { toDecimal } from '@florin/money';
-import { isoOf, secondsUntil } from '#lib/clock';
+import { secondsUntil } from '#lib/time/clock';
+import { canUndo } from './status';
 import type { TransferRow } from './transfers.repository';
 
-type Figures = Pick<
+export type Figures = Pick<
   TransferRow,
   'rail' | 'asset' | 'amount' | 'fee' | 'receivedAsset' | 'receivedAmount' | 'rate'
 >;
 
-export const figuresOf = ({
+export const formatFigures = ({
   rail,
   asset,
   amount,
@@ -27,10 +28,7 @@ export const figuresOf = ({
   rate,
 });
 
-export const canUndo = (transfer: TransferRow) =>
-  transfer.status === 'pending' && !transfer.dispatchedAt;
-
-/** A payment as its sender sees it, which is never why it was flagged. */
+/** A payment as its sender sees it. It never says why a payment was flagged. */
 export const presentTransfer = (
   transfer: TransferRow,
   now: Date,
@@ -38,23 +36,26 @@ export const presentTransfer = (
 ): Transfer => ({
   id: transfer.id,
   status: transfer.status,
-  ...figuresOf(transfer),
+  ...formatFigures(transfer),
   transactionId: transfer.entryId,
   to: transfer.payee,
   payeeName: transfer.payeeName,
   reference: transfer.reference,
-  createdAt: isoOf(transfer.createdAt),
+  createdAt: transfer.createdAt.toISOString(),
   undoSecondsLeft: canUndo(transfer) ? secondsUntil(transfer.dispatchAt ?? now, now) : 0,
   failureReason: transfer.failureReason,
+  returned: transfer.returnedAmount
+    ? toDecimal(transfer.returnedAmount, transfer.receivedAsset)
+    : null,
   review: transfer.reviewDueAt && {
     newsBy: transfer.reviewDueAt.toISOString(),
     cancelRequested: transfer.cancelRequestedAt !== null,
     messages,
   },
-  timeline: timelineOf(transfer),
+  timeline: buildTimeline(transfer),
 });
 
-export function timelineOf(transfer: TransferRow): TimelineStep[] {
+export function buildTimeline(transfer: TransferRow): TimelineStep[] {
   const steps: [TimelineStep['step'] | null, Date | null][] = [
     ['created', transfer.createdAt],
     ['in_review', transfer.reviewDueAt && transfer.createdAt],
@@ -63,7 +64,5 @@ export function timelineOf(transfer: TransferRow): TimelineStep[] {
     ['completed', transfer.completedAt],
     [transfer.failure, transfer.failedAt],
   ];
-  return steps
-    .filter((step): step is [TimelineStep['step'], Date] => Boolean(step[0] && step[1]))
-    .map(([step, at]) => ({ step, at: isoOf(at) }));
+  return steps.flatMap(([step, at]) => (step && at ? [{ step, at: at.toISOString() }] : []));
 }

@@ -1,10 +1,11 @@
-import { arrayOf, insertsOf, type Db, type Row, type Tables } from '@florin/database';
-import { sql, type Updateable } from 'kysely';
+import { toSqlArray, buildInserts, type Db, type Row } from '@florin/database';
+import { sql, type RawBuilder } from 'kysely';
+import { IS_REFUNDED, type TransferChanges } from './status';
 
 export type TransferRow = Row<'transfers'>;
 
 export const transferWrites = (transfers: readonly TransferRow[]) =>
-  insertsOf('transfers', transfers);
+  buildInserts('transfers', transfers);
 
 export const findTransfer = (db: Db, id: string) =>
   db.selectFrom('transfers').selectAll().where('id', '=', id).executeTakeFirst();
@@ -19,31 +20,27 @@ export const lockTransfers = (tx: Db, ids: readonly string[]) =>
     .forNoKeyUpdate()
     .execute();
 
-export const updateTransfers = (
-  tx: Db,
-  ids: readonly string[],
-  changes: Updateable<Tables['transfers']>,
-) =>
-  tx
-    .updateTable('transfers')
-    .set(changes)
-    .where('id', '=', sql<string>`any(${ids})`)
-    .execute();
+export const updateTransfer = (tx: Db, id: string, changes: TransferChanges) =>
+  tx.updateTable('transfers').set(changes).where('id', '=', id).execute();
 
-export interface Sent {
+export interface SenderTotals {
   senderId: string;
+  /** The value in pence of every payment that they have made. */
   runningGbp: bigint;
   lastSentAt: Date | null;
-  /** Since the given moment, less what failed or was rejected. */
+  /** The value of those since the given moment, less what failed, was rejected or came back. */
   recentGbp: bigint;
 }
 
-/** Three index look-ups for each sender, however many payments they have made. */
-export const findSentSince = (db: Db, senderIds: readonly string[], since: Date) =>
-  db.read(sql<Sent>`
+/**
+ * Each payment stores its sender's running total, so the recent total is the latest one less the
+ * one at `since`. That takes three index look-ups for each sender, however long their history.
+ */
+export const findSenderTotals = (db: Db, senderIds: readonly string[], since: Date) =>
+  db.read(sql<SenderTotals>`
     select sender as sender_id, coalesce(latest.running_gbp, 0) as running_gbp, latest.created_at as last_sent_at,
       coalesce(latest.running_gbp, 0) - coalesce(earlier.running_gbp, 0) - coalesce(void.gbp, 0) as recent_gbp
-    from unnest(${arrayOf('uuid', senderIds)}) as sender
+    from unnest(${toSqlArray('uuid', senderIds)}) as sender
     left join lateral (
       select running_gbp, created_at from transfers where sender_id = sender
       order by created_at desc, running_gbp desc limit 1
@@ -53,8 +50,8 @@ export const findSentSince = (db: Db, senderIds: readonly string[], since: Date)
       order by created_at desc, running_gbp desc limit 1
     ) as earlier on true
     left join lateral (
-      select sum(gbp_value) as gbp from transfers
-      where sender_id = sender and created_at > ${since} and status in ('failed', 'rejected')
+      select sum(coalesce(div(gbp_value * returned_amount, received_amount), gbp_value)) as gbp from transfers
+      where sender_id = sender and created_at > ${since} and ${IS_REFUNDED}
     ) as void on true`);
 
 export const findLatestPayments = (db: Db, senderId: string, count: number) =>
@@ -62,33 +59,16 @@ export const findLatestPayments = (db: Db, senderId: string, count: number) =>
     .selectFrom('transfers')
     .select(['payeeKey', 'asset', 'amount', 'gbpValue', 'createdAt'])
     .where('senderId', '=', senderId)
-    .where('status', 'not in', ['failed', 'rejected'])
+    .where(eb => eb.not(IS_REFUNDED))
     .orderBy('createdAt', 'desc')
     .limit(count)
     .execute();
 
-export const insertMessage = (tx: Db, message: Omit<Row<'transferMessages'>, 'id'>) =>
-  tx.insertInto('transferMessages').values(message).execute();
-
-export async function messagesOf(db: Db, transferId: string) {
-  const rows = await db
-    .selectFrom('transferMessages')
-    .selectAll()
-    .where('transferId', '=', transferId)
-    .orderBy('id')
-    .execute();
-  return rows.map(({ author, text, createdAt }) => ({
-    from: author,
-    text,
-    at: createdAt.toISOString(),
-  }));
-}
-
-export async function countWithStatus(db: Db, status: 'pending' | 'flagged') {
+export async function countTransfers(db: Db, filter: RawBuilder<boolean>) {
   const { count } = await db
     .selectFrom('transfers')
     .select(sql<number>`count(*)`.as('count'))
-    .where('status', '=', status)
+    .where(filter)
     .executeTakeFirstOrThrow();
   return count;
 }

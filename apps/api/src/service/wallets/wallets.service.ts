@@ -3,7 +3,7 @@ import type { Db } from '@florin/database';
 import {
   ASSETS,
   STARTING_ASSETS,
-  delivered,
+  calculateProceeds,
   isFiat,
   sum,
   toDecimal,
@@ -12,14 +12,14 @@ import {
 } from '@florin/money';
 import Big from 'big.js';
 import { ok } from 'neverthrow';
-import { DAY_MS, after } from '#lib/clock';
+import { DAY_MS, after } from '#lib/time/clock';
 import type { Context } from '#lib/context';
-import { requireAsset } from '#lib/features';
-import { newId } from '#lib/ids';
+import { requireAsset } from '#lib/settings/features';
+import { newId } from '#lib/database/ids';
 import { notFound } from '#lib/refusal';
 import { wallet } from '#service/ledger/accounts';
-import { accountWrites, findAccounts } from '#service/ledger/ledger.repository';
-import { percentChange, readPrices, type PriceBoard } from '#service/prices/prices.service';
+import { accountWrites, findAccounts } from '#service/ledger/ledger.service';
+import { percentChange, readPrices, type CurrentPrices } from '#service/prices/prices.service';
 
 export const openWallets = (tx: Db, userId: string) =>
   tx.write(
@@ -48,7 +48,7 @@ export async function listWallets(
   const wallets = accounts
     .filter(({ asset }) => requireAsset(context, asset).isOk())
     .sort((a, b) => ASSETS.indexOf(a.asset) - ASSETS.indexOf(b.asset))
-    .map(account => ({ ...account, worth: worthOf(account, homeCurrency, today) }));
+    .map(account => ({ ...account, worth: valueInHomeCurrency(account, homeCurrency, today) }));
 
   return {
     items: wallets.map(({ id, asset, balance, depositAddress, worth }) => ({
@@ -60,8 +60,8 @@ export async function listWallets(
       depositAddress,
       homeValue: worth === undefined ? null : toDecimal(worth, homeCurrency),
       change24h: percentChange(
-        rateOf(asset, homeCurrency, yesterday),
-        rateOf(asset, homeCurrency, today),
+        findRate(asset, homeCurrency, yesterday),
+        findRate(asset, homeCurrency, today),
       ),
     })),
     nextCursor: null,
@@ -71,17 +71,17 @@ export async function listWallets(
   };
 }
 
-function worthOf(
+function valueInHomeCurrency(
   { asset, balance }: { asset: Asset; balance: bigint },
   home: Asset,
-  prices: PriceBoard,
+  prices: CurrentPrices,
 ) {
   if (asset === home || balance === 0n) return balance;
   const [from, to] = [prices.last(asset), prices.last(home)];
-  return from && to && delivered(balance, from, to);
+  return from && to && calculateProceeds(balance, from, to);
 }
 
-function rateOf(asset: Asset, home: Asset, prices: PriceBoard) {
+function findRate(asset: Asset, home: Asset, prices: CurrentPrices) {
   const [from, to] = [prices.last(asset), prices.last(home)];
   return from && to && new Big(from.gbp).div(to.gbp);
 }
