@@ -1,15 +1,16 @@
-const UNCOMPILED = [
+/** Packages that Node cannot run as they are published. */
+const TO_COMPILE = [
   '(jest-)?react-native',
   '@react-native',
-  '@react-navigation',
   '@?expo',
+  'nativewind',
   '@formatjs',
   '@noble',
-  '@shopify/flash-list',
+  '@react-navigation',
   'd3-',
   'internmap',
   'lucide-react-native',
-  'nativewind',
+  'react-error-boundary',
   'standard-navigation',
 ];
 
@@ -19,17 +20,21 @@ const project = platform => ({
   testMatch: ['<rootDir>/src/**/*.spec.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transform: {
-    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
-  },
-  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  transform: { '\\.m?[jt]sx?$': ['<rootDir>/src/testing/transformer.js', { platform }] },
+  // Reading a global is slow inside Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TO_COMPILE.join('|')})`,
+    // React Native's renderer is large, and comes compiled.
+    '/Renderer/implementations/',
+  ],
 });
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  testTimeout: 90_000,
-  // Every file uses the one API, whose clock and faults some of them change.
-  maxWorkers: 1,
-  globalSetup: '<rootDir>/src/testing/start-api.ts',
-  globalTeardown: '<rootDir>/src/testing/stop-api.ts',
+  testTimeout: 120_000,
+  // Each worker compiles the app and has an API, which more workers would not earn back.
+  maxWorkers: 2,
+  globalSetup: '<rootDir>/src/testing/start.ts',
+  globalTeardown: '<rootDir>/src/testing/stop.ts',
 };

@@ -18,6 +18,9 @@ module.exports = {
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(tokens) },
     fontFamily: { medium: [FONTS.medium], bold: [FONTS.bold] },
-    extend: { borderColor: { DEFAULT: 'var(--rule)' }, maxWidth: { phone: '430px' } },
+    extend: {
+      borderColor: { DEFAULT: 'var(--rule)' },
+      maxWidth: { phone: '430px', desk: '1120px' },
+    },
   },
 };

@@ -3,11 +3,14 @@ import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { finishSignOuts } from '@/api/sign-out';
+import { AppFrame } from '@/components/frame/app-frame.component';
+import { AppBoundary } from '@/components/frame/error-boundaries.component';
 import { NoticeBar } from '@/components/frame/notice-bar.component';
 import { QuestionSheet } from '@/components/frame/question-sheet.component';
 import { SessionQueries } from '@/components/frame/session-queries.component';
+import { DoubleTapShield } from '@/components/shared/double-tap-shield.component';
 import '@/locales';
 import { GestureRoot } from '@/platform/gesture-root';
 import { hideFromAppSwitcher } from '@/platform/privacy';
@@ -30,6 +33,7 @@ export function App() {
   useEffect(() => {
     void restoreSession();
     void hideFromAppSwitcher();
+    return finishSignOuts();
   }, []);
 
   if (!restored || !(fontsLoaded || fontError)) return null;
@@ -38,15 +42,16 @@ export function App() {
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <Themed scheme={scheme} className="flex-1">
-          <View className="flex-1 items-center bg-bar">
-            <View role="main" className="w-full max-w-phone flex-1 overflow-hidden bg-ground">
-              <SessionQueries key={session?.token} session={session}>
+          <AppFrame>
+            <AppBoundary key={session?.token}>
+              <SessionQueries session={session}>
                 {session ? <SignedInStack /> : <AccessStack />}
               </SessionQueries>
-              <QuestionSheet />
-              <NoticeBar />
-            </View>
-          </View>
+            </AppBoundary>
+            <QuestionSheet />
+            <NoticeBar />
+          </AppFrame>
+          <DoubleTapShield />
         </Themed>
       </SafeAreaProvider>
     </GestureRoot>

@@ -1,4 +1,4 @@
-import type { Endpoint, PartOf, Problem, ResponseOf } from '@florin/contract';
+import type { Endpoint, EndpointPart, Problem, EndpointResponse } from '@florin/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
 import { API_URL } from '@/platform/api-address';
 import { currentSession, endSession } from '@/state/session.state';
@@ -9,20 +9,20 @@ const FILE_TIMEOUT_MS = 120_000;
 
 export const http = axios.create({ baseURL: API_URL, validateStatus: null });
 
-type Given<Name extends string, Value> = [Value] extends [undefined]
+type InputPart<Name extends string, Value> = [Value] extends [undefined]
   ? { [N in Name]?: undefined }
   : object extends Value
     ? { [N in Name]?: Value }
     : { [N in Name]: Value };
 
-type BodyOf<E extends Endpoint> = E extends { consumes: string }
+type RequestBody<E extends Endpoint> = E extends { consumes: string }
   ? FormData | Uint8Array | string
-  : PartOf<E, 'body'>;
+  : EndpointPart<E, 'body'>;
 
 /** What an endpoint takes, by its contract. */
-export type Input<E extends Endpoint> = Given<'params', PartOf<E, 'params'>> &
-  Given<'query', PartOf<E, 'query'>> &
-  Given<'body', BodyOf<E>>;
+export type Input<E extends Endpoint> = InputPart<'params', EndpointPart<E, 'params'>> &
+  InputPart<'query', EndpointPart<E, 'query'>> &
+  InputPart<'body', RequestBody<E>>;
 
 interface CallOptions {
   confirmation?: string;
@@ -38,18 +38,23 @@ export type Arguments<E extends Endpoint, Options = CallOptions> =
     ? [input?: Input<E>, options?: Options]
     : [input: Input<E>, options?: Options];
 
-/** Any endpoint's input, for the plumbing beneath the typed calls. */
+/** Any endpoint's input, for the untyped code beneath the typed calls. */
 export interface AnyInput {
   params?: unknown;
   query?: unknown;
   body?: unknown;
 }
 
-const pathOf = ({ path }: Endpoint, params: unknown) =>
-  path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(Object(params)[name]));
+const buildPath = ({ path }: Endpoint, params: unknown) =>
+  path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent((params as Record<string, string>)[name] ?? ''),
+  );
 
-/** Only the API's own problem document counts: a proxy's error page says nothing of the work. */
-async function problemIn(body: unknown): Promise<Problem | undefined> {
+const isProblem = (body: unknown): body is Problem =>
+  typeof body === 'object' && body !== null && 'code' in body && 'detail' in body;
+
+/** Only the API's own problem document counts. A proxy's error page does not say what was done. */
+async function parseProblem(body: unknown): Promise<Problem | undefined> {
   try {
     const text =
       body instanceof Blob
@@ -57,8 +62,8 @@ async function problemIn(body: unknown): Promise<Problem | undefined> {
         : body instanceof ArrayBuffer
           ? new TextDecoder().decode(body)
           : body;
-    const problem = typeof text === 'string' ? JSON.parse(text) : text;
-    return problem.code && problem.detail ? problem : undefined;
+    const problem: unknown = typeof text === 'string' ? JSON.parse(text) : text;
+    return isProblem(problem) ? problem : undefined;
   } catch {
     return undefined;
   }
@@ -73,7 +78,7 @@ export async function request<T>(
   const reply = await http
     .request<T>({
       method: endpoint.method,
-      url: pathOf(endpoint, params),
+      url: buildPath(endpoint, params),
       params: query,
       data: body,
       signal: options.signal,
@@ -94,7 +99,7 @@ export async function request<T>(
   if (token && token !== currentSession()?.token) throw new Refusal('cancelled');
   if (reply && reply.status < 300) return reply.data;
 
-  const refusal = new Refusal((await problemIn(reply?.data)) ?? 'no_answer');
+  const refusal = new Refusal((await parseProblem(reply?.data)) ?? 'no_answer');
   if (token && refusal.code === 'session_locked') await endSession('wrongPins');
   if (token && refusal.code === 'unauthenticated') await endSession('expired');
   throw refusal;
@@ -102,7 +107,7 @@ export async function request<T>(
 
 /** Calls an endpoint of the contract. It rejects with a `Refusal`. */
 export const call = <E extends Endpoint>(endpoint: E, ...[input, options]: Arguments<E>) =>
-  request<ResponseOf<E>>(endpoint, input, options);
+  request<EndpointResponse<E>>(endpoint, input, options);
 
 export const callForText = <E extends Endpoint>(endpoint: E, ...[input, options]: Arguments<E>) =>
   request<string>(endpoint, input, {
@@ -123,7 +128,7 @@ export const callForBytes = async <E extends Endpoint>(
     }),
   );
 
-/** A picture that needs the token, as a `data:` URI for `Image`, which keeps it off the disk. */
+/** Fetches a private picture as a `data:` URI, so that `Image` does not cache it on disk. */
 export async function callForImage<E extends Endpoint>(
   endpoint: E,
   ...[input, options]: Arguments<E>
@@ -135,7 +140,7 @@ export async function callForImage<E extends Endpoint>(
   });
   return new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
+    reader.onload = () => resolve(reader.result as string);
     reader.onerror = () => reject(new Refusal('unexpected'));
     reader.readAsDataURL(image);
   });

@@ -7,20 +7,21 @@ import { currentSession, resetWithSession } from '@/state/session.state';
 import { call, request, type AnyInput } from './call';
 import { Refusal, toRefusal } from './refusal';
 
-/** `unconfirmedKey` belongs to a call whose outcome is unknown. While it is set, none starts. */
-export const useOperation = create<{ unconfirmedKey: string | null }>(() => ({
+/** The idempotency key of a money call whose outcome is unknown. No other starts while it is set. */
+export const useUnconfirmedPayment = create<{ unconfirmedKey: string | null }>(() => ({
   unconfirmedKey: null,
 }));
 
-resetWithSession(() => useOperation.setState({ unconfirmedKey: null }));
+resetWithSession(() => useUnconfirmedPayment.setState({ unconfirmedKey: null }));
 
-/** The signed-in user's place for one key. It is bound to them, whoever signs in meanwhile. */
-function keySlot() {
+/** Stores one idempotency key for the signed-in user. It stays theirs if someone else signs in. */
+function openKeyStore() {
   const session = currentSession();
   if (!session) throw new Refusal('cancelled');
   const name = `florin.operation.${session.user.id}`;
   const show = (unconfirmedKey: string | null) => {
-    if (currentSession()?.token === session.token) useOperation.setState({ unconfirmedKey });
+    if (currentSession()?.token === session.token)
+      useUnconfirmedPayment.setState({ unconfirmedKey });
   };
   return {
     show,
@@ -28,7 +29,7 @@ function keySlot() {
     write: (key: string) => lasting.setItem(name, key),
     async clear(key: string) {
       show(null);
-      // A key that outlives its call is only asked about again, so this must not hide an outcome.
+      // A failure here must not hide the outcome. A key left behind is only asked about again.
       await lasting
         .getItem(name)
         .then(kept => (kept === key ? lasting.removeItem(name) : undefined))
@@ -37,55 +38,55 @@ function keySlot() {
   };
 }
 
-/** Finds the key of a call that an earlier run of the app never saw the end of. */
-export async function recallUnconfirmed() {
-  const slot = keySlot();
-  const key = await slot.read();
-  if (key) slot.show(key);
+/** Finds the key of a call that was still unconfirmed when the app last stopped. */
+export async function restoreUnconfirmedKey() {
+  const store = openKeyStore();
+  const key = await store.read();
+  if (key) store.show(key);
   return key;
 }
 
-/** Asks the API to settle a key: the call was done, or now it never can be. */
-export async function settle(key: string) {
-  const slot = keySlot();
+/** Asks the API whether a call was done. If it was not, the API makes sure that it never is. */
+export async function resolveMoneyCall(key: string) {
+  const store = openKeyStore();
   try {
     const settled = await call(operationsApi.abandon, { params: { key } });
-    await slot.clear(key);
+    await store.clear(key);
     return settled;
   } catch (cause) {
-    slot.show(key);
+    store.show(key);
     throw new Refusal('unconfirmed', { cause });
   }
 }
 
-/** Sends one money call, so that it ends done, surely not done, or marked as unconfirmed. */
-export async function sendOnce<T>(
+/** Sends a money call once. It succeeds, fails having done nothing, or is marked unconfirmed. */
+export async function sendMoneyCall<T>(
   endpoint: Endpoint,
   input: AnyInput,
   confirmation?: string,
 ): Promise<T> {
-  const slot = keySlot();
-  if (await recallUnconfirmed()) throw new Refusal('unconfirmed');
-  // Sent now, it could only end unconfirmed.
+  const store = openKeyStore();
+  if (await restoreUnconfirmedKey()) throw new Refusal('unconfirmed');
+  // Sending while offline would only leave the payment unconfirmed.
   if (!onlineManager.isOnline()) throw new Refusal('not_sent');
   const idempotencyKey = randomKey();
-  await slot.write(idempotencyKey);
+  await store.write(idempotencyKey);
 
   try {
     const result = await request<T>(endpoint, input, { idempotencyKey, confirmation });
-    await slot.clear(idempotencyKey);
+    await store.clear(idempotencyKey);
     return result;
   } catch (error) {
     const refusal = toRefusal(error);
     // The session ended mid-call. The key stays for when this user is back.
     if (refusal.code === 'cancelled') throw refusal;
     if (refusal.isFinal) {
-      await slot.clear(idempotencyKey);
+      await store.clear(idempotencyKey);
       throw refusal;
     }
   }
 
-  const { outcome, result } = await settle(idempotencyKey);
+  const { outcome, result } = await resolveMoneyCall(idempotencyKey);
   if (outcome === 'abandoned') throw new Refusal('not_sent');
   return result as T;
 }

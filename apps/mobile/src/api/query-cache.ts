@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
+import { QueryClient, focusManager, onlineManager, type InfiniteData } from '@tanstack/react-query';
 import type {
   PersistQueryClientOptions,
   PersistedClient,
@@ -7,7 +7,8 @@ import type {
 import { AppState } from 'react-native';
 import { watchConnection } from '@/platform/connection';
 import { cache } from '@/platform/storage';
-import { cacheNameOf, currentSession, type Session } from '@/state/session.state';
+import { buildCacheKey, currentSession, type Session } from '@/state/session.state';
+import { CACHE_VERSION } from './cache-version';
 
 const DAY_MS = 86_400_000;
 const MAX_STORED_QUERIES = 40;
@@ -18,8 +19,11 @@ focusManager.setEventListener(setFocused => {
   return () => watching.remove();
 });
 
-const firstPageOnly = (data: { pages?: unknown[]; pageParams?: unknown[] }) =>
-  data.pages && data.pageParams
+const hasLaterPages = (data: unknown): data is InfiniteData<unknown> =>
+  ((data as Partial<InfiniteData<unknown>> | null | undefined)?.pages?.length ?? 0) > 1;
+
+const keepFirstPage = (data: unknown) =>
+  hasLaterPages(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 
@@ -31,15 +35,15 @@ export function createQueryClient() {
         gcTime: DAY_MS,
         retry: (failures, error) => failures < 1 && error.code === 'no_answer',
       },
-      // A change made offline fails there and then, and is never sent later by surprise.
+      // A change made offline fails at once, and is not queued to be sent later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  // A list opens again at its top, and would first read every page that it had ever shown.
+  // A closed list keeps only its first page, or reopening it would refetch every page it showed.
   client.getQueryCache().subscribe(({ type, query }) => {
-    const { data } = query.state;
-    if (type === 'observerRemoved' && query.getObserversCount() === 0 && data?.pages?.length > 1)
-      query.setState({ data: firstPageOnly(data) });
+    const data: unknown = query.state.data;
+    if (type === 'observerRemoved' && query.getObserversCount() === 0 && hasLaterPages(data))
+      query.setState({ data: keepFirstPage(data) });
   });
   return client;
 }
@@ -60,23 +64,24 @@ function serialize({ clientState, ...stored }: PersistedClient) {
   return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
 }
 
-export function offlineCopyFor({
+export function buildPersistOptions({
   token,
   user,
 }: Session): Omit<PersistQueryClientOptions, 'queryClient'> {
   const storage = {
     getItem: (name: string) => cache.getItem(name),
     removeItem: (name: string) => cache.removeItem(name),
-    // Writes are throttled, so one can fall due after sign-out has wiped the copy.
+    // Writes are throttled, so one may run after sign-out has wiped the cache.
     setItem: async (name: string, value: string) => {
       if (currentSession()?.token === token) await cache.setItem(name, value);
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: cacheNameOf(user.id), serialize }),
+    persister: createAsyncStoragePersister({ storage, key: buildCacheKey(user.id), serialize }),
+    buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
-      serializeData: firstPageOnly,
+      serializeData: keepFirstPage,
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ meta, state }) =>
         meta?.keepOffline === true && state.data !== undefined,

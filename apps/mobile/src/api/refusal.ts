@@ -1,10 +1,13 @@
 import type { Problem, RefusalCode } from '@florin/contract';
 import { i18n } from '@/locales';
 
-/** What can go wrong without the API saying no. */
+/** Failures that the app detects itself, with no refusal from the API. */
 const LOCAL_MESSAGES = {
   no_answer: 'failed.noAnswer',
   not_sent: 'failed.notSent',
+  not_saved: 'failed.notSaved',
+  reply_lost: 'failed.replyLost',
+  outcome_unknown: 'failed.outcomeUnknown',
   unconfirmed: 'blocked.unconfirmed',
   unexpected: 'failed.unexpected',
   /** The user closed the PIN sheet, or the reply was for an earlier session. */

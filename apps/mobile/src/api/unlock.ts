@@ -1,17 +1,19 @@
 import { authApi } from '@florin/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { offlinePin } from '@/platform/offline-pin';
-import { endSession, setLocked } from '@/state/session.state';
+import { setLocked } from '@/state/session.state';
 import { call } from './call';
+import { withDeviceToken } from './device-token';
 import { Refusal, toRefusal } from './refusal';
+import { signOut } from './sign-out';
 
-const PATIENCE_MS = 6000;
+const UNLOCK_TIMEOUT_MS = 6000;
 
 async function checkOnDevice(pin: string) {
   const verdict = await offlinePin.check(pin);
   if (verdict === 'right') return;
   if (verdict === 'unknown') throw new Refusal('no_answer');
-  if (verdict.attemptsLeft === 0) await endSession('wrongPins');
+  if (verdict.attemptsLeft === 0) await signOut('wrongPins');
   throw new Refusal({
     type: 'about:blank',
     title: '',
@@ -22,11 +24,14 @@ async function checkOnDevice(pin: string) {
   });
 }
 
-/** The API decides. Only when it cannot be reached does the device, for the offline view. */
+/** The API checks the PIN. If it cannot be reached, the device does, to open the offline view. */
 export async function unlock(confirmation: string, pin?: string) {
   const answered =
     onlineManager.isOnline() &&
-    (await call(authApi.unlock, {}, { confirmation, timeoutMs: PATIENCE_MS }).then(
+    (await call(authApi.unlock, await withDeviceToken({}), {
+      confirmation,
+      timeoutMs: UNLOCK_TIMEOUT_MS,
+    }).then(
       () => true,
       error => {
         const refusal = toRefusal(error);

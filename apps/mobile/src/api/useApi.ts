@@ -3,7 +3,7 @@ import {
   walletsApi,
   type Endpoint,
   type Page,
-  type ResponseOf,
+  type EndpointResponse,
 } from '@florin/contract';
 import {
   keepPreviousData,
@@ -12,6 +12,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { request, type AnyInput, type Arguments } from './call';
+import { isStoredOffline } from './endpoints';
 
 /** What Home needs to open offline, however much else has been looked at since. */
 const ESSENTIAL: Endpoint[] = [walletsApi.list, serviceApi.info];
@@ -19,17 +20,16 @@ const ESSENTIAL: Endpoint[] = [walletsApi.list, serviceApi.info];
 interface ReadOptions {
   enabled?: boolean;
   staleTime?: number;
-  /** Keeps the last answer on screen while that for new input loads. */
+  /** Keeps the last reply on screen while the reply for new input loads. */
   keepPrevious?: boolean;
 }
 
-/** With no input, the prefix of every query of that endpoint. */
-export const keyOf = ({ method, path }: Endpoint, input?: AnyInput) =>
+/** Without `input`, the key matches every query of that endpoint. */
+export const buildQueryKey = ({ method, path }: Endpoint, input?: AnyInput) =>
   input ? [method, path, input] : [method, path];
 
-function common(endpoint: Endpoint, { keepPrevious, ...options }: ReadOptions) {
-  // Previews go stale at once, and what a reviewer sees of other people stays off the disk.
-  const keepOffline = endpoint.method === 'GET' && endpoint.access !== 'reviewer';
+function buildReadOptions(endpoint: Endpoint, { keepPrevious, ...options }: ReadOptions) {
+  const keepOffline = isStoredOffline(endpoint);
   return {
     meta: { keepOffline, essential: ESSENTIAL.includes(endpoint) },
     ...(!keepOffline && { gcTime: 0 }),
@@ -41,23 +41,24 @@ function common(endpoint: Endpoint, { keepPrevious, ...options }: ReadOptions) {
 type QueryOptions<T> = ReadOptions &
   Pick<
     UseQueryOptions<T>,
-    'refetchInterval' | 'refetchOnWindowFocus' | 'refetchOnReconnect' | 'gcTime'
+    'refetchInterval' | 'refetchOnWindowFocus' | 'refetchOnReconnect' | 'gcTime' | 'select'
   >;
 
 /** Reads an endpoint. A POST that changes nothing, such as a preview, may be read too. */
 export function useApi<E extends Endpoint>(
   endpoint: E,
-  ...[input, options]: Arguments<E, QueryOptions<ResponseOf<E>>>
+  ...[input, options]: Arguments<E, QueryOptions<EndpointResponse<E>>>
 ) {
-  return useQuery<ResponseOf<E>>({
-    queryKey: keyOf(endpoint, input ?? {}),
-    queryFn: ({ signal }) => request<ResponseOf<E>>(endpoint, input, { signal }),
-    ...common(endpoint, options ?? {}),
+  return useQuery<EndpointResponse<E>>({
+    queryKey: buildQueryKey(endpoint, input ?? {}),
+    queryFn: ({ signal }) => request<EndpointResponse<E>>(endpoint, input, { signal }),
+    ...buildReadOptions(endpoint, options ?? {}),
   });
 }
 
-type PageOf<E extends Endpoint> = ResponseOf<E> & Page<unknown>;
-type ItemOf<E extends Endpoint> = ResponseOf<E> extends { items: (infer Item)[] } ? Item : never;
+type ResponsePage<E extends Endpoint> = EndpointResponse<E> & Page<unknown>;
+type PageItem<E extends Endpoint> =
+  EndpointResponse<E> extends { items: (infer Item)[] } ? Item : never;
 
 /** Reads a list by its cursor. `data.items` is all that has loaded; `data.first` is page one. */
 export function useApiPages<E extends Endpoint>(
@@ -66,21 +67,21 @@ export function useApiPages<E extends Endpoint>(
 ) {
   const given: AnyInput = input ?? {};
   return useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, given), 'pages'],
+    queryKey: [...buildQueryKey(endpoint, given), 'pages'],
     queryFn: ({ signal, pageParam }) =>
-      request<PageOf<E>>(
+      request<ResponsePage<E>>(
         endpoint,
-        { ...given, query: { ...Object(given.query), cursor: pageParam } },
+        { ...given, query: { ...(given.query as object), cursor: pageParam } },
         { signal },
       ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor ?? undefined,
     select: joinPages<E>,
-    ...common(endpoint, options ?? {}),
+    ...buildReadOptions(endpoint, options ?? {}),
   });
 }
 
-const joinPages = <E extends Endpoint>({ pages }: { pages: PageOf<E>[] }) => ({
-  items: pages.flatMap(page => page.items) as ItemOf<E>[],
-  first: pages[0] as ResponseOf<E>,
+const joinPages = <E extends Endpoint>({ pages }: { pages: ResponsePage<E>[] }) => ({
+  items: pages.flatMap(page => page.items) as PageItem<E>[],
+  first: pages[0] as EndpointResponse<E>,
 });

@@ -15,7 +15,7 @@ export function useDeviceKey() {
     if (released === 'gone') {
       updateUser({ biometricEnabled: false });
       notify(t('pin.biometricsChanged'));
-      // If the API cannot be told now, its key is one that nobody holds.
+      // A failure is harmless: the device has destroyed the key, so nobody can use it.
       await call(meApi.removeDeviceKey).catch(() => {});
     }
     return typeof released === 'object' ? `device ${released.deviceKey}` : undefined;

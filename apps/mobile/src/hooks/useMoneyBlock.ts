@@ -1,4 +1,4 @@
-import { useOperation } from '@/api/money-call';
+import { useUnconfirmedPayment } from '@/api/money-call';
 import { useUser } from '@/state/session.state';
 import { useOnline } from './useOnline';
 
@@ -6,7 +6,7 @@ import { useOnline } from './useOnline';
 export function useMoneyBlock() {
   const online = useOnline();
   const { kycStatus } = useUser();
-  const unconfirmed = useOperation(state => state.unconfirmedKey !== null);
+  const unconfirmed = useUnconfirmedPayment(state => state.unconfirmedKey !== null);
   if (unconfirmed) return 'unconfirmed';
   if (!online) return 'offline';
   return kycStatus === 'passed' ? null : 'unverified';

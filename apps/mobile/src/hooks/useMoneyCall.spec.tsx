@@ -2,7 +2,7 @@ import { transfersApi } from '@florin/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { navigator } from '@/navigation/navigator';
 import {
-  balanceOf,
+  fetchBalance,
   button,
   callApi,
   enterPin,
@@ -32,7 +32,7 @@ jest.mock('@/screens/send/send.stack', () => {
       <MoneyAction call={payment} label="Pay" onPress={() => payment.send({ body: mockPayment })} />
     );
   }
-  return { sendStack: { Send: { component: Pay } } };
+  return { sendRoutes: { Send: { component: Pay } } };
 });
 
 const PAYMENT = /POST \/transfers$/;
@@ -72,7 +72,7 @@ it('pays once when the button is tapped twice', async () => {
   await enterPin(payer.pin);
   await untilReceipt();
   expect(payments()).toHaveLength(1);
-  expect(await balanceOf(payer)).toBe('60.00');
+  expect(await fetchBalance(payer)).toBe('60.00');
   expect(await stored()).not.toContain('florin.operation');
 });
 
@@ -83,7 +83,7 @@ it('asks again after a wrong PIN, and sends nothing if the sheet is closed', asy
   await see('Wrong PIN. 4 tries left.');
   await tap('Close');
   await waitFor(async () => expect(await button('Pay')).toBeEnabled());
-  expect(await balanceOf(payer)).toBe('100.00');
+  expect(await fetchBalance(payer)).toBe('100.00');
 });
 
 it('confirms by biometrics once they are on', async () => {
@@ -95,7 +95,7 @@ it('confirms by biometrics once they are on', async () => {
   await tap('Send');
   await tap('Pay');
   await untilReceipt();
-  expect(await balanceOf(payer)).toBe('60.00');
+  expect(await fetchBalance(payer)).toBe('60.00');
 });
 
 it('shows the reason for a refusal', async () => {
@@ -120,20 +120,20 @@ it.each([
   await arrange();
   await pay();
   await untilReceipt();
-  expect(await balanceOf(payer)).toBe('60.00');
+  expect(await fetchBalance(payer)).toBe('60.00');
 });
 
 it('offers a true "Try again" when the request is lost', async () => {
   network.mishaps.set(PAYMENT, 'requestLost');
   await pay();
   await see(/no money has moved/);
-  expect(await balanceOf(payer)).toBe('100.00');
+  expect(await fetchBalance(payer)).toBe('100.00');
 
   network.mishaps.clear();
   await tap('Try again');
   await enterPin(payer.pin);
   await untilReceipt();
-  expect(await balanceOf(payer)).toBe('60.00');
+  expect(await fetchBalance(payer)).toBe('60.00');
 });
 
 it('sends nothing if the connection drops before the PIN is in', async () => {
@@ -166,7 +166,7 @@ describe('while the outcome is unknown', () => {
     await enterPin(payer.pin);
     await see('Your payment went through');
     await untilReceipt();
-    expect(await balanceOf(payer)).toBe('60.00');
+    expect(await fetchBalance(payer)).toBe('60.00');
   });
 
   it('keeps the key for its own user through signing out', async () => {
@@ -181,6 +181,6 @@ describe('while the outcome is unknown', () => {
     expect(await button('Send')).toBeDisabled();
     network.mishaps.clear();
     await untilReceipt();
-    expect(await balanceOf(payer)).toBe('60.00');
+    expect(await fetchBalance(payer)).toBe('60.00');
   });
 });

@@ -1,44 +1,39 @@
-import type { Endpoint, ResponseOf } from '@florin/contract';
+import type { Endpoint, EndpointResponse } from '@florin/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Input } from '@/api/call';
-import { sendOnce } from '@/api/money-call';
-import { refreshAll } from '@/api/refresh';
+import { useWithdrawOnLeaving, withConfirmation } from '@/api/confirmation';
+import { sendMoneyCall } from '@/api/money-call';
+import { listChangedTopics, refreshTopics } from '@/api/refresh';
 import { toRefusal, type Refusal } from '@/api/refusal';
-import { openReceiptOf } from '@/navigation/navigator';
+import { findTransactionId, openReceipt } from '@/navigation/navigator';
 import { haptics } from '@/platform/haptics';
-import { withConfirmation, withdrawConfirmation } from '@/state/confirmation.state';
-import { DOUBLE_TAP_MS } from './useSteadied';
+import { DOUBLE_TAP_MS } from '@/state/double-tap.state';
 
 interface Options<E extends Endpoint> {
   /** Opens the receipt, unless given. */
-  onDone?: (result: ResponseOf<E>) => void;
+  onDone?: (result: EndpointResponse<E>) => void;
   onRefused?: (refusal: Refusal) => void;
 }
 
 export interface MoneyCallState {
   isPending: boolean;
   error: Refusal | null;
+  reset?: () => void;
 }
 
-/** Carries every money call: PIN or biometrics, a stored key, a lost reply, fresh balances. */
+/** Makes a money call: asks for the PIN, sends it once, opens the receipt and refreshes balances. */
 export function useMoneyCall<E extends Endpoint & { money: true }>(
   endpoint: E,
   options: Options<E> = {},
 ) {
   const client = useQueryClient();
   const [state, setState] = useState<MoneyCallState>({ isPending: false, error: null });
-  // State would change too late to stop the second of two quick taps.
+  // A ref, because state would update too late to stop a double tap.
   const sending = useRef(false);
-  // A browser's Back leaves the screen from under the PIN sheet, and with it what was to be paid.
-  useEffect(
-    () => () => {
-      if (sending.current) withdrawConfirmation();
-    },
-    [],
-  );
+  useWithdrawOnLeaving(() => sending.current);
 
-  /** `summary` heads the PIN sheet: "Send £40.00 to Ada". */
+  /** `summary` is shown on the PIN sheet: "Send £40.00 to Ada". */
   async function send(input: Input<E>, summary?: string) {
     if (sending.current) return;
     sending.current = true;
@@ -46,7 +41,7 @@ export function useMoneyCall<E extends Endpoint & { money: true }>(
 
     const outcome = await withConfirmation(
       endpoint,
-      confirmation => sendOnce<ResponseOf<E>>(endpoint, input, confirmation),
+      confirmation => sendMoneyCall<EndpointResponse<E>>(endpoint, input, confirmation),
       summary,
     ).then(
       result => ({ result }),
@@ -55,13 +50,16 @@ export function useMoneyCall<E extends Endpoint & { money: true }>(
 
     if ('result' in outcome) {
       haptics.success();
-      (options.onDone ?? openReceiptOf)(outcome.result);
-      refreshAll(client);
-      // A call that needs no PIN can be over before the second tap of a pair lands.
-      await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+      // A call that needs no PIN can finish between the two halves of a double tap.
+      const pause = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+      // A receipt is read and drawn before the screens that it covers.
+      const showsReceipt = !options.onDone && findTransactionId(outcome.result);
+      refreshTopics(client, listChangedTopics(endpoint), showsReceipt ? pause : undefined);
+      (options.onDone ?? openReceipt)(outcome.result);
+      await pause;
     }
     const refusal = 'refusal' in outcome ? outcome.refusal : null;
-    // The app as a whole shows an unconfirmed payment, until it is settled.
+    // `UnconfirmedCallout` reports an unconfirmed payment, so it is not an error here.
     const error = refusal?.code === 'cancelled' || refusal?.code === 'unconfirmed' ? null : refusal;
     sending.current = false;
     setState({ isPending: false, error });

@@ -28,6 +28,8 @@ export const showTime = formatter(TIME);
 export const showDateTime = formatter({ ...DATE, ...TIME });
 /** January 2027 */
 export const showMonth = formatter({ month: 'long', year: 'numeric' });
+/** Wednesday */
+export const showWeekday = formatter({ weekday: 'long' });
 
 /** "Today", "Yesterday" or the date. */
 export function showDay(at: Moment): string {

@@ -11,6 +11,10 @@ export const showMoney = (amount: bigint | string, asset: Asset, { signed = fals
     signed,
   });
 
+/** For round figures, such as limits: `£8,000`. */
+export const showPounds = (amount: string | bigint) =>
+  showMoney(amount, 'GBP').replace(/[.,]00(?!\d)/, '');
+
 const ANY_NUMBER = { maximumSignificantDigits: 8 };
 /** Each is slow to make, and the app has only a few. */
 const formats = new Map<string, Intl.NumberFormat>();

@@ -2,13 +2,13 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import type { Biometrics } from './biometrics.types';
-import { asErrand } from './errand';
+import { withoutAutoLock } from './auto-lock';
 
 const NAME = 'florin.device-key';
 
 // The system releases the key only to a face or finger, and destroys it when those change.
 // Android needs such an item in a keychain service of its own.
-const guarded = (authenticationPrompt?: string): SecureStore.SecureStoreOptions => ({
+const buildStoreOptions = (authenticationPrompt?: string): SecureStore.SecureStoreOptions => ({
   requireAuthentication: true,
   authenticationPrompt,
   keychainService: NAME,
@@ -38,17 +38,19 @@ export const biometrics: Biometrics = {
       if (!asked.success) return false;
     }
     await this.forget();
-    return asErrand(() => SecureStore.setItemAsync(NAME, deviceKey, guarded(promptMessage))).then(
+    return withoutAutoLock(() =>
+      SecureStore.setItemAsync(NAME, deviceKey, buildStoreOptions(promptMessage)),
+    ).then(
       () => true,
       () => false,
     );
   },
 
   release: prompt =>
-    asErrand(() => SecureStore.getItemAsync(NAME, guarded(prompt))).then(
+    withoutAutoLock(() => SecureStore.getItemAsync(NAME, buildStoreOptions(prompt))).then(
       deviceKey => (deviceKey ? { deviceKey } : 'gone'),
       () => 'declined',
     ),
 
-  forget: () => SecureStore.deleteItemAsync(NAME, guarded()),
+  forget: () => SecureStore.deleteItemAsync(NAME, buildStoreOptions()),
 };

@@ -1,3 +1,3 @@
-const still = () => {};
+const doNothing = () => {};
 
-export const haptics = { tap: still, success: still, failure: still };
+export const haptics = { tap: doNothing, success: doNothing, failure: doNothing };

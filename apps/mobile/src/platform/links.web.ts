@@ -3,4 +3,6 @@ export const incomingLinks = {};
 
 export const LINK_BASE = __DEV__ ? undefined : 'app';
 
+export const peekLink = () => Promise.resolve(location.href);
+
 export const forgetLink = () => history.replaceState(null, '', LINK_BASE ? `/${LINK_BASE}/` : '/');

@@ -1,2 +1,2 @@
-/** A page has no say in the browser's tab previews. */
+/** A web page cannot hide itself from the browser's tab previews. */
 export const hideFromAppSwitcher = async () => {};

@@ -1,9 +1,9 @@
 import { Camera, CameraView } from 'expo-camera';
 import type { Scanner } from './scanner.types';
-import { asErrand } from './errand';
+import { withoutAutoLock } from './auto-lock';
 
 export const scanner: Scanner | null = {
-  askPermission: async () => (await asErrand(Camera.requestCameraPermissionsAsync)).granted,
+  askPermission: async () => (await withoutAutoLock(Camera.requestCameraPermissionsAsync)).granted,
   Viewfinder: ({ onScan }) => (
     <CameraView
       style={{ flex: 1 }}

@@ -23,9 +23,10 @@ export const linking: LinkingOptions<RootParams> = {
   ...incomingLinks,
   prefixes: ['florin://', `${API_URL}/app`],
   config: { path: LINK_BASE, initialRouteName: 'Tabs', screens },
-  // A step with no link of its own keeps the address before it, and its params stay out of history.
+  // A screen without a link keeps the previous URL, so its params stay out of browser history.
   getPathFromState(state, options) {
-    const routes = state.routes.filter(route => route.name in screens);
+    // The stack also calls this with one route, for its Back link. If that has no link, use Tabs.
+    const routes = [{ name: 'Tabs' }, ...state.routes.filter(route => route.name in screens)];
     const path = getPathFromState({ routes: routes.slice(-1) } as typeof state, options);
     return path === `/${LINK_BASE}` ? `${path}/` : path;
   },

@@ -7,6 +7,7 @@ import { ConfirmationSheet } from '@/components/frame/confirmation-sheet.compone
 import { Gate } from '@/components/frame/gate.component';
 import { Page } from '@/components/frame/page.component';
 import { useLiveUpdates } from '@/hooks/home/useLiveUpdates';
+import { useResumeIdentityForm } from '@/hooks/identity/useResumeIdentityForm';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useUnconfirmed } from '@/hooks/useUnconfirmed';
 import { navigator } from '@/navigation/navigator';
@@ -16,10 +17,11 @@ import { useNavigationTheme } from '@/theme/useNavigationTheme';
 import { ROUTES } from './areas';
 import { linking } from './linking';
 import { MainTabs } from './main.tab';
+import { DeskLayout } from './review/desk-layout';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-// Otherwise the web's stack takes the size from a covered screen. `Page` hides it instead.
+// On the web, a `card` gives the screen beneath it `display: none`. `Page` hides it instead.
 const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 const areaScreens = Object.entries(ROUTES).map(([name, { component, access, feature }]) => (
@@ -39,6 +41,7 @@ const areaScreens = Object.entries(ROUTES).map(([name, { component, access, feat
 function Watchers() {
   useUnconfirmed();
   useLiveUpdates();
+  useResumeIdentityForm();
   useEffect(() => {
     if (useSession.getState().isNew) navigator.navigate('Identity');
   }, []);
@@ -57,14 +60,16 @@ export function RootStack() {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation, presentation }}>
-        <Stack.Screen
-          name="Tabs"
-          component={MainTabs}
-          layout={({ children }) => <Page>{children}</Page>}
-        />
-        {areaScreens}
-      </Stack.Navigator>
+      <DeskLayout isReady={ready}>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation, presentation }}>
+          <Stack.Screen
+            name="Tabs"
+            component={MainTabs}
+            layout={({ children }) => <Page>{children}</Page>}
+          />
+          {areaScreens}
+        </Stack.Navigator>
+      </DeskLayout>
       {ready && <Watchers />}
       <ConfirmationSheet />
     </NavigationContainer>

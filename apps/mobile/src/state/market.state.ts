@@ -11,7 +11,7 @@ export type Plan = Pick<Circumstances, 'amount' | 'termMonths'>;
 export type AboutYou = Omit<Circumstances, keyof Plan>;
 type Filters = Pick<
   OfferQuery,
-  'sort' | 'kind' | 'fixedMonths' | 'noFees' | 'noBonus' | 'meetsCriteria'
+  'sort' | 'kind' | 'dealMonths' | 'isa' | 'noFees' | 'noBonus' | 'meetsCriteria'
 >;
 
 interface Market {
@@ -23,23 +23,48 @@ interface Market {
   compared: string[];
 }
 
-const FRESH: Market = { category: 'savings', plans: {}, aboutYou: {}, filters: {}, compared: [] };
+const INITIAL: Market = { category: 'savings', plans: {}, aboutYou: {}, filters: {}, compared: [] };
 
-export const useMarket = create<Market>(() => FRESH);
+export const useMarket = create<Market>(() => INITIAL);
+
+/** Mortgages show one length of deal at a time, and insurance one kind, since others don't compare. */
+const STARTING_FILTERS: Partial<Record<OfferCategory, Filters>> = {
+  mortgage: { dealMonths: 24 },
+  insurance: { kind: 'home' },
+};
 
 /** Filters and a comparison mean nothing in another category. */
 export const chooseCategory = (category: OfferCategory) =>
   useMarket.setState(market =>
-    category === market.category ? market : { category, filters: {}, compared: [] },
+    category === market.category
+      ? market
+      : { category, filters: STARTING_FILTERS[category] ?? {}, compared: [] },
   );
 
 export const setPlan = (category: OfferCategory, plan: Plan, aboutYou: AboutYou) =>
   useMarket.setState(({ plans }) => ({ plans: { ...plans, [category]: plan }, aboutYou }));
 
+/** For figures from outside the form. A property's price does not go with another mortgage amount. */
+export const changePlan = (category: OfferCategory, change: Plan) =>
+  useMarket.setState(({ plans, aboutYou }) => {
+    const plan = { ...plans[category], ...change };
+    const isAnotherMortgage = category === 'mortgage' && plan.amount !== plans.mortgage?.amount;
+    return {
+      plans: { ...plans, [category]: plan },
+      aboutYou: isAnotherMortgage ? { ...aboutYou, propertyValue: undefined } : aboutYou,
+    };
+  });
+
 export const changeFilters = (change: Filters) =>
   useMarket.setState(({ filters }) => ({ filters: { ...filters, ...change } }));
 
-export const clearFilters = () => useMarket.setState({ filters: {} });
+export const chooseInsuranceKind = (kind: Filters['kind']) =>
+  useMarket.setState(({ filters }) => ({ filters: { ...filters, kind }, compared: [] }));
+
+export const clearFilters = () =>
+  useMarket.setState(({ category, filters: { dealMonths, kind } }) => ({
+    filters: category === 'insurance' ? { kind } : { dealMonths },
+  }));
 
 export const clearCompared = () => useMarket.setState({ compared: [] });
 
@@ -51,4 +76,4 @@ export function toggleCompared(id: string) {
   return next.length <= MAX_COMPARED_OFFERS;
 }
 
-resetWithSession(() => useMarket.setState(FRESH));
+resetWithSession(() => useMarket.setState(INITIAL));

@@ -8,9 +8,13 @@ interface Notice {
   onPress?: () => void;
 }
 
-export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+/** `height` is the room that the notice takes at the top of the screen. */
+export const useNotice = create<{ notice: Notice | null; height: number }>(() => ({
+  notice: null,
+  height: 0,
+}));
 
-/** Drops a message from the top of the screen for a few seconds. */
+/** Shows a message at the top of the screen for a few seconds. */
 export const notify = (notice: Notice | string) =>
   useNotice.setState({ notice: typeof notice === 'string' ? { message: notice } : notice });
 

@@ -1,17 +1,22 @@
-import type { CustomerWish } from '@florin/contract';
+import type { NewCustomer } from '@florin/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { AppState } from 'react-native';
 import { http } from '@/api/call';
 import { App } from '@/app';
 import { useSession } from '@/state/session.state';
 import { device, resetDevice } from './device';
-import { API, adapter, exchange, network } from './network';
+import { adapter, exchange, network } from './network';
+import { server } from './server';
 
 http.defaults.adapter = adapter(config => http.getUri(config));
 
 beforeEach(async () => {
+  // Writes to the cache are throttled, so the last test's user could still store theirs.
+  useSession.setState(useSession.getInitialState());
   resetDevice();
+  setAppState('active');
   setConnected(true);
   network.calls.length = 0;
   network.mishaps.clear();
@@ -22,27 +27,27 @@ beforeEach(async () => {
 export async function callApi(who: any, route: string, body?: object) {
   const [method, path] = route.split(' ');
   const headers = {
-    'Sandbox-Key': process.env.TEST_SANDBOX_KEY,
+    'Sandbox-Key': server.sandboxKey,
     'Idempotency-Key': randomUUID(),
     ...(body && { 'Content-Type': 'application/json' }),
     ...(who && { Authorization: `Bearer ${who.token}`, Confirmation: `pin ${who.pin}` }),
   };
-  const { status, data } = await exchange(method, API + path, headers, JSON.stringify(body));
+  const { status, data } = await exchange(method, server.url + path, headers, JSON.stringify(body));
   if (status >= 300) throw new Error(`${route} answered ${status}: ${data}`);
   return data && JSON.parse(data);
 }
 
-export const makeCustomer = (wish: CustomerWish = {}) =>
-  callApi(null, 'POST /sandbox/customers', wish);
+export const makeCustomer = (options: NewCustomer = {}) =>
+  callApi(null, 'POST /sandbox/customers', options);
 
-export const balanceOf = async (who: any, asset = 'GBP') =>
+export const fetchBalance = async (who: any, asset = 'GBP') =>
   (await callApi(who, 'GET /wallets')).items.find((wallet: any) => wallet.asset === asset).balance;
 
 export const button = (name: string | RegExp) => screen.findByRole('button', { name });
 
 export async function tap(name: string | RegExp) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole('button', { name }));
+  // A `getBy` that fails prints the whole tree, which is too slow to do at every poll.
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export const see = async (words: string | RegExp) => (await screen.findAllByText(words))[0];
@@ -51,7 +56,7 @@ export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export async function enterPin(pin: string) {
-  await waitFor(() => expect(screen.getByLabelText('PIN')).toHaveDisplayValue(''));
+  await waitFor(() => expect(screen.queryByLabelText('PIN')?.props.value).toBe(''));
   await type('PIN', pin);
 }
 
@@ -98,8 +103,10 @@ export function setConnected(isConnected: boolean) {
   act(() => device.connectionWatchers.forEach(watcher => watcher({ isConnected })));
 }
 
-export const setAppState = (state: 'active' | 'inactive' | 'background') =>
+export function setAppState(state: 'active' | 'inactive' | 'background') {
+  AppState.currentState = state;
   act(() => [...device.appStateWatchers].forEach(watcher => watcher(state)));
+}
 
 /** All that the app has written to the device, as text. */
 export async function stored() {

@@ -8,7 +8,7 @@ const fresh = () => ({
   appStateWatchers: new Set<(state: string) => void>(),
 });
 
-/** The phone's own side, which no test can have for real. */
+/** A stand-in for the phone's native modules. */
 export const device = fresh();
 
 export function resetDevice() {
@@ -51,6 +51,7 @@ export const netInfo = {
 export const imagePicker = {
   CameraType: { front: 'front', back: 'back' },
   requestCameraPermissionsAsync: async () => ({ granted: device.cameraAllowed }),
+  getPendingResultAsync: jest.fn(async (): Promise<object | null> => null),
   launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///shot.heic', width: 4032 }] })),
 };
 

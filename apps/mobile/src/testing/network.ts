@@ -2,16 +2,14 @@ import type { AxiosAdapter } from 'axios';
 import { request as nodeRequest } from 'node:http';
 import { device } from './device';
 
-export const API = process.env.TEST_API_URL!;
-
-type Mishap = 'requestLost' | 'replyLost' | Promise<unknown>;
+type NetworkFault = 'requestLost' | 'replyLost' | Promise<unknown>;
 
 /** The wire between the app and the real API. */
 export const network = {
   /** Each call that the app made, as "POST /transfers". */
   calls: [] as string[],
-  /** What befalls calls whose name matches. A promise holds the reply back until it resolves. */
-  mishaps: new Map<RegExp, Mishap>(),
+  /** The fault for calls whose name matches. A promise holds the reply back until it resolves. */
+  mishaps: new Map<RegExp, NetworkFault>(),
 };
 
 /** React Native's `XMLHttpRequest` and `fetch` have no native half under Jest. */
@@ -36,21 +34,21 @@ export const exchange = (
   });
 
 export const adapter =
-  (uriOf: (config: any) => string): AxiosAdapter =>
+  (buildUri: (config: any) => string): AxiosAdapter =>
   async config => {
     const method = config.method!.toUpperCase();
     const name = `${method} ${config.url}`;
-    const mishap = [...network.mishaps].find(([pattern]) => pattern.test(name))?.[1];
+    const fault = [...network.mishaps].find(([pattern]) => pattern.test(name))?.[1];
     network.calls.push(name);
-    if (!device.connected || mishap === 'requestLost') throw new Error('Network Error');
+    if (!device.connected || fault === 'requestLost') throw new Error('Network Error');
 
     const reply = await exchange(
       method,
-      uriOf(config),
+      buildUri(config),
       config.headers.toJSON(),
       config.data,
       config.signal,
     );
-    if ((await mishap) === 'replyLost') throw new Error('Network Error');
+    if ((await fault) === 'replyLost') throw new Error('Network Error');
     return { ...reply, statusText: '', headers: {}, config };
   };

@@ -1,7 +1,10 @@
 import { configure } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { readFileSync } from 'node:fs';
+import { AppState, Platform } from 'react-native';
+import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import 'react-native-gesture-handler/jestSetup';
 import { device } from './device';
+import './shortcuts';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -24,14 +27,18 @@ jest.mock(
 );
 // Its own jestSetup names an export that this version lacks, and nothing is measured here.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
-jest.mock('@/platform/api-address', () => ({ API_URL: process.env.TEST_API_URL }));
+jest.mock('@/platform/api-address', () => ({ API_URL: require('./server').server.url }));
 
 AppState.addEventListener = (_event, watcher: any) => {
   device.appStateWatchers.add(watcher);
   return { remove: () => device.appStateWatchers.delete(watcher) } as any;
 };
 
-configure({ asyncUtilTimeout: 15_000 });
+// Under Jest, NativeWind neither wraps React Native's components nor has any styles by itself.
+require('react-native-css-interop/dist/runtime/components');
+injectData(JSON.parse(readFileSync(`${process.env.TEST_STYLES}/${Platform.OS}.json`, 'utf8')));
+
+configure({ asyncUtilTimeout: 30_000 });
 
 // Replies from a real API arrive when they will, not inside `act`.
 const report = console.error;

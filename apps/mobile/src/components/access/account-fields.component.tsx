@@ -12,23 +12,27 @@ import { Screen, type ScreenLayout } from '@/components/shared/screen.component'
 
 type Props<Values extends FieldValues> = Omit<FormFieldProps<Values>, 'label'> & { label?: string };
 
-export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+export const NO_AUTOCORRECT = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
 
-/** Checks typed text against the pattern that the API will. */
-export const fits = ({ pattern = '' }: { pattern?: string }, text: string) =>
+/** Checks typed text against a pattern from the API's schema, before the API does. */
+export const matchesPattern = ({ pattern = '' }: { pattern?: string }, text: string) =>
   new RegExp(pattern).test(text);
 
 export function EmailField<Values extends FieldValues>(field: Props<Values>) {
   const { t } = useTranslation('access');
   return (
     <FormField
-      {...VERBATIM}
+      {...NO_AUTOCORRECT}
       label={t('email')}
       inputMode="email"
       autoComplete="email"
       textContentType="username"
       enterKeyHint="next"
-      rules={{ validate: text => fits(Email, text) || t('emailInvalid') }}
+      rules={{ validate: text => matchesPattern(Email, text) || t('emailInvalid') }}
       {...field}
     />
   );
@@ -43,7 +47,7 @@ export function PasswordField<Values extends FieldValues>({
   const count = MIN_PASSWORD_LENGTH;
   return (
     <FormField
-      {...VERBATIM}
+      {...NO_AUTOCORRECT}
       label={t('password')}
       hint={isNew ? t('passwordHint', { count }) : undefined}
       secureTextEntry={!shown}
@@ -62,6 +66,20 @@ export function PasswordField<Values extends FieldValues>({
           onPress={() => setShown(!shown)}
         />
       }
+      {...field}
+    />
+  );
+}
+
+export function RecoveryCodeField<Values extends FieldValues>(field: Props<Values>) {
+  const { t } = useTranslation('access');
+  return (
+    <FormField
+      {...NO_AUTOCORRECT}
+      label={t('recover.code')}
+      autoComplete="off"
+      enterKeyHint="next"
+      rules={{ required: t('recover.codeMissing') }}
       {...field}
     />
   );

@@ -1,160 +1,100 @@
-import { authApi, isAcceptablePin, meApi } from '@florin/contract';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { call } from '@/api/call';
 import { toRefusal } from '@/api/refusal';
-import { keyOf } from '@/api/useApi';
 import { Button } from '@/components/shared/button.component';
-import { PinEntry } from '@/components/shared/pin-entry.component';
-import { Screen } from '@/components/shared/screen.component';
-import { useAccountForm } from '@/hooks/access/useAccountForm';
-import { usePinCheck } from '@/hooks/usePinCheck';
-import { biometrics } from '@/platform/biometrics';
-import { offlinePin } from '@/platform/offline-pin';
-import { updateUser } from '@/state/session.state';
-import { FormScreen, PasswordField } from './account-fields.component';
+import { useSavePin, type PinProof } from '@/hooks/access/useSavePin';
+import { useSignOut } from '@/hooks/access/useSignOut';
+import { NewPin } from './new-pin.component';
+import { CurrentPin, Password, RecoveryCode, SecondProofChoice } from './pin-proofs.component';
+import { SelfieReset } from './selfie-reset.component';
 
-interface Proof {
-  confirmation?: string;
-  password?: string;
-}
+type Step =
+  | { asks: 'currentPin' | 'password' }
+  | { asks: 'secondProof' | 'recoveryCode' | 'selfie'; password: string }
+  | { asks: 'newPin'; proof: PinProof };
+
+const FIRST_STEPS = {
+  nothing: { asks: 'newPin', proof: {} },
+  pin: { asks: 'currentPin' },
+  password: { asks: 'password' },
+} as const;
 
 interface Props {
   /** How the user shows that the account is theirs. A first PIN needs nothing. */
-  by: 'nothing' | 'pin' | 'password';
+  by: keyof typeof FIRST_STEPS;
   onDone: () => void;
-  onBack?: () => void;
+  /** Called when the user leaves with the PIN unchanged, or sends a selfie for review. */
+  onLeave?: () => void;
 }
 
-/** Sets the PIN: the proof if one is needed, then the new PIN twice. */
-export function PinChange({ by, onDone, onBack }: Props) {
-  const client = useQueryClient();
-  const [asking, setAsking] = useState(by);
-  const [proof, setProof] = useState<Proof>({});
-  const [refusal, setRefusal] = useState<string>();
+/** Sets the PIN: asks for proof of ownership if it is needed, then for the new PIN twice. */
+export function PinChange({ by, onDone, onLeave }: Props) {
+  const { t } = useTranslation('access');
+  const savePin = useSavePin();
+  const signOut = useSignOut();
+  const firstStep = FIRST_STEPS[by];
+  const [step, setStep] = useState<Step>(firstStep);
 
-  const proceed = (given: Proof) => {
-    setProof(given);
-    setAsking('nothing');
-  };
+  const onProved = (proof: PinProof) => setStep({ asks: 'newPin', proof });
+  const askPassword = () => setStep({ asks: 'password' });
+  const askSecondProof = (password: string) => setStep({ asks: 'secondProof', password });
+  const startAgain = () => setStep(firstStep);
 
-  async function save(pin: string) {
-    const { confirmation, password } = proof;
+  async function save(pin: string, proof: PinProof) {
     try {
-      await call(meApi.setPin, { body: { pin, password } }, { confirmation });
+      await savePin(pin, proof);
     } catch (error) {
-      const { code, message } = toRefusal(error);
-      if (code !== 'wrong_password' && code !== 'confirmation_required') return message;
-      setRefusal(password ? message : undefined);
-      setAsking('password');
-      return undefined;
+      // The proof has expired, or another device has changed the PIN or password. Ask again.
+      const { code } = toRefusal(error);
+      if (code === 'wrong_pin') return setStep({ asks: 'currentPin' });
+      if (code === 'wrong_password' || code === 'confirmation_required') return askPassword();
+      throw error;
     }
-    // A new PIN ends the device key.
-    await Promise.allSettled([
-      offlinePin.keep(pin),
-      biometrics.forget(),
-      client.cancelQueries({ queryKey: keyOf(meApi.get) }),
-    ]);
-    updateUser({ hasPin: true, biometricEnabled: false });
     onDone();
-    return undefined;
   }
 
-  if (asking === 'pin')
-    return <CurrentPin onGiven={proceed} onForgotten={() => setAsking('password')} />;
-  if (asking === 'password')
-    return <Password refusal={refusal} onGiven={proceed} onBack={onBack} />;
-  return <NewPin save={save} onBack={onBack} />;
-}
-
-function CurrentPin({
-  onGiven,
-  onForgotten,
-}: {
-  onGiven: (proof: Proof) => void;
-  onForgotten: () => void;
-}) {
-  const { t } = useTranslation('access');
-  const check = usePinCheck(
-    async confirmation => {
-      await call(authApi.unlock, {}, { confirmation });
-      onGiven({ confirmation });
-    },
-    { pinOnly: true },
-  );
-  return (
-    <Screen
-      title={t('pin.current')}
-      footer={<Button variant="link" label={t('pin.forgot')} onPress={onForgotten} />}
-    >
-      <PinEntry {...check} />
-    </Screen>
-  );
-}
-
-function Password({
-  refusal,
-  onGiven,
-  onBack,
-}: {
-  refusal?: string;
-  onGiven: (proof: Proof) => void;
-  onBack?: () => void;
-}) {
-  const { t } = useTranslation(['access', 'common']);
-  const form = useAccountForm({ password: '' }, async proof => onGiven(proof));
-  return (
-    <FormScreen
-      title={t('pin.byPassword')}
-      subtitle={t('pin.byPasswordHint')}
-      onBack={onBack}
-      form={form}
-      submitLabel={t('common:continue')}
-    >
-      <PasswordField
-        control={form.control}
-        name="password"
-        autoFocus
-        error={refusal}
-        onSubmitEditing={form.submit}
-      />
-    </FormScreen>
-  );
-}
-
-/** `save` gives a message if the PIN could not be saved. */
-function NewPin({
-  save,
-  onBack,
-}: {
-  save: (pin: string) => Promise<string | undefined>;
-  onBack?: () => void;
-}) {
-  const { t } = useTranslation('access');
-  const [first, setFirst] = useState<string>();
-  const [error, setError] = useState<string>();
-
-  async function take(pin: string) {
-    if (first === undefined) {
-      const acceptable = isAcceptablePin(pin);
-      setError(acceptable ? undefined : t('pin.weak'));
-      if (acceptable) setFirst(pin);
-    } else if (pin === first) {
-      setError(await save(pin));
-    } else {
-      setFirst(undefined);
-      setError(t('pin.mismatch'));
-    }
+  switch (step.asks) {
+    case 'currentPin':
+      return <CurrentPin onProved={onProved} onForgotten={askPassword} />;
+    case 'password':
+      return (
+        <Password
+          onProved={onProved}
+          onNewDevice={askSecondProof}
+          onBack={by === 'password' ? onLeave : startAgain}
+        />
+      );
+    case 'secondProof':
+      return (
+        <SecondProofChoice onChoose={asks => setStep({ ...step, asks })} onBack={askPassword} />
+      );
+    case 'recoveryCode':
+      return (
+        <RecoveryCode
+          password={step.password}
+          onProved={onProved}
+          onBack={() => askSecondProof(step.password)}
+        />
+      );
+    case 'selfie':
+      return (
+        <SelfieReset
+          password={step.password}
+          onSent={onLeave ?? startAgain}
+          onBack={() => askSecondProof(step.password)}
+        />
+      );
+    case 'newPin':
+      return (
+        <NewPin
+          save={pin => save(pin, step.proof)}
+          onBack={onLeave}
+          footer={
+            by === 'nothing' && (
+              <Button variant="link" label={t('signOut.label')} onPress={signOut} />
+            )
+          }
+        />
+      );
   }
-
-  return (
-    <Screen
-      title={t(first ? 'pin.repeat' : 'pin.choose')}
-      subtitle={t(first ? 'pin.repeatHint' : 'pin.chooseHint')}
-      onBack={first ? () => setFirst(undefined) : onBack}
-    >
-      <PinEntry error={error} onComplete={take} />
-    </Screen>
-  );
 }

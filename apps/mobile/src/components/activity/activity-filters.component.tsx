@@ -5,9 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetIcon } from '@/components/shared/asset-icon.component';
-import { IconButton } from '@/components/shared/button.component';
 import { Chip, ChipRow } from '@/components/shared/chip.component';
-import { SearchField } from '@/components/shared/search-field.component';
+import { DebouncedSearchField } from '@/components/shared/search-field.component';
 import { Select } from '@/components/shared/select.component';
 import type { Activity } from '@/hooks/activity/useActivity';
 import { useWallets } from '@/hooks/useWallets';
@@ -22,27 +21,18 @@ export function ActivityFilters({
 }) {
   const { t } = useTranslation(['activity', 'common']);
   const wallets = useWallets().data?.items ?? [];
-  const { choices, choose, search, setSearch } = activity;
+  const { choices, choose, setSearch } = activity;
   const { type, wallet } = choices;
 
   return (
     <View className="-mt-2 gap-1 pb-1">
-      <SearchField
+      <DebouncedSearchField
+        key={activity.searchKey}
         label={t('search.label')}
         placeholder={t('search.placeholder')}
-        value={search}
-        onChangeText={setSearch}
+        onSearch={setSearch}
         maxLength={MAX_SEARCH_LENGTH}
-        trailing={
-          !!search && (
-            <IconButton
-              className="-mr-2"
-              label={t('search.clear')}
-              icon={X}
-              onPress={() => setSearch('')}
-            />
-          )
-        }
+        clearLabel={t('search.clear')}
       />
       <ChipRow>
         <Select

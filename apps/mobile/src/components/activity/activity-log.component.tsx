@@ -5,6 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UpcomingPayments } from '@/components/bank/upcoming-payments.component';
 import { Button } from '@/components/shared/button.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
@@ -38,7 +39,7 @@ function renderEntry(transaction: Transaction, index: number, all: Transaction[]
   );
 }
 
-/** The whole log as a screen, for every wallet or for one. */
+/** The full activity screen, for all wallets or for one. */
 export function ActivityLog({ asset }: { asset?: Asset }) {
   const { t } = useTranslation('activity');
   const activity = useActivity(asset);
@@ -68,7 +69,8 @@ export function ActivityLog({ asset }: { asset?: Asset }) {
       <PagedList
         listKey={activity.listKey}
         query={log}
-        keyOf={transaction => transaction.id}
+        header={!asset && !isNarrowed && <UpcomingPayments />}
+        keyExtractor={transaction => transaction.id}
         renderItem={renderEntry}
         empty={
           isNarrowed ? (

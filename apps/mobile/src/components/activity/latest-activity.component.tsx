@@ -15,7 +15,7 @@ interface Props {
   onSeeAll: () => void;
 }
 
-/** The newest transactions as a section of a screen that scrolls. */
+/** The newest transactions, as one section of a scrolling screen. */
 export function LatestActivity({ title, empty, query, onSeeAll }: Props) {
   const { t } = useTranslation('activity');
   const latest = useApi(activityApi.list, { query });

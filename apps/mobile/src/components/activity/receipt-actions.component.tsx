@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share';
+import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { callForBytes } from '@/api/call';
@@ -13,7 +14,14 @@ import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { shareFile } from '@/platform/files';
 import { ReceiptLink } from './receipt-link.component';
-import { isMoneyOut, isUnderWay } from './transaction-look';
+import { isMoneyOut, isInProgress, isVoid } from './transaction-display';
+
+/** What was spent, with its fee. A purchase has no reference, so it goes by the shop's name. */
+const describeBill = ({ asset, total, reference, counterparty }: Receipt) => ({
+  asset,
+  amount: total.replace('-', ''),
+  reference: reference ?? counterparty ?? '',
+});
 
 export function ReceiptActions({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation('activity');
@@ -41,13 +49,21 @@ export function ReceiptActions({ receipt }: { receipt: Receipt }) {
           onPress={sharing.mutate}
         />
         {link !== 'unavailable' && <ReceiptLink receipt={receipt} />}
-        {/* Offered while the first is on its way, it would invite paying twice. */}
-        {repeat && !isUnderWay(receipt) && (
+        {/* Hidden while the payment is in progress, so that nobody pays twice. */}
+        {repeat && !isInProgress(receipt) && (
           <QuickAction
             label={t(isSent ? 'receipt.payAgain' : 'receipt.sendBack')}
             icon={isSent ? Repeat : CornerUpLeft}
             disabled={blocked}
             onPress={() => navigate('PayAgain', repeat)}
+          />
+        )}
+        {isSent && !isVoid(receipt) && (
+          <QuickAction
+            label={t('receipt.split')}
+            icon={Split}
+            disabled={!online}
+            onPress={() => navigate('NewSplit', describeBill(receipt))}
           />
         )}
       </View>

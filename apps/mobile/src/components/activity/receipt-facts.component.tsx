@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FactRow } from '@/components/shared/fact-row.component';
 import { showDateTime } from '@/locales/dates';
 import { showMoney, showNumber } from '@/locales/numbers';
-import { hasFee } from './transaction-look';
+import { hasFee } from './transaction-display';
 
 const unsigned = ({ amount, asset }: { amount: string; asset: Asset }) =>
   showMoney(amount.replace('-', ''), asset);

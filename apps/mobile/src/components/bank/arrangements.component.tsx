@@ -1,47 +1,42 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/shared/badge.component';
 import { Button } from '@/components/shared/button.component';
 import { ListRow, type ListRowProps } from '@/components/shared/list-row.component';
 import { QueryState, type Readable } from '@/components/shared/query-state.component';
-import { Sheet } from '@/components/shared/sheet.component';
 import { SkeletonRows } from '@/components/shared/skeleton.component';
 import { Text } from '@/components/shared/text.component';
-import { useOnline } from '@/hooks/useOnline';
 
 interface Props<T> {
   query: Readable<{ items: T[] }> & { hasNextPage: boolean; fetchNextPage(): Promise<unknown> };
   empty: string;
-  rowOf: (item: T) => ListRowProps;
-  factsOf: (item: T) => ReactNode;
-  cancelling: Pick<ComponentProps<typeof Button>, 'label' | 'busy'> & {
-    effectOf: (item: T) => string;
-    run: (item: T, options: { onSettled(): void }) => void;
-  };
+  toRow: (item: T) => ListRowProps;
+  /** The badge of one that is no longer active. */
+  describeEnd: (item: T) => string;
+  renderSheet: (item: T, close: () => void) => ReactNode;
 }
 
-/** Standing orders or direct debits: a list whose active rows open a sheet that can cancel them. */
-export function Arrangements<T extends { id: string; status: 'active' | 'cancelled' }>({
+/** Standing orders or direct debits: a list whose active rows open a sheet. */
+export function Arrangements<T extends { id: string; status: string }>({
   query,
   empty,
-  rowOf,
-  factsOf,
-  cancelling,
+  toRow,
+  describeEnd,
+  renderSheet,
 }: Props<T>) {
   const { t } = useTranslation('bank');
-  const online = useOnline();
-  const [chosen, setChosen] = useState<T>();
-  const close = () => setChosen(undefined);
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = query.data?.items.find(({ id }) => id === chosenId);
 
   const row = (item: T) =>
     item.status === 'active' ? (
-      <ListRow key={item.id} {...rowOf(item)} onPress={() => setChosen(item)} />
+      <ListRow key={item.id} {...toRow(item)} onPress={() => setChosenId(item.id)} />
     ) : (
       <ListRow
         key={item.id}
         tone="muted"
-        title={rowOf(item).title}
-        trailing={<Badge label={t('cancelled')} />}
+        title={toRow(item).title}
+        trailing={<Badge label={describeEnd(item)} />}
       />
     );
 
@@ -67,27 +62,7 @@ export function Arrangements<T extends { id: string; status: 'active' | 'cancell
           onPress={() => void query.fetchNextPage()}
         />
       )}
-      {chosen && (
-        <Sheet
-          open
-          title={rowOf(chosen).title}
-          onClose={close}
-          footer={
-            <Button
-              variant="danger"
-              label={cancelling.label}
-              busy={cancelling.busy}
-              disabled={!online}
-              onPress={() => cancelling.run(chosen, { onSettled: close })}
-            />
-          }
-        >
-          {factsOf(chosen)}
-          <Text variant="small" tone="muted" className="pt-4">
-            {cancelling.effectOf(chosen)}
-          </Text>
-        </Sheet>
-      )}
+      {chosen?.status === 'active' && renderSheet(chosen, () => setChosenId(undefined))}
     </>
   );
 }

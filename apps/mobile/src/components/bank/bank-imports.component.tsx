@@ -13,8 +13,9 @@ import { useTask } from '@/hooks/useTask';
 import { showDate } from '@/locales/dates';
 import { showNumber } from '@/locales/numbers';
 import { pickFile } from '@/platform/files';
+import { ImportReport } from './import-report.component';
 
-/** The two files that a reviewer brings in, with what came of the last one. */
+/** Lets a reviewer import a bank statement or a sanctions list, and shows the result. */
 export function BankImports() {
   const { t } = useTranslation('bank');
   const online = useOnline();
@@ -57,9 +58,7 @@ export function BankImports() {
         />
       </View>
       {refusal && <Callout tone="error" title={t('imports.refused')} message={refusal.message} />}
-      {statement.data && (
-        <Callout tone="success" message={t('imports.statementDone', statement.data)} />
-      )}
+      {statement.data && <ImportReport report={statement.data} />}
       {sanctions.data && (
         <Callout
           tone="success"

@@ -1,4 +1,4 @@
-import { schemaOfField, typeOfField, type OfferField } from '@florin/contract';
+import { getFieldSchema, getFieldType, type OfferField } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 import { ChipField } from '@/components/shared/chip-field.component';
@@ -12,12 +12,12 @@ interface Props {
   field: OfferField;
   value: string;
   onChange: (value: string) => void;
-  /** In place of the field's own choices; for a partner, the names to pick from. */
+  /** Replaces the choices in the field's schema, for example with the partners' names. */
   choices?: readonly string[];
   error?: string;
 }
 
-const KEYBOARDS: Partial<Record<OfferField | ReturnType<typeof typeOfField>, TextInputProps>> = {
+const KEYBOARDS: Partial<Record<OfferField | ReturnType<typeof getFieldType>, TextInputProps>> = {
   pounds: { inputMode: 'decimal' },
   rate: { inputMode: 'decimal' },
   whole: { inputMode: 'numeric' },
@@ -27,12 +27,13 @@ const KEYBOARDS: Partial<Record<OfferField | ReturnType<typeof typeOfField>, Tex
   summary: { multiline: true },
 };
 
-/** One field of an offer. It holds text, which the API reads as it would a cell of a sheet. */
+/** The input for one field of an offer. The API parses its text like a spreadsheet cell. */
 export function CellInput({ field, value, onChange, choices, error }: Props) {
   const { t } = useTranslation('catalogue');
   const label = t(`fields.${field}`);
-  const type = typeOfField(field);
-  const options: readonly string[] | undefined = choices ?? schemaOfField(field).enum;
+  const type = getFieldType(field);
+  const schema: { title?: string; enum?: readonly string[] } = getFieldSchema(field);
+  const options = choices ?? schema.enum;
 
   if (!options && type !== 'yesOrNo') {
     return (

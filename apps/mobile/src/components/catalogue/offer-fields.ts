@@ -1,7 +1,7 @@
 import {
   CATEGORY_FIELDS,
   LISTING_FIELDS,
-  typeOfField,
+  getFieldType,
   type OfferCategory,
   type OfferField,
 } from '@florin/contract';
@@ -12,7 +12,7 @@ import { showMoney } from '@/locales/numbers';
 
 type Group = keyof typeof catalogue.groups;
 
-/** A category's fields under their headings. Status has its own buttons. */
+/** Groups a category's fields by heading. Status is left out, because buttons change it. */
 export function fieldGroups(category: OfferCategory | undefined) {
   const groups: Partial<Record<Group, readonly OfferField[]>> = {
     listing: LISTING_FIELDS.filter(field => field !== 'status'),
@@ -24,10 +24,10 @@ export function fieldGroups(category: OfferCategory | undefined) {
 export const showChoice = (choice: string) =>
   i18n.t(`choices.${choice as keyof typeof catalogue.choices}`, { ns: 'catalogue' });
 
-/** A field's value, as the API gives it, for people to read. */
+/** Formats a field's value from the API for display. */
 export function showCell(field: OfferField, cell: string | null) {
   if (cell === null) return i18n.t('blank', { ns: 'catalogue' });
-  switch (typeOfField(field)) {
+  switch (getFieldType(field)) {
     case 'pounds':
       return showMoney(cell, 'GBP');
     case 'rate':
@@ -41,3 +41,7 @@ export function showCell(field: OfferField, cell: string | null) {
       return cell;
   }
 }
+
+/** What was typed stays as typed, since only the API can parse it. A choice is shown by its name. */
+export const showTypedCell = (field: OfferField, typed: string) =>
+  ['choice', 'yesOrNo'].includes(getFieldType(field)) ? showCell(field, typed || null) : typed;

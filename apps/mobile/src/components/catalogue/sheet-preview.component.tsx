@@ -1,4 +1,4 @@
-import type { ImportResult, SheetProblem } from '@florin/contract';
+import type { ImportResult, OfferField, SheetProblem } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/shared/badge.component';
@@ -6,30 +6,35 @@ import { Callout } from '@/components/shared/callout.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { Section } from '@/components/shared/section.component';
 import { Text } from '@/components/shared/text.component';
+import { Toggle } from '@/components/shared/toggle.component';
 import { FieldChanges } from './field-changes.component';
-import { Tallies } from './tallies.component';
+import { CountStrip } from './count-strip.component';
 
-const SHOWN = 100;
+const MAX_LISTED = 100;
+
+export type FixableProblem = SheetProblem & { column: OfferField };
 
 interface Props {
   preview: ImportResult;
-  onFix: (problem: SheetProblem) => void;
+  skipsConflicts: boolean;
+  onSkipConflicts: (skips: boolean) => void;
+  onFix: (problem: FixableProblem) => void;
 }
 
-export function SheetPreview({ preview, onFix }: Props) {
+export function SheetPreview({ preview, skipsConflicts, onSkipConflicts, onFix }: Props) {
   const { t } = useTranslation('catalogue');
-  const { problems, problemCount, changes, ignoredColumns, created, updated } = preview;
-  const more = (total: number) =>
-    total > SHOWN && (
-      <Text variant="small" tone="muted" className="pt-3">
-        {t('sheet.more', { count: total - SHOWN })}
-      </Text>
-    );
+  const { changes, conflicts, conflictCount, ignoredColumns, created, updated } = preview;
+  // Conflicts have a section of their own.
+  const conflictRows = new Set(conflicts.map(({ row }) => row));
+  const problems = preview.problems.filter(
+    ({ row, column }) => column !== 'revision' || !conflictRows.has(row),
+  );
+  const problemCount = preview.problemCount - (skipsConflicts ? 0 : conflictCount);
 
   return (
     <>
-      <Tallies
-        tallies={(['created', 'updated', 'unchanged'] as const).map(outcome => ({
+      <CountStrip
+        counts={(['created', 'updated', 'unchanged'] as const).map(outcome => ({
           label: t(`sheet.${outcome}`),
           count: preview[outcome],
         }))}
@@ -41,51 +46,87 @@ export function SheetPreview({ preview, onFix }: Props) {
           message={t('sheet.ignored', { columns: ignoredColumns.join(', ') })}
         />
       )}
+      {conflictCount > 0 && (
+        <Section title={t('sheet.conflicts', { count: conflictCount })}>
+          <Text variant="small" tone="muted">
+            {t('sheet.conflictsHelp')}
+          </Text>
+          <Toggle
+            label={t('sheet.skipConflicts', { count: conflictCount })}
+            value={skipsConflicts}
+            onChange={onSkipConflicts}
+          />
+          <ChangedRows rows={conflicts} total={conflictCount} />
+        </Section>
+      )}
       {problemCount > 0 && (
         <Section title={t('sheet.problems', { count: problemCount })}>
           <Text variant="small" tone="muted">
             {t('sheet.problemsHelp')}
           </Text>
-          {problems.slice(0, SHOWN).map((problem, index) => (
-            <ListRow
-              key={index}
-              tone="negative"
-              title={t(problem.column ? 'sheet.place' : 'sheet.row', {
-                row: problem.row,
-                column: problem.column ?? '',
-              })}
-              subtitle={[
-                problem.value && t('sheet.holds', { value: problem.value }),
-                problem.message,
-              ]
-                .filter(Boolean)
-                .join('\n')}
-              trailing={problem.column && <Badge label={t('sheet.fix')} tone="link" />}
-              onPress={problem.column ? () => onFix(problem) : undefined}
-            />
+          {problems.slice(0, MAX_LISTED).map((problem, index) => (
+            <ProblemRow key={index} problem={problem} onFix={onFix} />
           ))}
-          {more(problemCount)}
+          <More total={problemCount} />
         </Section>
       )}
       {changes.length > 0 && (
         <Section title={t('sheet.changes')}>
-          {changes.slice(0, SHOWN).map(change => (
-            <View key={change.row} className="gap-0.5 border-b border-rule py-3">
-              <View className="flex-row items-start gap-3">
-                <Text variant="strong" className="flex-1">
-                  {change.title}
-                </Text>
-                {change.created && <Badge label={t('sheet.created')} tone="positive" />}
-              </View>
-              <FieldChanges changes={change.changes} />
-            </View>
-          ))}
-          {more(created + updated)}
+          <ChangedRows rows={changes} total={created + updated} />
         </Section>
       )}
-      {changes.length + problemCount === 0 && (
+      {changes.length + problemCount + conflictCount === 0 && (
         <Callout tone="success" className="mt-4" message={t('sheet.nothing')} />
       )}
     </>
+  );
+}
+
+function ProblemRow({ problem, onFix }: { problem: SheetProblem } & Pick<Props, 'onFix'>) {
+  const { t } = useTranslation('catalogue');
+  const { row, column, value, message } = problem;
+  const fixable = column && column !== 'revision' ? { ...problem, column } : undefined;
+  return (
+    <ListRow
+      tone="negative"
+      title={
+        column ? t('sheet.place', { row, column: t(`fields.${column}`) }) : t('sheet.row', { row })
+      }
+      subtitle={[value && t('sheet.holds', { value }), message].filter(Boolean).join('\n')}
+      trailing={fixable && <Badge label={t('sheet.fix')} tone="link" />}
+      onPress={fixable && (() => onFix(fixable))}
+    />
+  );
+}
+
+type ChangedRow = ImportResult['conflicts'][number] & { created?: boolean };
+
+function ChangedRows({ rows, total }: { rows: ChangedRow[]; total: number }) {
+  const { t } = useTranslation('catalogue');
+  return (
+    <>
+      {rows.slice(0, MAX_LISTED).map(({ row, title, created, changes }) => (
+        <View key={row} className="gap-0.5 border-b border-rule py-3">
+          <View className="flex-row items-start gap-3">
+            <Text variant="strong" className="flex-1">
+              {title}
+            </Text>
+            {created && <Badge label={t('sheet.created')} tone="positive" />}
+          </View>
+          <FieldChanges changes={changes} />
+        </View>
+      ))}
+      <More total={total} />
+    </>
+  );
+}
+
+function More({ total }: { total: number }) {
+  const { t } = useTranslation('catalogue');
+  if (total <= MAX_LISTED) return null;
+  return (
+    <Text variant="small" tone="muted" className="pt-3">
+      {t('sheet.more', { count: total - MAX_LISTED })}
+    </Text>
   );
 }

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { Awaiting } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
-import { useAccess, type Needs } from '@/hooks/useAccess';
+import { useAccess } from '@/hooks/useAccess';
 import { useService } from '@/hooks/useService';
+import type { AccessRequirements } from '@/navigation/routes';
 import { useUser } from '@/state/session.state';
 
 export function NothingHere() {
@@ -26,8 +27,8 @@ export function NothingHere() {
   );
 }
 
-/** Stands before a screen, however it was reached: by a tap, a link or a notification. */
-export function Gate({ needs, children }: { needs: Needs; children: ReactNode }) {
+/** Checks access to a screen, however it was reached: by a tap, a link or a notification. */
+export function Gate({ needs, children }: { needs: AccessRequirements; children: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const verdict = useAccess()(needs);

@@ -17,6 +17,7 @@ const LOOKS = {
 } as const;
 
 const DROP = 80;
+const GAP = 4;
 const readingTimeMs = (text: string) => 2500 + text.length * 50;
 
 export function NoticeBar() {
@@ -39,7 +40,14 @@ export function NoticeBar() {
   }, [notice, offset, still]);
 
   return (
-    <View role="status" className="absolute left-3 right-3" style={{ top: top + 4 }}>
+    <View
+      role="status"
+      className="absolute left-3 right-3"
+      style={{ top: top + GAP }}
+      onLayout={({ nativeEvent }) =>
+        useNotice.setState({ height: nativeEvent.layout.height + 2 * GAP })
+      }
+    >
       {notice && (
         <Animated.View style={{ transform: [{ translateY: offset }] }}>
           <Themed scheme="dark">

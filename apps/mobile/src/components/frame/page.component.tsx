@@ -1,11 +1,13 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebounced } from '@/hooks/useDebounced';
+import { ScreenBoundary } from './error-boundaries.component';
 
-/** Time for Home, and then each tab, to have its answer and be drawn before the next begins. */
+/** Time for each tab to fetch its data and draw before the next one is built. */
 const BETWEEN_TABS_MS = 400;
 const AFTER_THE_PAINT_MS = 150;
+const CATCH_UP_MS = 500;
 
 /**
  * Holds a screen of a navigator. In a browser, one that is out of view is neither painted nor
@@ -13,35 +15,53 @@ const AFTER_THE_PAINT_MS = 150;
  */
 export function Page({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
-  // Skipping it is free at first but slow to measure in. Turning it invisible restyles all of it.
+  // `content-visibility` hides a screen at no cost but slows later layout. `invisible` restyles the
+  // whole screen, so it takes over only after the next screen has been painted.
   const hidden = useDebounced(focused, AFTER_THE_PAINT_MS)
     ? 'web:[content-visibility:hidden]'
     : 'web:invisible';
-  return <View className={`flex-1 ${focused ? '' : hidden}`}>{children}</View>;
+  return (
+    <View className={`flex-1 ${focused ? '' : hidden}`}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
 }
 
 /**
- * Builds a tab before it is asked for, so that pressing it has only to show it. The tabs take
- * turns, give way to a touch, and wait while another screen is open over them.
+ * Builds a tab before it is asked for, so that pressing it has only to show it. Tabs are built one
+ * at a time, at low priority, and not while another screen is open over them.
  */
 export function BuiltAhead({ place, children }: { place: number; children: ReactNode }) {
   const navigation = useNavigation();
-  const current = useNavigationState(state => state.index);
-  const [built, setBuilt] = useState(current === place);
+  const isShown = useNavigationState(state => state.index === place);
+  const [built, setBuilt] = useState(isShown);
+  if (isShown && !built) setBuilt(true);
 
   useEffect(() => {
     if (built) return;
-    // Pressed before its turn, it lets only the tab bar's answer go first.
-    const isWanted = current === place;
     const waiting = setInterval(
       () => {
-        if (isWanted) setBuilt(true);
-        else if (navigation.getParent()?.isFocused()) startTransition(() => setBuilt(true));
+        if (navigation.getParent()?.isFocused()) startTransition(() => setBuilt(true));
       },
-      isWanted ? 0 : Math.max(place, 1) * BETWEEN_TABS_MS,
+      Math.max(place, 1) * BETWEEN_TABS_MS,
     );
     return () => clearInterval(waiting);
-  }, [built, current, navigation, place]);
+  }, [built, navigation, place]);
 
   return built ? children : null;
+}
+
+const Held = memo(
+  ({ children }: { children: ReactNode; isHeld: boolean }) => children,
+  (_, next) => next.isHeld,
+);
+
+/**
+ * While its screen is covered, redraws its children only once they stop changing. They do catch
+ * up, because swiping back shows a screen before it has the focus.
+ */
+export function DebouncedWhileCovered({ children }: { children: ReactNode }) {
+  const isChanging = useDebounced(children, CATCH_UP_MS) !== children;
+  const isCovered = !useIsFocused();
+  return <Held isHeld={isCovered && isChanging}>{children}</Held>;
 }

@@ -15,7 +15,7 @@ import { useMoneyBlock } from '@/hooks/useMoneyBlock';
 import { useService } from '@/hooks/useService';
 import { useUser } from '@/state/session.state';
 
-/** What can be done with one wallet, or with any, and below it why it cannot be done yet. */
+/** The money actions for one wallet or for all, and the reason if they are disabled. */
 export function MoneyActions({ asset }: { asset?: Asset }) {
   const { t } = useTranslation('home');
   const { navigate } = useNavigation();

@@ -1,28 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { Button } from '@/components/shared/button.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { SearchField } from '@/components/shared/search-field.component';
-import { findCountries } from '@/locales/countries';
-import { Question, type Place } from './question.component';
+import { findCountries, showCountry } from '@/locales/countries';
+import { Question, type StepPosition } from './question.component';
 
 interface Props {
-  place: Place;
+  position: StepPosition;
   value: string;
   onChange: (code: string) => void;
 }
 
-export function CountryQuestion({ place, value, onChange }: Props) {
+export function CountryQuestion({ position, value, onChange }: Props) {
   const { t } = useTranslation('identity');
   const [search, setSearch] = useState('');
   const choose = (code: string) => {
     onChange(code);
-    place.onNext();
+    position.onNext();
   };
 
   return (
-    <Question place={place} title={t('country.title')} scroll={false}>
+    <Question
+      position={position}
+      title={t('country.title')}
+      scroll={false}
+      footer={
+        !!value &&
+        !search && (
+          <Button
+            label={t('country.keep', { country: showCountry(value) })}
+            onPress={position.onNext}
+          />
+        )
+      }
+    >
       <SearchField label={t('country.search')} value={search} onChangeText={setSearch} />
       <FlatList
         data={findCountries(search)}

@@ -3,35 +3,55 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Linking, View } from 'react-native';
+import { Image, Linking, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { Icon } from '@/components/shared/icon.component';
 import { takePhoto } from '@/platform/camera';
-import type { Photo } from '@/platform/camera.types';
-import { Question, type Place } from './question.component';
+import type { Photo, Shot } from '@/platform/camera.types';
+import { Question, type StepPosition } from './question.component';
 
 const SUBJECTS = {
-  document: { lens: 'back', icon: IdCard, frame: 'aspect-[3/2] w-full rounded-2xl' },
-  selfie: { lens: 'front', icon: ScanFace, frame: 'h-56 w-56 self-center rounded-full' },
+  // The frame takes the height that is left, so that a small phone shows all four corners.
+  document: {
+    lens: 'back',
+    icon: IdCard,
+    frame: 'max-h-[440px] min-h-40 grow rounded',
+    fit: 'contain',
+  },
+  selfie: {
+    lens: 'front',
+    icon: ScanFace,
+    frame: 'h-56 w-56 self-center rounded-full',
+    fit: 'cover',
+  },
 } as const;
-
-const FILL = { width: '100%', height: '100%' } as const;
 
 interface Props {
   name: keyof typeof SUBJECTS;
-  place: Place;
+  position: StepPosition;
   value: Photo | undefined;
   onChange: (photo: Photo) => void;
+  /** Replaces the default title and subtitle. */
+  wording?: { title: string; subtitle: string };
+  /** Wraps the call that opens the camera, for example to save a draft first. */
+  aroundCamera?: (open: () => Promise<Shot>) => Promise<Shot>;
 }
 
-export function PhotoQuestion({ name, place, value, onChange }: Props) {
+export function PhotoQuestion({
+  name,
+  position,
+  value,
+  onChange,
+  wording,
+  aroundCamera = open => open(),
+}: Props) {
   const { t } = useTranslation(['identity', 'common']);
   const [problem, setProblem] = useState<'denied' | 'tooLarge' | 'failed'>();
-  const { lens, icon, frame } = SUBJECTS[name];
+  const { lens, icon, frame, fit } = SUBJECTS[name];
 
   async function take() {
-    const shot = await takePhoto(lens).catch(() => 'failed' as const);
+    const shot = await aroundCamera(() => takePhoto(lens)).catch(() => 'failed' as const);
     setProblem(typeof shot === 'object' || shot === 'cancelled' ? undefined : shot);
     if (typeof shot !== 'object') return;
     value?.discard();
@@ -50,21 +70,35 @@ export function PhotoQuestion({ name, place, value, onChange }: Props) {
       ) : (
         problem && <Callout tone="error" message={t(`photo.${problem}`)} />
       )}
-      <Button
-        icon={Camera}
-        variant={value ? 'secondary' : 'primary'}
-        label={t(value ? 'photo.retake' : 'photo.take')}
-        onPress={take}
-      />
-      {value && <Button label={t('common:continue')} onPress={place.onNext} />}
+      <View className="flex-row gap-2">
+        <Button
+          inRow
+          icon={Camera}
+          variant={value ? 'secondary' : 'primary'}
+          label={t(value ? 'photo.retake' : 'photo.take')}
+          onPress={take}
+        />
+        {value && <Button inRow label={t('common:continue')} onPress={position.onNext} />}
+      </View>
     </>
   );
 
   return (
-    <Question place={place} title={t(`${name}.title`)} subtitle={t(`${name}.hint`)} footer={footer}>
+    <Question
+      position={position}
+      title={t(`${name}.title`)}
+      subtitle={t(`${name}.hint`)}
+      footer={footer}
+      {...wording}
+    >
       <View className={`items-center justify-center overflow-hidden bg-chip ${frame}`}>
         {value ? (
-          <Image accessibilityLabel={t(`${name}.label`)} source={{ uri: value.uri }} style={FILL} />
+          <Image
+            accessibilityLabel={t(`${name}.label`)}
+            source={{ uri: value.uri }}
+            resizeMode={fit}
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <Icon icon={icon} size={56} tone="muted" />
         )}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenLayout } from '@/components/shared/screen.component';
 import { Text } from '@/components/shared/text.component';
 
-/** Where a question stands in the identity check, and how to move from it. */
-export interface Place {
+/** A question's step number in the identity check, and the callbacks that leave it. */
+export interface StepPosition {
   step: number;
   count: number;
   onBack: () => void;
@@ -12,11 +12,11 @@ export interface Place {
 }
 
 export function Question({
-  place,
+  position,
   ...screen
-}: ScreenLayout & { place: Place; children: ReactNode }) {
+}: ScreenLayout & { position: StepPosition; children: ReactNode }) {
   const { t } = useTranslation('identity');
-  const { step, count, onBack } = place;
+  const { step, count, onBack } = position;
   return (
     <Screen
       {...screen}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/button.component';
 import { TextField, type TextFieldProps } from '@/components/shared/text-field.component';
 import { readTypedDate } from '@/locales/dates';
-import { Question, type Place } from './question.component';
+import { Question, type StepPosition } from './question.component';
 
 const EARLIEST_BIRTH = '1900-01-01';
 const { legalName, address } = KycDetails.properties;
@@ -38,20 +38,20 @@ const QUESTIONS = {
 
 interface Props {
   name: keyof typeof QUESTIONS;
-  place: Place;
+  position: StepPosition;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function TextQuestion({ name, place, value, onChange }: Props) {
+export function TextQuestion({ name, position, value, onChange }: Props) {
   const { t } = useTranslation(['identity', 'common']);
   const [tried, setTried] = useState(false);
   const { accepts, field } = QUESTIONS[name];
-  const next = () => (accepts(value) ? place.onNext() : setTried(true));
+  const next = () => (accepts(value) ? position.onNext() : setTried(true));
 
   return (
     <Question
-      place={place}
+      position={position}
       title={t(`${name}.title`)}
       footer={<Button label={t('common:continue')} onPress={next} />}
     >

@@ -14,8 +14,7 @@ export function DepositAddress({ asset }: { asset: CryptoAsset }) {
   const query = useApi(depositAddressesApi.get, { params: { asset } }, { staleTime: Infinity });
   return (
     <QueryState query={query} quiet>
-      {({ address, chain, network }) => {
-        const name = t(`deposit.chains.${chain}`);
+      {({ qualifiedAddress, chain, network }) => {
         const isTest = network === 'test';
         return (
           <View>
@@ -25,11 +24,11 @@ export function DepositAddress({ asset }: { asset: CryptoAsset }) {
               title={isTest ? t('deposit.testTitle') : undefined}
               message={isTest ? t('deposit.test') : t('deposit.only', { asset })}
             />
-            <QrCode value={address} label={t('deposit.code', { asset })} />
-            <CopyRow label={t('deposit.address')} value={address} />
+            <QrCode value={qualifiedAddress} label={t('deposit.code', { asset })} />
+            <CopyRow label={t('deposit.address')} value={qualifiedAddress} />
             <FactRow
               label={t('deposit.network')}
-              value={isTest ? t('deposit.testNetwork', { chain: name }) : name}
+              value={t(`deposit.${isTest ? 'testNetworks' : 'chains'}.${chain}`)}
             />
           </View>
         );

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge, type BadgeTone } from '@/components/shared/badge.component';
 import { Callout } from '@/components/shared/callout.component';
 
-/** The status, made finer where an active one needs attention. */
-export function standingOf({ product, status, atRisk, overdue }: LoanApplication) {
+/** The loan's status, or a more specific one if the loan is at risk or overdue. */
+export function getDisplayStatus({ product, status, atRisk, overdue }: LoanApplication) {
   if (atRisk) return 'atRisk';
   if (overdue) return product === 'crypto_backed' ? 'overdue' : 'waiting';
   return status;
 }
 
-const TONES: Record<ReturnType<typeof standingOf>, BadgeTone> = {
+const TONES: Record<ReturnType<typeof getDisplayStatus>, BadgeTone> = {
   submitted: 'warning',
   approved: 'positive',
   rejected: 'negative',
@@ -32,17 +32,17 @@ const ADVICE = {
 
 export function LoanBadge({ loan }: { loan: LoanApplication }) {
   const { t } = useTranslation('lending');
-  const standing = standingOf(loan);
-  return <Badge label={t(`statuses.${standing}`)} tone={TONES[standing]} />;
+  const status = getDisplayStatus(loan);
+  return <Badge label={t(`statuses.${status}`)} tone={TONES[status]} />;
 }
 
 /** What the status means for the customer, where the badge alone does not say. */
 export function LoanAdvice({ loan }: { loan: LoanApplication }) {
   const { t } = useTranslation('lending');
-  const standing = standingOf(loan);
-  if (standing === 'active' || standing === 'repaid') return null;
-  if (standing === 'rejected' || standing === 'liquidated') {
+  const status = getDisplayStatus(loan);
+  if (status === 'active' || status === 'repaid') return null;
+  if (status === 'rejected' || status === 'liquidated') {
     return loan.reason && <Callout tone="warning" className="mb-2" message={loan.reason} />;
   }
-  return <Callout tone={ADVICE[standing]} className="mb-2" message={t(`loan.${standing}`)} />;
+  return <Callout tone={ADVICE[status]} className="mb-2" message={t(`loan.${status}`)} />;
 }

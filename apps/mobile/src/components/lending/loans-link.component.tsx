@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
 import { ListRow } from '@/components/shared/list-row.component';
 import { showMoney } from '@/locales/numbers';
-import { standingOf } from './loan-status.component';
+import { getDisplayStatus } from './loan-status.component';
 
-/** Leads from a form to what the customer has already asked for, if anything. */
+/** A link to the customer's existing loans or applications. Hidden if there are none. */
 export function LoansLink({ kind, onPress }: { kind: LoanKind; onPress: () => void }) {
   const { t } = useTranslation('lending');
   const latest = useApi(lendingApi.list, { query: { kind, limit: 1 } }).data?.items[0];
@@ -17,7 +17,7 @@ export function LoansLink({ kind, onPress }: { kind: LoanKind; onPress: () => vo
         title={t(`lists.${kind}.title`)}
         subtitle={t('lists.latest', {
           amount: showMoney(latest.amount, latest.currency),
-          status: t(`statuses.${standingOf(latest)}`),
+          status: t(`statuses.${getDisplayStatus(latest)}`),
         })}
         onPress={onPress}
       />

@@ -7,21 +7,21 @@ import { useOnline } from '@/hooks/useOnline';
 
 interface Props<T> {
   preview: Readable<T>;
-  /** Fields that show their own refusals. */
+  /** Fields whose errors appear beside the input, and so are not repeated here. */
   fields: string[];
   children: (data: T) => ReactNode;
 }
 
-export const refusalOf = ({ error }: Readable<unknown>, field: string) =>
+export const findFieldRefusal = ({ error }: Readable<unknown>, field: string) =>
   error?.problem?.field === field ? error.message : undefined;
 
-/** The figures under a complete form, or why there are none. */
+/** Shows a completed form's preview, or its loading or error state. */
 export function PreviewState<T>({ preview, fields, children }: Props<T>) {
   const { t } = useTranslation();
   const online = useOnline();
   const { data, error } = preview;
   if (data) return children(data);
-  if (!online || fields.some(field => refusalOf(preview, field))) return null;
+  if (!online || fields.some(field => findFieldRefusal(preview, field))) return null;
   if (!error) return <SkeletonRows count={2} />;
   const retry = { label: t('tryAgain'), onPress: () => void preview.refetch() };
   return (

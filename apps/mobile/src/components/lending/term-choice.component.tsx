@@ -16,11 +16,14 @@ export const defaultTerm = (product: LoanProduct) => (product === 'mortgage' ? 3
 interface Props {
   product: LoanProduct;
   months: number;
+  /** A term to offer beside the usual ones. */
+  extra?: number;
   onChange: (months: number) => void;
 }
 
-export function TermChoice({ product, months, onChange }: Props) {
+export function TermChoice({ product, months, extra = months, onChange }: Props) {
   const { t } = useTranslation('lending');
-  const options = USUAL_TERMS[product].map(value => ({ value, label: showTerm(value) }));
+  const terms = [...new Set([...USUAL_TERMS[product], extra])].sort((a, b) => a - b);
+  const options = terms.map(value => ({ value, label: showTerm(value) }));
   return <ChipField label={t('facts.term')} options={options} value={months} onChange={onChange} />;
 }

@@ -5,7 +5,7 @@ import { Text } from '@/components/shared/text.component';
 import { haptics } from '@/platform/haptics';
 import { chooseCategory, useMarket } from '@/state/market.state';
 
-/** Plain words rather than chips, so that all five fit and stand apart from the filters. */
+/** Text tabs rather than chips, so that all five fit and look different from the filters. */
 export function CategoryTabs() {
   const { t } = useTranslation('marketplace');
   const chosen = useMarket(market => market.category);
@@ -15,7 +15,7 @@ export function CategoryTabs() {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow justify-between gap-2 px-5"
+        contentContainerClassName="grow justify-between gap-3 px-5"
       >
         {OFFER_CATEGORIES.map(category => (
           <Pressable

@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { Icon } from '@/components/shared/icon.component';
 import { Text } from '@/components/shared/text.component';
 
-export const OUTCOME_LOOKS = {
+export const OUTCOME_STYLES = {
   met: { icon: Check, tone: 'positive' },
   missed: { icon: X, tone: 'negative' },
   unknown: { icon: CircleDashed, tone: 'muted' },
 } as const;
 
 export function CriterionLine({ outcome, text }: Pick<Criterion, 'outcome' | 'text'>) {
-  const { icon, tone } = OUTCOME_LOOKS[outcome];
+  const { icon, tone } = OUTCOME_STYLES[outcome];
   return (
     <View className="flex-1 flex-row gap-1.5">
       <Icon icon={icon} tone={tone} size={16} />

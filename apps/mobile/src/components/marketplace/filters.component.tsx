@@ -1,6 +1,12 @@
-import { OFFER_KINDS, type OfferCategory, type OfferSort } from '@florin/contract';
+import {
+  OFFER_KINDS,
+  type OfferCategory,
+  type OfferKind,
+  type OfferList,
+  type OfferSort,
+} from '@florin/contract';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showChoice } from '@/components/catalogue/offer-fields';
@@ -10,22 +16,19 @@ import { Chip, ChipRow } from '@/components/shared/chip.component';
 import { Sheet } from '@/components/shared/sheet.component';
 import { Toggle } from '@/components/shared/toggle.component';
 import { i18n } from '@/locales';
-import { showTerm } from '@/locales/dates';
-import { changeFilters, clearFilters, useMarket } from '@/state/market.state';
+import { changeFilters, chooseInsuranceKind, clearFilters, useMarket } from '@/state/market.state';
 
-interface Suited {
+interface FilterOptions {
   sorts: OfferSort[];
   switches: ('noFees' | 'noBonus')[];
-  fixedFor?: number[];
 }
 
-const SUITED: Record<OfferCategory, Suited> = {
+const FILTER_OPTIONS: Record<OfferCategory, FilterOptions> = {
   savings: { sorts: ['best', 'rate', 'checked'], switches: ['noBonus', 'noFees'] },
   loan: { sorts: ['best', 'rate', 'checked'], switches: [] },
   mortgage: {
-    sorts: ['best', 'monthly', 'rate', 'checked'],
+    sorts: ['best', 'monthly', 'rate', 'total', 'checked'],
     switches: ['noFees'],
-    fixedFor: [24, 36, 60, 120],
   },
   investment: { sorts: ['best', 'rate', 'checked'], switches: ['noFees'] },
   insurance: { sorts: ['best', 'monthly', 'checked'], switches: ['noFees'] },
@@ -36,13 +39,109 @@ export const showSort = (sort: OfferSort, category: OfferCategory) =>
     ns: 'marketplace',
   });
 
-export function Filters({ category }: { category: OfferCategory }) {
+interface OfferedProps<T> {
+  label: string;
+  /** Undefined while a list loads. */
+  offered: T[] | undefined;
+  chosen: T | undefined;
+  show: (value: T) => string;
+  onChoose: (value: T) => void;
+}
+
+/** A choice among what is on offer. If the chosen one is not, it moves to the first that is. */
+function OfferedChoice<T>({ label, offered, chosen, show, onChoose }: OfferedProps<T>) {
+  // The last choices stay on show while another list loads.
+  const [values, setValues] = useState(offered ?? []);
+  if (offered && String(offered) !== String(values)) setValues(offered);
+  const instead = chosen && offered?.includes(chosen) ? undefined : offered?.[0];
+  useEffect(() => {
+    if (instead) onChoose(instead);
+  }, [instead, onChoose]);
+
+  if (values.length === 0) return null;
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+      {values.map(value => (
+        <Chip
+          key={String(value)}
+          role="radio"
+          label={show(value)}
+          selected={value === chosen}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const chooseDealLength = (dealMonths: number) => changeFilters({ dealMonths });
+
+interface Props {
+  category: OfferCategory;
+  list: OfferList | undefined;
+}
+
+/** The filters that sit beside the Filters chip. */
+function QuickFilters({ category, list }: Props) {
+  const { t } = useTranslation('marketplace');
+  const { kind, isa, dealMonths } = useMarket(market => market.filters);
+  if (category === 'mortgage')
+    return (
+      <OfferedChoice
+        key={category}
+        label={t('filters.dealLength')}
+        offered={list?.dealLengths}
+        chosen={dealMonths}
+        show={months =>
+          months % 12
+            ? t('filters.dealMonths', { months })
+            : t('filters.dealYears', { years: months / 12 })
+        }
+        onChoose={chooseDealLength}
+      />
+    );
+  if (category === 'insurance')
+    return (
+      <OfferedChoice<OfferKind>
+        key={category}
+        label={t('facts.kind')}
+        offered={list && OFFER_KINDS.insurance.filter(each => list.kinds.includes(each))}
+        chosen={kind}
+        show={showChoice}
+        onChoose={chooseInsuranceKind}
+      />
+    );
+  return (
+    <View role="group" aria-label={t('facts.kind')} className="flex-row gap-2">
+      {category === 'savings' && (
+        <Chip
+          role="checkbox"
+          label={t('filters.isa')}
+          selected={isa}
+          onPress={() => changeFilters({ isa: !isa || undefined })}
+        />
+      )}
+      {OFFER_KINDS[category].map(each => (
+        <Chip
+          key={each}
+          role="checkbox"
+          label={showChoice(each)}
+          selected={each === kind}
+          onPress={() => changeFilters({ kind: each === kind ? undefined : each })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function Filters({ category, list }: Props) {
   const { t } = useTranslation(['marketplace', 'common']);
   const [open, setOpen] = useState(false);
   const filters = useMarket(market => market.filters);
-  const { kind, sort = 'best', ...narrowing } = filters;
-  const count = Object.values(narrowing).filter(Boolean).length;
-  const { sorts, switches, fixedFor } = SUITED[category];
+  const { kind, sort = 'best', noFees, noBonus, meetsCriteria } = filters;
+  const isMortgage = category === 'mortgage';
+  const count = [noFees, noBonus, meetsCriteria, isMortgage && kind].filter(Boolean).length;
+  const { sorts, switches } = FILTER_OPTIONS[category];
 
   return (
     <>
@@ -53,15 +152,7 @@ export function Filters({ category }: { category: OfferCategory }) {
           selected={count > 0}
           onPress={() => setOpen(true)}
         />
-        {OFFER_KINDS[category].map(each => (
-          <Chip
-            key={each}
-            role="checkbox"
-            label={showChoice(each)}
-            selected={each === kind}
-            onPress={() => changeFilters({ kind: each === kind ? undefined : each })}
-          />
-        ))}
+        <QuickFilters category={category} list={list} />
       </ChipRow>
       <Sheet
         open={open}
@@ -82,16 +173,16 @@ export function Filters({ category }: { category: OfferCategory }) {
           onChange={chosen => changeFilters({ sort: chosen })}
           options={sorts.map(value => ({ value, label: showSort(value, category) }))}
         />
-        {fixedFor && (
+        {isMortgage && (
           <ChipField
             wrap
             className="pt-4"
-            label={t('filters.fixedMonths')}
-            value={filters.fixedMonths}
-            onChange={fixedMonths => changeFilters({ fixedMonths })}
+            label={t('facts.kind')}
+            value={kind}
+            onChange={chosen => changeFilters({ kind: chosen })}
             options={[
               { value: undefined, label: t('filters.any') },
-              ...fixedFor.map(value => ({ value, label: showTerm(value) })),
+              ...OFFER_KINDS.mortgage.map(value => ({ value, label: showChoice(value) })),
             ]}
           />
         )}

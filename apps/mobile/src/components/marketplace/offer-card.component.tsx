@@ -4,29 +4,37 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { HoldingVerdict } from '@/components/holdings/against-holdings.component';
 import { Avatar } from '@/components/shared/avatar.component';
 import { Badge } from '@/components/shared/badge.component';
 import { Icon } from '@/components/shared/icon.component';
 import { Text } from '@/components/shared/text.component';
-import { catchesOf, headlineOf, leadOf, perMonth } from './offer-words';
+import { formatCaveats, formatHeadline, findRankingFigure, formatPerMonth } from './offer-text';
 import { PartnerLine } from './partner-line.component';
 import { SaveButton } from './save-button.component';
 import { RepresentativeExample } from './small-print.component';
 
-/** `children` go in a row at its foot. */
-export function OfferCard({ offer, children }: { offer: MarketOffer; children?: ReactNode }) {
+interface Props {
+  offer: MarketOffer;
+  /** Opens it for the amount and term that it was saved with. */
+  asSaved?: boolean;
+  children?: ReactNode;
+}
+
+/** An offer in a list. `children` appear in a row at the bottom of the card. */
+export function OfferCard({ offer, asSaved, children }: Props) {
   const { t } = useTranslation('marketplace');
   const navigation = useNavigation();
   const { id, category, availability } = offer;
-  const [lead, catches] = [leadOf(offer), catchesOf(offer)];
+  const [ranking, caveats] = [findRankingFigure(offer), formatCaveats(offer)];
   const monthlyPayment = offer.illustration?.monthlyPayment;
 
   return (
-    <View role="article" aria-label={offer.title} className="border-t border-rule pt-4">
+    <View role="article" aria-label={offer.title} className="border-t border-rule pt-3">
       <Pressable
         role="button"
-        onPress={() => navigation.navigate('Offer', { id, category })}
-        className="gap-3 active:opacity-60"
+        onPress={() => navigation.navigate('Offer', asSaved ? { id } : { id, category })}
+        className="gap-2 active:opacity-60"
       >
         <View className="flex-row items-center gap-3 pr-10">
           <Avatar name={offer.partner.name} />
@@ -37,29 +45,30 @@ export function OfferCard({ offer, children }: { offer: MarketOffer; children?: 
         </View>
         <View className="gap-1">
           <View className="flex-row flex-wrap items-end justify-between gap-x-4">
-            {lead && (
+            {ranking && (
               <View>
-                <Text variant="label">{lead.label}</Text>
-                <Text tabular variant="heading" tone={lead.worth > 0n ? 'positive' : 'ink'}>
-                  {lead.value}
+                <Text variant="label">{ranking.label}</Text>
+                <Text tabular variant="heading" tone={ranking.worth > 0 ? 'positive' : 'ink'}>
+                  {ranking.value}
                 </Text>
               </View>
             )}
-            <View className={lead ? 'items-end pb-0.5' : ''}>
+            <View className={ranking ? 'items-end pb-0.5' : ''}>
               <Text tabular variant="smallStrong">
-                {headlineOf(offer)}
+                {formatHeadline(offer)}
               </Text>
               {!!monthlyPayment && (
                 <Text tabular variant="small">
-                  {perMonth(monthlyPayment)}
+                  {formatPerMonth(monthlyPayment)}
                 </Text>
               )}
             </View>
             {availability !== 'open' && <Badge label={t(`offer.${availability}`)} tone="warning" />}
           </View>
-          {!!catches && (
-            <Text variant="small" tone="muted">
-              {catches}
+          {offer.againstHoldings[0] && <HoldingVerdict comparison={offer.againstHoldings[0]} />}
+          {!!caveats && (
+            <Text variant={category === 'mortgage' ? 'caption' : 'small'} tone="muted">
+              {caveats}
             </Text>
           )}
         </View>
@@ -73,8 +82,8 @@ export function OfferCard({ offer, children }: { offer: MarketOffer; children?: 
           </View>
         ))}
       </Pressable>
-      <SaveButton offer={offer} className="absolute -right-2.5 top-3.5" />
-      <View className={`flex-row items-center gap-3 ${children ? 'min-h-11 py-1' : 'h-4'}`}>
+      <SaveButton offer={offer} className="absolute -right-2.5 top-2.5" />
+      <View className={`flex-row items-center gap-3 ${children ? 'min-h-11' : 'h-4'}`}>
         {children}
       </View>
     </View>

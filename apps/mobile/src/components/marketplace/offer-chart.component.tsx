@@ -9,10 +9,10 @@ import { showMoney } from '@/locales/numbers';
 
 export function OfferChart({ offer: { chart, category } }: { offer: OfferDetail }) {
   const { t } = useTranslation('marketplace');
-  const [held, setHeld] = useState<number | null>(null);
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const [first, last] = [chart[0], chart.at(-1)];
   if (!first || !last) return null;
-  const read = held === null ? undefined : chart[held];
+  const touched = touchedIndex === null ? undefined : chart[touchedIndex];
   const what = t(`offer.chart.${category}`);
   const [from, to] = [showMoney(first.value, 'GBP'), showMoney(last.value, 'GBP')];
 
@@ -20,16 +20,16 @@ export function OfferChart({ offer: { chart, category } }: { offer: OfferDetail 
     <View className="gap-2 pt-2">
       <View className="min-h-5 flex-row items-center justify-between gap-3">
         <Text variant="label" className="shrink">
-          {!read
+          {!touched
             ? what
-            : t(read.month ? 'offer.chartAt' : 'offer.chartStart', {
+            : t(touched.month ? 'offer.chartAt' : 'offer.chartStart', {
                 what,
-                term: showTerm(read.month),
+                term: showTerm(touched.month),
               })}
         </Text>
-        {read && (
+        {touched && (
           <Text tabular variant="smallStrong">
-            {showMoney(read.value, 'GBP')}
+            {showMoney(touched.value, 'GBP')}
           </Text>
         )}
       </View>
@@ -37,7 +37,7 @@ export function OfferChart({ offer: { chart, category } }: { offer: OfferDetail 
         height={120}
         values={chart.map(point => Number(point.value))}
         label={t('offer.chartLabel', { what, from, to })}
-        onRead={setHeld}
+        onRead={setTouchedIndex}
       />
       <View className="flex-row justify-between gap-3">
         {[`${t('offer.now')} · ${from}`, `${showTerm(last.month)} · ${to}`].map(end => (

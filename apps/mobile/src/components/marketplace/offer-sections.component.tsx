@@ -8,15 +8,11 @@ import { Icon } from '@/components/shared/icon.component';
 import { Section } from '@/components/shared/section.component';
 import { Text } from '@/components/shared/text.component';
 import { showDate } from '@/locales/dates';
-import { OUTCOME_LOOKS } from './criterion.component';
-import { commissionOf, type Fact } from './offer-words';
+import { OUTCOME_STYLES } from './criterion.component';
+import { buildCommissionFact, type Fact } from './offer-text';
 
 export const Facts = ({ facts }: { facts: Fact[] }) => (
-  <View>
-    {facts.map((fact, index) => (
-      <FactRow key={index} {...fact} />
-    ))}
-  </View>
+  <View>{facts.map((fact, index) => !!fact.value && <FactRow key={index} {...fact} />)}</View>
 );
 
 export function CriteriaSection({
@@ -44,11 +40,11 @@ export function CriteriaSection({
           accessible
           className="min-h-12 flex-row items-center gap-3 border-b border-rule py-3"
         >
-          <Icon {...OUTCOME_LOOKS[outcome]} />
+          <Icon {...OUTCOME_STYLES[outcome]} />
           <Text variant="small" className="flex-1">
             {text}
           </Text>
-          <Text variant="captionStrong" tone={OUTCOME_LOOKS[outcome].tone}>
+          <Text variant="captionStrong" tone={OUTCOME_STYLES[outcome].tone}>
             {t(`criteria.outcomes.${outcome}`)}
           </Text>
         </View>
@@ -71,7 +67,7 @@ export function PartnerSection({ offer }: { offer: MarketOffer }) {
         <FactRow label={t('offer.sharesLicence')} value={sharesLicenceWith.join(', ')} />
       )}
       <FactRow label={t('offer.termsChecked')} value={showDate(offer.termsCheckedOn)} />
-      <FactRow {...commissionOf(offer)} />
+      <FactRow {...buildCommissionFact(offer)} />
       {!!offer.protection && (
         <Callout className="mt-4" title={t('offer.protection')} message={offer.protection} />
       )}

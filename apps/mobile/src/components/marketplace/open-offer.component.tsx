@@ -10,14 +10,14 @@ import { Sheet } from '@/components/shared/sheet.component';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { openPage } from '@/platform/browser';
-import { commissionOf } from './offer-words';
+import { buildCommissionFact } from './offer-text';
 
-/** Says where the link leads and what Florin earns, and only then opens it. */
+/** Shows the link's destination and Florin's commission before it opens the partner's page. */
 export function OpenOffer({ offer }: { offer: MarketOffer }) {
   const { t } = useTranslation('marketplace');
   const [asking, setAsking] = useState(false);
   const canOpen = useOnline() && offer.availability === 'open';
-  // iOS would take the browser down with the sheet beneath it, so the sheet closes afterwards.
+  // On iOS, closing the sheet also closes the browser above it, so close the sheet last.
   const browsing = useTask((url: string) => openPage(url).finally(() => setAsking(false)));
   const opening = useApiMutation(marketplaceApi.open, {
     onError: 'inline',
@@ -56,7 +56,7 @@ export function OpenOffer({ offer }: { offer: MarketOffer }) {
         <FactRow label={t('leaving.leadsTo')} value={offer.destination} />
         <FactRow label={t('leaving.runBy')} value={offer.partner.legalName} />
         <FactRow
-          {...commissionOf(offer)}
+          {...buildCommissionFact(offer)}
           note={offer.commission ? t('leaving.sameOrder') : undefined}
         />
         <FactRow

@@ -6,11 +6,12 @@ import { Icon } from '@/components/shared/icon.component';
 import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
 import { showTerm } from '@/locales/dates';
-import { showPounds } from './offer-words';
+import { showPounds } from '@/locales/numbers';
+import { showLoanToValue } from './offer-text';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-/** "Save £8,000 for 2 years": what the figures on screen are for, and the way to change it. */
+/** Shows what the offers are priced for ("Save £8,000 for 2 years"). A tap edits it. */
 export function PlanSentence({
   category,
   onPress,
@@ -19,7 +20,17 @@ export function PlanSentence({
   onPress: () => void;
 }) {
   const { t } = useTranslation('marketplace');
-  const { plan, balance } = useCircumstances(category);
+  const { plan, balance, query } = useCircumstances(category);
+
+  function describeBasis() {
+    const { propertyValue, taxBand } = query;
+    if (category === 'mortgage')
+      return propertyValue ? showLoanToValue(plan.amount, propertyValue) : t('plan.addPrice');
+    if (category !== 'savings') return t('plan.hint');
+    const tax = taxBand ? t(`plan.afterTax.${taxBand}`) : t('plan.addTaxBand');
+    return plan.amount === balance ? `${t('plan.fromBalance')} · ${tax}` : tax;
+  }
+
   const accent = (words: string) => (
     <Text variant="heading" tone="link">
       {words.replaceAll(' ', NO_BREAK_SPACE)}
@@ -30,7 +41,7 @@ export function PlanSentence({
       role="button"
       accessibilityHint={t('plan.change')}
       onPress={onPress}
-      className="flex-row items-center gap-3 py-3 active:opacity-60"
+      className="flex-row items-center gap-3 py-2 active:opacity-60"
     >
       <View className="flex-1">
         <Text variant="heading">
@@ -38,7 +49,7 @@ export function PlanSentence({
           {accent(showTerm(plan.termMonths))}
         </Text>
         <Text variant="caption" tone="muted">
-          {t(plan.amount === balance ? 'plan.fromBalance' : 'plan.hint')}
+          {describeBasis()}
         </Text>
       </View>
       <View className="h-9 w-9 items-center justify-center rounded-full bg-chip">

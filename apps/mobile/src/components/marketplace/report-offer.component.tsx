@@ -22,7 +22,6 @@ export function ReportOffer({ id }: { id: string }) {
   const [reason, setReason] = useState<ReportReason>();
   const [note, setNote] = useState('');
   const report = useApiMutation(marketplaceApi.report, {
-    refreshes: [],
     onError: 'inline',
     onSuccess() {
       setOpen(false);

@@ -7,13 +7,13 @@ import { IconButton } from '@/components/shared/button.component';
 import { useOnline } from '@/hooks/useOnline';
 import { notify } from '@/state/notice.state';
 
-const { list, get, saved, opened, save, unsave } = marketplaceApi;
-const refreshes = [list, get, saved, opened];
+const { save, unsave } = marketplaceApi;
 
 export function SaveButton({ offer, className }: { offer: MarketOffer; className?: string }) {
   const { t } = useTranslation('marketplace');
-  const saving = useApiMutation(save, { refreshes, onSuccess: () => notify(t('saving.saved')) });
-  const unsaving = useApiMutation(unsave, { refreshes });
+  const saving = useApiMutation(save, { onSuccess: () => notify(t('saving.saved')) });
+  const unsaving = useApiMutation(unsave);
+  const params = { id: offer.id };
   return (
     <IconButton
       className={className}
@@ -21,7 +21,11 @@ export function SaveButton({ offer, className }: { offer: MarketOffer; className
       icon={offer.saved ? BookmarkCheck : Bookmark}
       active={offer.saved}
       disabled={!useOnline()}
-      onPress={() => (offer.saved ? unsaving : saving).mutate({ params: { id: offer.id } })}
+      onPress={() =>
+        offer.saved
+          ? unsaving.mutate({ params })
+          : saving.mutate({ params, query: offer.pricedFor ?? {} })
+      }
     />
   );
 }

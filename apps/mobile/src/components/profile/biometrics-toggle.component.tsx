@@ -4,11 +4,11 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/api/call';
+import { withConfirmation } from '@/api/confirmation';
 import { Toggle } from '@/components/shared/toggle.component';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { biometrics } from '@/platform/biometrics';
-import { withConfirmation } from '@/state/confirmation.state';
 import { notify } from '@/state/notice.state';
 import { updateUser, useUser } from '@/state/session.state';
 

@@ -8,10 +8,10 @@ import { Callout } from '@/components/shared/callout.component';
 import { FactRow } from '@/components/shared/fact-row.component';
 import { showDate, showDateTime } from '@/locales/dates';
 
-/** How a case ended, and by whose hand. */
-export function Decided({ decision }: { decision: LogEntry | null }) {
+/** Shows how a case was decided, and by whom. */
+export function DecisionNotice({ decision }: { decision: LogEntry | null }) {
   const { t } = useTranslation('review');
-  if (!decision) return <Callout title={t('decided.automatically')} />;
+  if (!decision?.reviewerHandle) return <Callout title={t('decided.automatically')} />;
   const approved = decision.action === 'approved';
   return (
     <Callout
@@ -24,7 +24,7 @@ export function Decided({ decision }: { decision: LogEntry | null }) {
   );
 }
 
-export function Screening({ kind, match }: { kind: CaseKind; match: ScreeningMatch | null }) {
+export function ScreeningAlert({ kind, match }: { kind: CaseKind; match: ScreeningMatch | null }) {
   const { t } = useTranslation('review');
   return (
     match && (
@@ -50,11 +50,11 @@ export function AccountAge({ of }: { of: Pick<CheckCase, 'accountAgeDays' | 'cus
 }
 
 export function CaseLogButton({ caseId }: { caseId: string }) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('reviewLog');
   const { navigate } = useNavigation();
   return (
     <IconButton
-      label={t('log.ofCase')}
+      label={t('ofCase')}
       icon={ScrollText}
       onPress={() => navigate('ReviewLog', { caseId })}
     />

@@ -1,4 +1,5 @@
 import type { TransferCase } from '@florin/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout } from '@/components/shared/callout.component';
@@ -8,20 +9,32 @@ import { Section } from '@/components/shared/section.component';
 import { Text } from '@/components/shared/text.component';
 import { showWhen } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
-import { Screening } from './case-parts.component';
+
+const PARTY_RULES = ['sender_match', 'sender_restricted', 'fraud_payee'] as const;
 
 export function FlagReasons({ transfer }: { transfer: TransferCase }) {
-  const { t } = useTranslation('review');
-  const { id, rules, currency, dailyTotal, screeningMatch } = transfer;
+  const { t } = useTranslation(['review', 'customers']);
+  const { dispatch } = useNavigation();
+  const { id, rules, currency, dailyTotal, fraudCaseId } = transfer;
+  // A sanctions match is already shown at the top of the screen.
+  if (rules.every(rule => rule === 'sanctions')) return null;
   return (
     <Section title={t('transfer.why')}>
       <View className="gap-2">
-        <Screening kind="transfer" match={screeningMatch} />
         {rules.includes('no_price') && (
           <Callout
             tone="warning"
             title={t('transfer.noPrice', { asset: currency })}
             message={t('transfer.noPriceDetail')}
+          />
+        )}
+        {PARTY_RULES.filter(rule => rules.includes(rule)).map(rule => (
+          <Callout key={rule} tone="warning" title={t(`customers:flagged.rules.${rule}`)} />
+        ))}
+        {!!fraudCaseId && fraudCaseId !== id && (
+          <ListRow
+            title={t('customers:flagged.fraudCase')}
+            onPress={() => dispatch(StackActions.push('ReviewTransfer', { id: fraudCaseId }))}
           />
         )}
         {dailyTotal && <DailyTotal {...dailyTotal} caseId={id} />}
@@ -70,7 +83,7 @@ function DailyTotal({
         })}
       {count > largest.length && (
         <Text variant="small" tone="muted" className="pt-3">
-          {t('transfer.smaller', { count: count - largest.length })}
+          {t('transfer.others', { count: count - largest.length })}
         </Text>
       )}
     </View>

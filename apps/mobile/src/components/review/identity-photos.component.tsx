@@ -4,23 +4,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, View } from 'react-native';
 import { callForImage } from '@/api/call';
-import { keyOf } from '@/api/useApi';
+import { buildQueryKey } from '@/api/useApi';
 import { Button } from '@/components/shared/button.component';
 import { Sheet } from '@/components/shared/sheet.component';
 import { Text } from '@/components/shared/text.component';
 
 const FILL = { width: '100%', height: '100%' } as const;
 
-/** The photos of a decided check load only when asked for, since nobody needs them by default. */
-export function IdentityPhotos({ id, needed }: { id: string; needed: boolean }) {
+export interface CasePhoto {
+  /** The id of the identity check that the photo belongs to. */
+  id: string;
+  kind: 'document' | 'selfie';
+  name: string;
+}
+
+/** The photos of a decided check load only on request, because they are personal data. */
+export function IdentityPhotos({ photos, needed }: { photos: CasePhoto[]; needed: boolean }) {
   const { t } = useTranslation('review');
   const [shown, setShown] = useState(needed);
   return (
     <View className="gap-2">
       {shown ? (
-        <View className="flex-row gap-2">
-          <Photo id={id} kind="document" />
-          <Photo id={id} kind="selfie" />
+        <View className="flex-row flex-wrap gap-2">
+          {photos.map(photo => (
+            <Photo key={photo.name} {...photo} />
+          ))}
         </View>
       ) : (
         <Button variant="secondary" label={t('check.showPhotos')} onPress={() => setShown(true)} />
@@ -32,17 +40,16 @@ export function IdentityPhotos({ id, needed }: { id: string; needed: boolean }) 
   );
 }
 
-function Photo(params: { id: string; kind: 'document' | 'selfie' }) {
+function Photo({ name, ...params }: CasePhoto) {
   const { t } = useTranslation(['review', 'common']);
   const [enlarged, setEnlarged] = useState(false);
   const photo = useQuery({
-    queryKey: keyOf(reviewApi.photo, { params }),
+    queryKey: buildQueryKey(reviewApi.photo, { params }),
     queryFn: () => callForImage(reviewApi.photo, { params }),
-    // Each fetch is logged as a view, so nothing may fetch it again unasked.
+    // The API logs each fetch as a view, so never refetch automatically.
     staleTime: 'static',
     gcTime: 0,
   });
-  const name = t(`check.${params.kind}`);
   const picture = (
     <Image
       accessibilityLabel={name}
@@ -53,7 +60,7 @@ function Photo(params: { id: string; kind: 'document' | 'selfie' }) {
   );
 
   return (
-    <View className="flex-1 gap-2">
+    <View className="grow basis-2/5 gap-2">
       <Text variant="label">{name}</Text>
       <View className="h-48 items-center justify-center overflow-hidden rounded bg-chip">
         {photo.data && (
@@ -79,7 +86,7 @@ function Photo(params: { id: string; kind: 'document' | 'selfie' }) {
           </View>
         )}
       </View>
-      <Sheet open={enlarged} title={name} onClose={() => setEnlarged(false)}>
+      <Sheet wide open={enlarged} title={name} onClose={() => setEnlarged(false)}>
         <View className="-mx-5 h-[520px]">{picture}</View>
       </Sheet>
     </View>

@@ -1,31 +1,46 @@
-import type { QueuedCheck, QueuedSender, QueuedTransfer } from '@florin/contract';
-import { useNavigation } from '@react-navigation/native';
+import type { QueuedCheck, QueuedReport, QueuedSender, QueuedTransfer } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Avatar } from '@/components/shared/avatar.component';
-import { Text } from '@/components/shared/text.component';
+import { nameTransaction } from '@/components/support/case-row.component';
+import { useOpenOnDesk } from '@/hooks/review/useOpenOnDesk';
 import { showCountry } from '@/locales/countries';
 import { showMoney } from '@/locales/numbers';
-import { Marks } from './marks.component';
+import { useDesk } from '@/state/desk.state';
+import { CaseBadges, ReportBadges } from './case-badges.component';
+import { WaitingRow } from './waiting-row.component';
 
-export type Queued = QueuedCheck | QueuedTransfer | QueuedSender;
+export type QueueItem = QueuedCheck | QueuedTransfer | QueuedSender | QueuedReport;
 
-export const keyOfQueued = (item: Queued) => ('id' in item ? item.id : item.userId);
+export const getQueueItemKey = (item: QueueItem) => ('id' in item ? item.id : item.userId);
 
-export const renderQueued = (item: Queued) => <QueueRow item={item} />;
+export const renderQueueItem = (item: QueueItem) => <QueueRow item={item} />;
 
-function QueueRow({ item }: { item: Queued }) {
-  const { t } = useTranslation('review');
-  const { navigate } = useNavigation();
+export function QueueRow({ item }: { item: QueueItem }) {
+  const { t } = useTranslation(['review', 'identity', 'help']);
+  const open = useOpenOnDesk();
   const handle = t('handle', { handle: item.handle });
 
+  if ('payeeReports' in item) {
+    const { kind, transaction } = item;
+    return (
+      <Row
+        item={item}
+        detail={`${t(`help:kinds.${kind}`)} · ${transaction ? nameTransaction(transaction) : handle}`}
+        figure={
+          transaction
+            ? showMoney(transaction.amount.replace('-', ''), transaction.currency)
+            : undefined
+        }
+        onPress={() => open('ReviewReport', { id: item.id })}
+      />
+    );
+  }
   if ('payments' in item) {
     return (
       <Row
         item={item}
         detail={`${handle} · ${t('payments', { count: item.payments })}`}
         figure={showMoney(item.gbpValue, 'GBP')}
-        onPress={() => navigate('ReviewSender', { userId: item.userId })}
+        onPress={() => open('ReviewSender', { userId: item.userId })}
       />
     );
   }
@@ -35,52 +50,29 @@ function QueueRow({ item }: { item: Queued }) {
         item={item}
         detail={t('toPayee', { name: item.payeeName })}
         figure={showMoney(item.amount, item.currency)}
-        onPress={() => navigate('ReviewTransfer', { id: item.id })}
+        onPress={() => open('ReviewTransfer', { id: item.id })}
       />
     );
   }
   return (
     <Row
       item={item}
-      detail={`${handle} · ${showCountry(item.country)}`}
-      onPress={() => navigate('ReviewCheck', { id: item.id })}
+      detail={`${handle} · ${item.purpose === 'identity' ? showCountry(item.country) : t(`identity:review.${item.purpose}`)}`}
+      onPress={() => open('ReviewCheck', { id: item.id })}
     />
   );
 }
 
 interface RowProps {
-  item: Queued;
+  item: QueueItem;
   detail: string;
   figure?: string;
   onPress: () => void;
 }
 
-function Row({ item, detail, figure, onPress }: RowProps) {
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className="flex-row gap-3 border-b border-rule py-3 active:opacity-60"
-    >
-      <Avatar name={item.legalName} />
-      <View className="flex-1 gap-1">
-        <View>
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="strong" numberOfLines={2} className="shrink">
-              {item.legalName}
-            </Text>
-            {!!figure && (
-              <Text variant="strong" tabular className="shrink">
-                {figure}
-              </Text>
-            )}
-          </View>
-          <Text variant="small" tone="muted" numberOfLines={2}>
-            {detail}
-          </Text>
-        </View>
-        <Marks {...item} />
-      </View>
-    </Pressable>
-  );
+function Row({ item, ...row }: RowProps) {
+  const name = item.legalName ?? `@${item.handle}`;
+  const isOpen = useDesk(desk => desk.isOpen && desk.caseId === getQueueItemKey(item));
+  const badges = 'payeeReports' in item ? <ReportBadges {...item} /> : <CaseBadges {...item} />;
+  return <WaitingRow {...row} name={name} isOpen={isOpen} badges={badges} />;
 }

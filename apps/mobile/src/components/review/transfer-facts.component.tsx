@@ -1,4 +1,4 @@
-import { formatIban, formatSortCode } from '@florin/banking';
+import { formatBsb, formatIban, formatSortCode } from '@florin/banking';
 import type { TransferCase } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { showMoney } from '@/locales/numbers';
 import { AccountAge } from './case-parts.component';
 
 export function SenderFacts({ transfer }: { transfer: TransferCase }) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'customers']);
   const { navigate } = useNavigation();
   const { legalName, handle, country, userId } = transfer;
   return (
@@ -20,6 +20,10 @@ export function SenderFacts({ transfer }: { transfer: TransferCase }) {
       <FactRow label={t('facts.name')} value={legalName} note={t('handle', { handle })} />
       {country && <FactRow label={t('facts.country')} value={showCountry(country)} />}
       <AccountAge of={transfer} />
+      <ListRow
+        title={t('customers:flagged.page')}
+        onPress={() => navigate('ReviewCustomer', { id: userId })}
+      />
       <ListRow
         title={t('transfer.othersWaiting')}
         onPress={() => navigate('ReviewSender', { userId }, { pop: true })}
@@ -34,8 +38,12 @@ export function PaymentFacts({ transfer }: { transfer: TransferCase }) {
   const facts = [
     ['payee', to.handle && t('handle', { handle: to.handle })],
     ['sortCode', to.sortCode && formatSortCode(to.sortCode)],
+    ['routingNumber', to.routingNumber],
+    ['bsb', to.bsb && formatBsb(to.bsb)],
+    ['bic', to.bic],
     ['accountNumber', to.accountNumber],
     ['iban', to.iban && formatIban(to.iban)],
+    ['town', to.town],
     ['reference', transfer.reference],
     [
       'worth',

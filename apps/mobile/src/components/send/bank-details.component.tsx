@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/shared/empty-state.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Section } from '@/components/shared/section.component';
 
-/** The user's own bank accounts, or the way to open one. */
+/** The user's own bank accounts, or a prompt to open one. */
 export function BankDetails() {
   const { t } = useTranslation(['send', 'common']);
   const { navigate } = useNavigation();

@@ -6,18 +6,21 @@ import { View } from 'react-native';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
+import { Conversation } from '@/components/shared/conversation.component';
 import { TextField } from '@/components/shared/text-field.component';
 import { Text } from '@/components/shared/text.component';
-import { showDateTime, showWhen } from '@/locales/dates';
+import type { MessageDraft } from '@/hooks/useMessage';
+import { showDateTime } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
 import { ask } from '@/state/question.state';
 
 interface Props {
   payment: Transfer;
   review: NonNullable<Transfer['review']>;
+  answer: MessageDraft;
 }
 
-export function InReview({ payment: { id, total, currency }, review }: Props) {
+export function InReview({ payment: { id, total, currency }, review, answer }: Props) {
   const { t } = useTranslation('send');
   const [openedAt] = useState(Date.now);
   const cancel = useApiMutation(transfersApi.askToCancel);
@@ -39,7 +42,7 @@ export function InReview({ payment: { id, total, currency }, review }: Props) {
         }
         message={t('progress.held', { total: showMoney(total, currency) })}
       />
-      {review.messages.length > 0 && <Conversation id={id} messages={review.messages} />}
+      {review.messages.length > 0 && <Questions answer={answer} messages={review.messages} />}
       {review.cancelRequested ? (
         <Callout message={t('progress.cancelAsked')} />
       ) : (
@@ -54,13 +57,8 @@ export function InReview({ payment: { id, total, currency }, review }: Props) {
   );
 }
 
-function Conversation({ id, messages }: { id: string; messages: ReviewMessage[] }) {
+function Questions({ messages, answer }: { messages: ReviewMessage[]; answer: MessageDraft }) {
   const { t } = useTranslation('send');
-  const [text, setText] = useState('');
-  const answer = useApiMutation(transfersApi.answer, {
-    onError: 'inline',
-    onSuccess: () => setText(''),
-  });
   const isAsked = messages.at(-1)?.from === 'reviewer';
 
   return (
@@ -68,32 +66,14 @@ function Conversation({ id, messages }: { id: string; messages: ReviewMessage[] 
       <Text role="heading" aria-level={2} variant="heading" className="pt-2">
         {t(isAsked ? 'progress.question' : 'progress.answered')}
       </Text>
-      {messages.map((message, index) => (
-        <View
-          key={index}
-          className={`max-w-[88%] gap-1 rounded p-3 ${message.from === 'customer' ? 'self-end bg-link-tint' : 'self-start bg-chip'}`}
-        >
-          <Text variant="captionStrong">
-            {t('progress.said', {
-              who: t(`progress.from.${message.from}`),
-              when: showWhen(message.at),
-            })}
-          </Text>
-          <Text selectable>{message.text}</Text>
-        </View>
-      ))}
+      <Conversation messages={messages} />
       <TextField
         multiline
         label={t(isAsked ? 'progress.answer' : 'progress.addMore')}
-        value={text}
-        onChangeText={setText}
-        error={answer.error?.message}
-      />
-      <Button
-        label={t('progress.sendAnswer')}
-        disabled={!text.trim()}
-        busy={answer.isPending}
-        onPress={() => answer.mutate({ params: { id }, body: { text } })}
+        value={answer.text}
+        onChangeText={answer.setText}
+        readOnly={answer.isSending}
+        error={answer.error}
       />
     </>
   );

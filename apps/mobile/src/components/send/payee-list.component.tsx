@@ -8,11 +8,11 @@ import { EmptyState } from '@/components/shared/empty-state.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Section } from '@/components/shared/section.component';
-import { usePayees } from '@/hooks/send/usePayees';
+import { toPrefill, usePayees } from '@/hooks/send/usePayees';
 import type { Prefill } from '@/navigation/params/send';
 import { SavePayeeButton } from './save-payee-button.component';
 
-const squash = (text: string) => text.toLowerCase().replace(/[\s-]/g, '');
+const normaliseForSearch = (text: string) => text.toLowerCase().replace(/[\s-]/g, '');
 
 /** Saved and recent payees, narrowed to what has been typed. */
 export function PayeeList({
@@ -25,7 +25,7 @@ export function PayeeList({
   const { t } = useTranslation('send');
   const payees = usePayees();
 
-  const row = ({ to, name, lastReference }: Payee) => (
+  const row = ({ to, name, ...history }: Payee) => (
     <View key={describeRecipient(to)} className="flex-row">
       <View className="flex-1">
         <ListRow
@@ -33,8 +33,7 @@ export function PayeeList({
           title={name}
           subtitle={describeRecipient(to)}
           trailing={<View />}
-          // A landlord or a biller wants the same reference each time. A friend does not.
-          onPress={() => onPick({ to, reference: to.handle ? undefined : lastReference })}
+          onPress={() => onPick(toPrefill({ to, name, ...history }))}
         />
       </View>
       <View className="justify-center border-b border-rule">
@@ -58,7 +57,7 @@ export function PayeeList({
           );
         }
         const shown = items.filter(({ name, to }) =>
-          squash(name + describeRecipient(to)).includes(squash(search)),
+          normaliseForSearch(name + describeRecipient(to)).includes(normaliseForSearch(search)),
         );
         return (
           <>

@@ -6,20 +6,35 @@ import { View } from 'react-native';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
+import { Conversation } from '@/components/shared/conversation.component';
 import { Text } from '@/components/shared/text.component';
 import { useLivePayment } from '@/hooks/send/useLivePayment';
 import { useCountdown } from '@/hooks/useCountdown';
+import type { MessageDraft } from '@/hooks/useMessage';
 import { showMoney } from '@/locales/numbers';
 import { notify } from '@/state/notice.state';
 import { InReview } from './in-review.component';
 
-/** What the sender can know and do while a payment is under way. Nothing, once it has ended. */
-export function PaymentProgress({ transferId }: { transferId: string }) {
+/** A pending or flagged payment's state and actions. Any other shows only its conversation. */
+export function PaymentProgress({
+  transferId,
+  answer,
+}: {
+  transferId: string;
+  answer: MessageDraft;
+}) {
   const { data: payment, isFetchedAfterMount } = useLivePayment(transferId);
   if (payment?.status === 'flagged' && payment.review) {
-    return <InReview payment={payment} review={payment.review} />;
+    return <InReview payment={payment} review={payment.review} answer={answer} />;
   }
-  // A countdown from a stored copy would promise time that has gone.
+  if (payment?.review?.messages.length && payment.status !== 'pending') {
+    return (
+      <View className="mb-4">
+        <Conversation messages={payment.review.messages} />
+      </View>
+    );
+  }
+  // Wait for a fresh read, because a cached undo countdown would be out of date.
   return payment?.status === 'pending' && isFetchedAfterMount && <Pending payment={payment} />;
 }
 
@@ -35,6 +50,16 @@ function Pending({ payment }: { payment: Transfer }) {
   });
 
   if (undo.isSuccess) return null;
+  if (undo.isUnconfirmed) {
+    return (
+      <Callout
+        className="mb-4"
+        icon={Undo2}
+        title={t('progress.undoUnconfirmed')}
+        message={t('progress.undoUnconfirmedHint')}
+      />
+    );
+  }
   if (secondsLeft === 0 && !undo.isPending) {
     return (
       <Callout

@@ -1,4 +1,4 @@
-import { describeRecipient } from '@florin/banking';
+import { describeRecipient, findForeignBank, isAbroad } from '@florin/banking';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Globe from 'lucide-react-native/icons/globe';
@@ -8,25 +8,28 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Button, IconButton } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
+import { UnconfirmedCallout } from '@/components/shared/money-action.component';
 import { Screen } from '@/components/shared/screen.component';
 import { TextField } from '@/components/shared/text-field.component';
 import type { RecipientEntry } from '@/hooks/send/useRecipient';
 import { showMoney } from '@/locales/numbers';
 import { pasteText } from '@/platform/clipboard';
 import { notify } from '@/state/notice.state';
-import { NameDoubt } from './name-doubt.component';
+import { PayeeNameWarning } from './payee-name-warning.component';
 import { PayeeList } from './payee-list.component';
 import { ScanButton } from './scan-button.component';
 
-const ICONS = { handle: AtSign, account: Landmark, iban: Globe };
-/** About what one line of the field holds on a small phone. */
+const ICONS = { handle: AtSign, account: Landmark, iban: Globe, US: Globe, AU: Globe, SG: Globe };
+/** Matches text that fits on one line of the field on a small phone. */
 const ONE_LINE = /^.{0,22}$/;
 
 export function RecipientStep({ entry }: { entry: RecipientEntry }) {
   const { t } = useTranslation(['send', 'common']);
   const nameField = useRef<TextInput>(null);
+  const townField = useRef<TextInput>(null);
   const { text, reading, doubt } = entry;
   const isBank = reading !== undefined && !reading.to.handle;
+  const hasTown = isBank && isAbroad(reading.to);
   const accountName = doubt?.accountName;
 
   const paste = () =>
@@ -34,16 +37,19 @@ export function RecipientStep({ entry }: { entry: RecipientEntry }) {
       notify({ message: t('recipient.pasteFailed'), tone: 'error' }),
     );
 
-  const footer = doubt ? (
-    <>
+  // The safe button goes where Continue was, so that a double tap cannot accept a wrong name.
+  const actions = doubt ? (
+    <View className="gap-2">
       <Button variant="secondary" label={t('recipient.anyway')} onPress={entry.acceptDoubt} />
-      {!!accountName && (
+      {accountName ? (
         <Button
           label={t('recipient.useName', { name: accountName })}
           onPress={() => entry.correctName(accountName)}
         />
+      ) : (
+        <Button label={t('recipient.changeName')} onPress={() => nameField.current?.focus()} />
       )}
-    </>
+    </View>
   ) : (
     <Button
       label={t('common:continue')}
@@ -57,7 +63,12 @@ export function RecipientStep({ entry }: { entry: RecipientEntry }) {
     <Screen
       title={t('recipient.title')}
       actions={<ScanButton onScan={entry.follow} />}
-      footer={footer}
+      footer={
+        <>
+          <UnconfirmedCallout />
+          {actions}
+        </>
+      }
     >
       <View className="gap-4">
         <TextField
@@ -70,7 +81,7 @@ export function RecipientStep({ entry }: { entry: RecipientEntry }) {
           onSubmitEditing={() =>
             isBank && !reading.to.name ? nameField.current?.focus() : entry.submit()
           }
-          // A pasted message keeps its lines, which tell a name from what follows it.
+          // Keep a pasted message's line breaks: the parser uses them to find where a name ends.
           multiline
           blurOnSubmit
           numberOfLines={ONE_LINE.test(text) ? 1 : 3}
@@ -89,7 +100,7 @@ export function RecipientStep({ entry }: { entry: RecipientEntry }) {
             />
           }
         />
-        {reading && !entry.error && <Found {...reading} />}
+        {reading && !entry.error && <ParsedRecipient {...reading} />}
         {isBank && (
           <TextField
             ref={nameField}
@@ -98,25 +109,42 @@ export function RecipientStep({ entry }: { entry: RecipientEntry }) {
             error={entry.nameError}
             value={reading.to.name ?? ''}
             onChangeText={entry.setName}
-            onSubmitEditing={entry.submit}
+            onSubmitEditing={() => (hasTown ? townField.current?.focus() : entry.submit())}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
           />
         )}
-        {doubt && <NameDoubt payee={doubt} />}
+        {hasTown && (
+          <TextField
+            ref={townField}
+            label={t('recipient.town')}
+            hint={t('recipient.townHint')}
+            error={entry.townError}
+            value={reading.to.town ?? ''}
+            onChangeText={entry.setTown}
+            onSubmitEditing={entry.submit}
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+        )}
+        {doubt && <PayeeNameWarning payee={doubt} />}
       </View>
       {!isBank && <PayeeList search={text} onPick={entry.pick} />}
     </Screen>
   );
 }
 
-function Found({
+function ParsedRecipient({
   to,
-  wish: { amount, currency, reference },
+  prefill: { amount, currency, reference },
 }: NonNullable<RecipientEntry['reading']>) {
   const { t } = useTranslation(['send', 'common']);
-  const kind = to.handle ? 'handle' : to.iban ? 'iban' : 'account';
+  const kind = to.handle
+    ? 'handle'
+    : to.iban
+      ? 'iban'
+      : (findForeignBank(to)?.country ?? 'account');
   const lines = [
     describeRecipient(to),
     amount && currency && t('recipient.asks', { amount: showMoney(amount, currency) }),

@@ -11,17 +11,19 @@ import { FactRow } from '@/components/shared/fact-row.component';
 import { Icon } from '@/components/shared/icon.component';
 import { MoneyAction } from '@/components/shared/money-action.component';
 import { Screen } from '@/components/shared/screen.component';
-import { SkeletonRows } from '@/components/shared/skeleton.component';
+import { Skeleton } from '@/components/shared/skeleton.component';
 import { TextField } from '@/components/shared/text-field.component';
 import { Text } from '@/components/shared/text.component';
 import type { Draft } from '@/hooks/send/useDraft';
-import type { Preview } from '@/hooks/send/usePreview';
 import { useSend } from '@/hooks/send/useSend';
 import { showMoney } from '@/locales/numbers';
-import { CurrencyChoice } from './conversion-choice.component';
-import { NameDoubt } from './name-doubt.component';
+import { RecipientCurrencyChoice } from './conversion-choice.component';
+import { isNameConfirmed } from './payee-name-warning.component';
+import { PreviewRefusal } from './preview-refusal.component';
 import { SavePayeeButton } from './save-payee-button.component';
-import { TermsRows } from './terms.component';
+import { RateRow, PriceFigures } from './price.component';
+import { WarningsPanel } from './warnings-panel.component';
+import { WhenRow } from './when-row.component';
 
 interface Props {
   draft: Draft;
@@ -30,24 +32,34 @@ interface Props {
 }
 
 export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
-  const { t } = useTranslation(['send', 'common']);
+  const { t } = useTranslation(['send', 'common', 'bank']);
   const { preview, rail, ...sending } = useSend(draft, payee);
   const { terms, error } = preview;
   const referenceField = useRef<TextInput>(null);
   const { minor, asset } = draft.amount;
   const amount = terms ? showMoney(terms.amount, terms.currency) : minor && showMoney(minor, asset);
 
+  const askedRemark = draft.asked && {
+    message: t('review.asked', { amount: showMoney(draft.asked.minor, draft.asked.currency) }),
+    action: {
+      label: t('review.sendAsked'),
+      onPress: () => void draft.dispatch({ type: 'askedAmountChosen' }),
+    },
+  };
+
   const footer = (
     <>
+      {terms || error ? <PriceFigures isRuled preview={preview} /> : <Skeleton className="h-10" />}
       {sending.refreshed && <Callout tone="warning" message={t('review.refreshed')} />}
       {preview.isExpired ? (
         <Button label={t('review.refresh')} busy={!preview.isSettled} onPress={preview.refresh} />
       ) : (
         <MoneyAction
           call={sending.call}
-          label={t('review.confirm')}
+          terms={[draft.request, draft.reference, draft.schedule]}
+          label={sending.label}
           disabled={!sending.canConfirm}
-          // The field may be out of sight, so a dead button would explain nothing.
+          // The invalid field may be off screen, so focus it rather than disable the button.
           onPress={() =>
             sending.referenceError ? referenceField.current?.focus() : sending.confirm()
           }
@@ -58,15 +70,8 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
 
   return (
     <Screen
-      title={
-        <>
-          {amount ? t('review.send', { amount }) : t('amount.everything')}
-          {`\n${t('review.to')} `}
-          <Text variant="title" tone="link">
-            {payee.name}
-          </Text>
-        </>
-      }
+      title={`${amount ? t('review.send', { amount }) : t('amount.everything')}\n${t('review.to')} `}
+      accent={payee.name}
       actions={
         <>
           <IconButton label={t('review.changeAmount')} icon={Pencil} onPress={onChangeAmount} />
@@ -76,7 +81,7 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
       footer={footer}
     >
       <View className="gap-2">
-        {(payee.result === 'florin' || payee.result === 'match') && (
+        {isNameConfirmed(payee.result) && (
           <View className="-mt-2 flex-row items-center gap-1.5 pb-2">
             <Icon icon={BadgeCheck} size={18} tone="positive" />
             <Text variant="smallStrong" tone="positive">
@@ -84,17 +89,26 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
             </Text>
           </View>
         )}
-        <NameDoubt payee={payee} />
-        <Cautions draft={draft} preview={preview} onChangeAmount={onChangeAmount} />
+        <PreviewRefusal draft={draft} preview={preview} onChangeAmount={onChangeAmount} />
+        {!error && <WarningsPanel payee={payee} warnings={terms?.warnings} remark={askedRemark} />}
       </View>
-      {draft.canConvert && <CurrencyChoice draft={draft} />}
-      <FactRow label={t('review.account')} value={describeRecipient(payee.to)} />
-      {terms || error ? <TermsRows preview={preview} /> : <SkeletonRows count={2} />}
+      {draft.canChooseCurrency && <RecipientCurrencyChoice draft={draft} />}
+      <FactRow
+        label={t('review.account')}
+        value={describeRecipient(payee.to)}
+        note={payee.to.town}
+      />
+      <WhenRow draft={draft} />
+      <RateRow preview={preview} />
       <FactRow
         label={t('review.route')}
         value={t(`review.rails.${rail}`)}
         note={
-          rail === 'florin' ? t('review.final') : t('review.undoable', { seconds: UNDO_SECONDS })
+          draft.schedule
+            ? t('bank:when.cancellable')
+            : rail === 'florin'
+              ? t('review.final')
+              : t('review.undoable', { seconds: UNDO_SECONDS })
         }
       />
       <TextField
@@ -103,7 +117,7 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
         label={t('review.reference')}
         placeholder={t('review.optional')}
         value={draft.reference}
-        onChangeText={draft.setReference}
+        onChangeText={reference => draft.dispatch({ type: 'referenceTyped', reference })}
         autoComplete="off"
         error={sending.referenceError}
         hint={t('review.referenceUsed', {
@@ -112,43 +126,5 @@ export function ReviewStep({ draft, payee, onChangeAmount }: Props) {
         })}
       />
     </Screen>
-  );
-}
-
-/** Why the payment cannot go, and what to think about if it can. */
-function Cautions({ draft, preview, onChangeAmount }: Omit<Props, 'payee'> & { preview: Preview }) {
-  const { t } = useTranslation(['send', 'common']);
-  const { terms, error } = preview;
-  const { asked } = draft;
-  return (
-    <>
-      {error && (
-        <Callout
-          tone="error"
-          message={error.message}
-          action={
-            error.isFinal && error.code !== 'rate_limited'
-              ? { label: t('review.changeAmount'), onPress: onChangeAmount }
-              : { label: t('common:tryAgain'), onPress: preview.refresh }
-          }
-        />
-      )}
-      {asked && (
-        <Callout
-          message={t('review.asked', { amount: showMoney(asked.minor, asked.currency) })}
-          action={{
-            label: t('review.sendAsked'),
-            onPress: () => draft.sendExactly(asked.minor, asked.currency),
-          }}
-        />
-      )}
-      {terms?.warnings.map(warning => (
-        <Callout
-          key={warning}
-          tone={warning === 'first_payment' || warning === 'may_be_checked' ? 'info' : 'warning'}
-          message={t(`warnings.${warning}`)}
-        />
-      ))}
-    </>
   );
 }

@@ -7,12 +7,10 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { IconButton } from '@/components/shared/button.component';
 import { usePayees } from '@/hooks/send/usePayees';
 
-const REFRESHING = { refreshes: [payeesApi.list] };
-
 export function SavePayeeButton({ to, name }: Pick<Payee, 'to' | 'name'>) {
   const { t } = useTranslation('send');
-  const save = useApiMutation(payeesApi.save, REFRESHING);
-  const remove = useApiMutation(payeesApi.remove, REFRESHING);
+  const save = useApiMutation(payeesApi.save);
+  const remove = useApiMutation(payeesApi.remove);
   const account = describeRecipient(to);
   const id = usePayees().data?.items.find(
     payee => describeRecipient(payee.to) === account,

@@ -3,7 +3,11 @@ import { TextField, type TextFieldProps } from './text-field.component';
 import { Text } from './text.component';
 
 /** An amount within a form. Its state comes from `useAmount`. */
-export function AmountField({ amount, error, ...field }: TextFieldProps & { amount: TypedAmount }) {
+export function AmountField({
+  amount,
+  error,
+  ...field
+}: TextFieldProps & { amount: Omit<TypedAmount, 'set'> }) {
   return (
     <TextField
       inputMode="decimal"

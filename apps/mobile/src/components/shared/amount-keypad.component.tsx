@@ -1,4 +1,4 @@
-import { FIAT_SYMBOLS, decimalsOf, isFiat, separatorsOf } from '@florin/money';
+import { FIAT_SYMBOLS, getDecimals, isFiat, getSeparators } from '@florin/money';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, TextInput, View } from 'react-native';
@@ -8,10 +8,10 @@ import { Keypad, UNSEEN_FIELD } from './keypad.component';
 import { MoneyFigure } from './money-text.component';
 import { Text } from './text.component';
 
-const { decimal: POINT, group: GROUP } = separatorsOf(LOCALE);
+const { decimal: POINT, group: GROUP } = getSeparators(LOCALE);
 
 /** Groups what the keypad typed. Anything else is shown just as it was typed or pasted. */
-function figureOf({ text, asset }: TypedAmount) {
+function formatFigure({ text, asset }: Props['amount']) {
   const [whole = '', ...fraction] = text.split(POINT);
   if (/[^\d\s.,]/.test(text)) return text;
   const grouped = /^\d*$/.test(whole) ? (whole || '0').replace(/\B(?=(\d{3})+$)/g, GROUP) : whole;
@@ -20,7 +20,7 @@ function figureOf({ text, asset }: TypedAmount) {
 }
 
 interface Props {
-  amount: TypedAmount;
+  amount: Omit<TypedAmount, 'set'>;
   label?: string;
   error?: string;
   onSubmit?: () => void;
@@ -41,7 +41,7 @@ export function AmountKeypad({ amount, label, error, onSubmit, children }: Props
     field.current?.focus();
   };
   const addDigit = (digit: string) => {
-    if ((fraction?.length ?? 0) < decimalsOf(asset)) type(text === '0' ? digit : text + digit);
+    if ((fraction?.length ?? 0) < getDecimals(asset)) type(text === '0' ? digit : text + digit);
   };
   const addPoint = () => {
     if (fraction === undefined) type((text || '0') + POINT);
@@ -56,7 +56,7 @@ export function AmountKeypad({ amount, label, error, onSubmit, children }: Props
       >
         <View className="min-h-12 w-full justify-center">
           <MoneyFigure aria-hidden tone={text ? 'ink' : 'muted'} className="text-center">
-            {figureOf(amount)}
+            {formatFigure(amount)}
           </MoneyFigure>
           <TextInput
             ref={field}

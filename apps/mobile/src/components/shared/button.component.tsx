@@ -1,4 +1,5 @@
 import { ActivityIndicator, Pressable } from 'react-native';
+import { guardPress } from '@/state/double-tap.state';
 import { useColors } from '@/theme/themed.component';
 import { Icon, type Glyph } from './icon.component';
 import { Text } from './text.component';
@@ -17,6 +18,8 @@ export interface ButtonProps {
   icon?: Glyph;
   /** 44 high and as wide as its label. */
   compact?: boolean;
+  /** Shares a `flex-row` equally with other buttons. Its label then grows less, to stay whole. */
+  inRow?: boolean;
   disabled?: boolean;
   busy?: boolean;
   className?: string;
@@ -28,6 +31,7 @@ export function Button({
   variant = 'primary',
   icon,
   compact,
+  inRow,
   disabled,
   busy,
   className = '',
@@ -38,14 +42,14 @@ export function Button({
   const box = disabled && look.box ? 'bg-chip' : look.box;
   const size = compact
     ? `min-h-11 min-w-11 max-w-full self-start ${look.box && 'px-4'}`
-    : 'min-h-[52px] px-4';
+    : `min-h-[52px] ${inRow ? 'flex-1 px-1' : 'px-4'}`;
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress)}
       className={`flex-row items-center justify-center gap-2 rounded py-2 active:opacity-70 ${size} ${box} ${className}`}
     >
       {busy ? (
@@ -56,6 +60,7 @@ export function Button({
       <Text
         variant={compact ? 'smallStrong' : 'strong'}
         tone={tone}
+        maxFontSizeMultiplier={inRow ? 1.3 : undefined}
         className={compact ? 'shrink' : 'shrink text-center'}
       >
         {label}
@@ -87,7 +92,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress)}
       className={`h-11 w-11 items-center justify-center rounded-full active:bg-chip ${className}`}
     >
       <Icon icon={icon} size={22} tone={disabled ? 'outline' : active ? 'link' : 'ink'} />

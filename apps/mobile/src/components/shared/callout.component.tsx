@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from './button.component';
 import { Icon, type Glyph } from './icon.component';
+import { useRevealedError } from './revealing-scroll.component';
 import { Text } from './text.component';
 
 const LOOKS = {
@@ -35,8 +36,10 @@ export function Callout({
   children,
 }: Props) {
   const look = LOOKS[tone];
+  const ref = useRevealedError(tone === 'error' && (message ?? title));
   return (
     <View
+      ref={ref}
       role={tone === 'error' ? 'alert' : undefined}
       className={`flex-row gap-3 rounded p-3 ${look.ground} ${className}`}
     >

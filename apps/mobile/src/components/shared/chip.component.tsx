@@ -48,21 +48,26 @@ export function Chip({
 
 interface RowProps {
   wrap?: boolean;
-  /** Centres a line that is short enough not to scroll. */
+  /** Centres wrapped lines. */
   centred?: boolean;
   children: ReactNode;
 }
 
 /** Chips on one line that scrolls to the screen's edges, or wrapped over several. */
 export function ChipRow({ wrap, centred, children }: RowProps) {
-  if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  if (wrap)
+    return (
+      <View className={`flex-row flex-wrap gap-x-2 ${centred ? 'justify-center' : ''}`}>
+        {children}
+      </View>
+    );
   return (
     <View className="-mx-5">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName={`gap-2 px-5 ${centred ? 'grow justify-center' : ''}`}
+        contentContainerClassName="gap-2 px-5"
       >
         {children}
       </ScrollView>

@@ -2,8 +2,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCopy } from '@/hooks/useCopy';
+import { FittedText } from './fitted-text.component';
 import { Icon } from './icon.component';
 import { Text } from './text.component';
+
+/** Past this length, as with an ID, smaller text keeps it on one line. */
+const LONG_VALUE = 30;
 
 interface Props {
   label: string;
@@ -24,9 +28,14 @@ export function CopyRow({ label, value, copies = value }: Props) {
     >
       <View className="flex-1 gap-1">
         <Text variant="label">{label}</Text>
-        <Text selectable tabular variant="strong">
+        <FittedText
+          selectable
+          tabular
+          variant={value.length > LONG_VALUE ? 'smallStrong' : 'strong'}
+          beside={30}
+        >
           {value}
-        </Text>
+        </FittedText>
       </View>
       <Icon icon={Copy} size={18} tone="muted" />
     </Pressable>

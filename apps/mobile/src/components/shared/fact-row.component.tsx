@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FittedText } from './fitted-text.component';
 import { Text, type Tone } from './text.component';
 
 interface Props {
@@ -19,10 +20,10 @@ export function FactRow({ label, value, note, tone }: Props) {
           {label}
         </Text>
         <View className="shrink grow items-end">
-          {typeof value === 'object' ? (
+          {typeof value !== 'string' ? (
             value
           ) : (
-            <Text
+            <FittedText
               selectable
               tabular
               variant="smallStrong"
@@ -30,7 +31,7 @@ export function FactRow({ label, value, note, tone }: Props) {
               className="max-w-full text-right"
             >
               {value}
-            </Text>
+            </FittedText>
           )}
         </View>
       </View>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/theme/palette';
 import { useColors } from '@/theme/themed.component';
@@ -12,11 +13,11 @@ interface Props {
   tone?: ColorName;
 }
 
-export function Icon({ icon: Drawing, size = 20, tone = 'ink' }: Props) {
+export const Icon = memo(function Icon({ icon: Drawing, size = 20, tone = 'ink' }: Props) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Drawing size={size} color={colors[tone]} strokeWidth={2} />
     </View>
   );
-}
+});

@@ -10,7 +10,7 @@ const ROWS = ['123', '456', '789'];
 const SHORT_SCREEN = 700;
 const KEY_TEXT = { fontSize: 24, lineHeight: 32 };
 
-/** A real field lies unseen over the drawn figure, for hardware keys, paste and screen readers. */
+/** An invisible text field lies over the drawn figure, for hardware keys, paste and screen readers. */
 export const UNSEEN_FIELD = {
   position: 'absolute',
   top: 0,
@@ -18,7 +18,7 @@ export const UNSEEN_FIELD = {
   width: '100%',
   height: '100%',
   margin: 0,
-  // iOS gives no touches to a view that is any fainter.
+  // iOS sends no touches to a view with a lower opacity.
   opacity: Platform.OS === 'web' ? 0 : 0.02,
   color: 'transparent',
   borderBottomWidth: 0,

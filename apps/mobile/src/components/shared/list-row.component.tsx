@@ -1,7 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { PixelRatio, Pressable, View } from 'react-native';
+import { guardPress } from '@/state/double-tap.state';
+import { FittedText, estimateRoom } from './fitted-text.component';
 import { Icon, type Glyph } from './icon.component';
 import { Text, type Tone } from './text.component';
 
@@ -21,6 +24,8 @@ export interface ListRowProps {
 }
 
 const ROW = 'min-h-[60px] flex-row items-center gap-3 border-b border-rule py-3';
+/** The widths of what stands beside the text, with the gap. */
+const [AVATAR, ICON] = [52, 34];
 
 export function ListRow({
   title,
@@ -35,31 +40,49 @@ export function ListRow({
 }: ListRowProps) {
   const isChoice = selected !== undefined;
   const shade = disabled ? 'muted' : tone;
+  const beside = (leading ? AVATAR : icon ? ICON : 0) + (isChoice || !trailing ? ICON : 0);
+  // A browser measures this itself, as `min-content`.
+  const longestWord = Math.max(
+    estimateRoom(title, 'strong'),
+    estimateRoom(subtitle ?? '', 'small'),
+  );
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} size={22} tone={shade} />)}
-      <View className="flex-1">
-        <Text variant="strong" tone={shade}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {!!trailing && (
-        <View className="max-w-[55%] items-end">
-          {typeof trailing === 'string' ? (
-            <Text variant="small" tone="muted" className="text-right">
-              {trailing}
-            </Text>
-          ) : (
-            trailing
+      {/* A wide amount drops to a line of its own, rather than squeeze the text or break a word. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View
+          className={`shrink grow web:!basis-[min-content] ${subtitle ? 'min-w-[50%]' : 'min-w-[30%]'}`}
+          style={{ flexBasis: longestWord * PixelRatio.getFontScale() }}
+        >
+          <FittedText variant="strong" tone={shade} beside={beside}>
+            {title}
+          </FittedText>
+          {!!subtitle && (
+            <FittedText variant="small" tone="muted" beside={beside}>
+              {subtitle}
+            </FittedText>
           )}
         </View>
+        {!!trailing && (
+          <View className="max-w-full items-end">
+            {typeof trailing === 'string' ? (
+              <Text variant="small" tone="muted" className="text-right">
+                {trailing}
+              </Text>
+            ) : (
+              trailing
+            )}
+          </View>
+        )}
+      </View>
+      {isChoice && (
+        <Icon
+          icon={selected ? CircleCheck : Circle}
+          size={22}
+          tone={selected ? 'link' : 'outline'}
+        />
       )}
-      {selected && <Icon icon={Check} tone="link" />}
       {onPress && !trailing && !isChoice && <Icon icon={ChevronRight} size={18} tone="muted" />}
     </>
   );
@@ -69,7 +92,7 @@ export function ListRow({
       role={isChoice ? 'radio' : 'button'}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress)}
       className={`${ROW} active:opacity-60`}
     >
       {content}

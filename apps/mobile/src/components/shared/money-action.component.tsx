@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMoneyBlock } from '@/hooks/useMoneyBlock';
 import type { MoneyCallState } from '@/hooks/useMoneyCall';
-import { SETTLEMENT } from '@/hooks/useUnconfirmed';
+import { useStaleRefusal } from '@/hooks/useStaleRefusal';
+import { UNCONFIRMED_QUERY_KEY } from '@/hooks/useUnconfirmed';
 import { Button, type ButtonProps } from './button.component';
 import { Callout } from './callout.component';
 
+/** Shows nothing unless a payment's outcome is unknown. */
 export function UnconfirmedCallout() {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const asking = useIsFetching({ queryKey: SETTLEMENT }) > 0;
+  const asking = useIsFetching({ queryKey: UNCONFIRMED_QUERY_KEY }) > 0;
+  if (useMoneyBlock() !== 'unconfirmed') return null;
   return (
     <Callout
       tone="warning"
@@ -20,25 +23,27 @@ export function UnconfirmedCallout() {
       action={{
         label: t('tryAgain'),
         busy: asking,
-        onPress: () => void client.refetchQueries({ queryKey: SETTLEMENT }),
+        onPress: () => void client.refetchQueries({ queryKey: UNCONFIRMED_QUERY_KEY }),
       }}
     />
   );
 }
 
+interface Props extends ButtonProps {
+  call: MoneyCallState;
+  /** What the form holds. A refusal is cleared when this changes. */
+  terms?: unknown;
+}
+
 /** The button of a money call, with why it is blocked or was refused above it. */
-export function MoneyAction({
-  call,
-  label,
-  disabled,
-  ...button
-}: ButtonProps & { call: MoneyCallState }) {
+export function MoneyAction({ call, terms, label, disabled, ...button }: Props) {
   const { t } = useTranslation();
   const block = useMoneyBlock();
   const { error, isPending } = call;
+  useStaleRefusal(call, terms);
   return (
     <View className="gap-2">
-      {block === 'unconfirmed' && <UnconfirmedCallout />}
+      <UnconfirmedCallout />
       {block === 'offline' && (
         <Callout tone="warning" icon={WifiOff} message={t('blocked.offline')} />
       )}

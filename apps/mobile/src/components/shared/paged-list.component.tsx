@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Awaiting, Staleness, type Readable } from './query-state.component';
@@ -14,11 +22,11 @@ interface Pages<T> extends Readable<{ items: T[] }> {
 interface Props<T> {
   /** From `useApiPages`. */
   query: Pages<T>;
-  keyOf: (item: T) => string;
-  /** Declare it outside the screen, or every key typed there draws every row again. */
+  keyExtractor: (item: T) => string;
+  /** Declare it outside the screen, or each render of the screen draws every row again. */
   renderItem: (item: T, index: number, items: T[]) => ReactElement;
   empty: ReactNode;
-  /** When it changes, the list is another one, which starts at its top. */
+  /** When it changes, the list starts again at its top. */
   listKey?: string;
   /** Scrolls away with the list. */
   header?: ReactNode;
@@ -26,7 +34,7 @@ interface Props<T> {
 }
 
 const NO_ITEMS: never[] = [];
-/** As on a phone. The web's default is twice that. */
+/** How far beyond the screen rows are drawn: a phone's default, and half of the web's. */
 const DRAWN_AHEAD = 250;
 const GUTTERS = { paddingHorizontal: 20, paddingBottom: 24 };
 // New entries belong at the top, in view.
@@ -35,7 +43,7 @@ const STAY_AT_THE_TOP = { disabled: true };
 /** A list that loads as it scrolls, with every state. It goes in a `<Screen scroll={false}>`. */
 export function PagedList<T>({
   query,
-  keyOf,
+  keyExtractor,
   renderItem,
   empty,
   listKey,
@@ -48,6 +56,8 @@ export function PagedList<T>({
     ({ item, index }) => renderItem(item, index, items),
     [renderItem, items],
   );
+  // The rows in view are painted before any beyond them are built.
+  const [drawDistance, setDrawDistance] = useState(0);
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
@@ -56,20 +66,21 @@ export function PagedList<T>({
         {...pull}
         ref={list}
         data={items}
-        keyExtractor={keyOf}
+        keyExtractor={keyExtractor}
         renderItem={renderRow}
         contentContainerStyle={GUTTERS}
         maintainVisibleContentPosition={STAY_AT_THE_TOP}
         keyboardShouldPersistTaps="handled"
-        drawDistance={DRAWN_AHEAD}
+        drawDistance={drawDistance}
+        onLoad={() => startTransition(() => setDrawDistance(DRAWN_AHEAD))}
         onEndReachedThreshold={1}
         onEndReached={() => {
           if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
         }}
         ListHeaderComponent={
           <View>
-            {header}
             {!query.isFetchNextPageError && <Staleness query={query} />}
+            {header}
           </View>
         }
         ListEmptyComponent={<View>{query.data ? empty : <Awaiting query={query} />}</View>}
@@ -81,7 +92,7 @@ export function PagedList<T>({
                 skeleton={<SkeletonRows count={1} />}
               />
             ) : (
-              footer
+              query.data && footer
             )}
           </View>
         }

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
-import { useSteadied } from '@/hooks/useSteadied';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useColors } from '@/theme/themed.component';
 
 import { Keypad, UNSEEN_FIELD } from './keypad.component';
@@ -15,7 +15,7 @@ const OVER_THE_DOTS = { position: 'absolute', inset: 0 } as const;
 const PLACES = Array.from({ length: PIN_LENGTH }, (_, place) => place);
 
 interface Props {
-  /** Called on the sixth digit. The dots empty once it is over. */
+  /** Called on the sixth digit. The dots are cleared when its promise settles. */
   onComplete: (pin: string) => Promise<unknown> | undefined;
   onBiometrics?: () => void;
   error?: string;
@@ -30,12 +30,12 @@ export function PinEntry({ onComplete, onBiometrics, error, busy }: Props) {
   const checking = useRef(false);
   const focus = () => field.current?.inputs[0]?.focus();
 
-  // After `autoFocus` has acted, a sheet takes the focus as it opens, and so may a second tap.
-  const steadied = useSteadied();
+  // `autoFocus` is not enough: an opening sheet or a double tap can take the focus afterwards.
+  const isReady = useDoubleTapGuard();
   useEffect(() => {
     const frame = requestAnimationFrame(focus);
     return () => cancelAnimationFrame(frame);
-  }, [steadied]);
+  }, [isReady]);
 
   // The library would take letters, and keep one digit of a paste across several cells.
   async function type(text: string) {

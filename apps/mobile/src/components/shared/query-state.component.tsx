@@ -21,11 +21,12 @@ export interface Readable<T> {
 export function Staleness({ query }: { query: Readable<unknown> }) {
   const { t } = useTranslation();
   const online = useOnline();
-  if (query.data === undefined || !query.dataUpdatedAt || (online && !query.error)) return null;
+  // `dataUpdatedAt` is read last, because reading it makes every refetch redraw the screen.
+  if (query.data === undefined || (online && !query.error) || !query.dataUpdatedAt) return null;
   return (
     <Callout
       tone="warning"
-      className="mb-4"
+      className="mb-4 mt-2"
       icon={online ? undefined : WifiOff}
       title={online ? t('failed.refresh') : t('offline.title')}
       message={t('lastUpdated', { when: showWhen(query.dataUpdatedAt) })}
@@ -38,7 +39,13 @@ export function Staleness({ query }: { query: Readable<unknown> }) {
   );
 }
 
-/** What stands in for data that has not come: offline, an error, or grey bars. */
+/** Says why a form's button is off, while there is no connection. */
+export function OfflineCallout() {
+  const { t } = useTranslation();
+  return !useOnline() && <Callout tone="warning" icon={WifiOff} message={t('offline.form')} />;
+}
+
+/** Shown until there is data: offline, an error, or grey bars. */
 export function Awaiting({ query, skeleton }: { query: Readable<unknown>; skeleton?: ReactNode }) {
   const { t } = useTranslation();
   if (!useOnline())

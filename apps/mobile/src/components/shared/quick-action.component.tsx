@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { haptics } from '@/platform/haptics';
+import { guardPress } from '@/state/double-tap.state';
 import { Icon, type Glyph } from './icon.component';
 import { Text } from './text.component';
 
@@ -20,10 +21,10 @@ export function QuickAction({ label, icon, onPress, primary, disabled }: Props) 
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => {
+      onPress={guardPress(() => {
         haptics.tap();
         onPress();
-      }}
+      })}
       className={`flex-1 items-center gap-2 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <View
@@ -31,12 +32,7 @@ export function QuickAction({ label, icon, onPress, primary, disabled }: Props) 
       >
         <Icon icon={icon} tone={isBlack ? 'ground' : 'ink'} />
       </View>
-      <Text
-        testID="quick-action-label"
-        variant="captionStrong"
-        maxFontSizeMultiplier={1.3}
-        className="text-center"
-      >
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.3} className="-mx-1 text-center">
         {label}
       </Text>
     </Pressable>

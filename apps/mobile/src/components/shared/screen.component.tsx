@@ -3,17 +3,21 @@ import { NavigationContext } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useService } from '@/hooks/useService';
+import { useNotice } from '@/state/notice.state';
 import { Badge } from './badge.component';
 import { IconButton } from './button.component';
-import { Text } from './text.component';
+import { FittedText } from './fitted-text.component';
+import { RevealingScroll } from './revealing-scroll.component';
+import { UnconfirmedBar } from './unconfirmed-bar.component';
 
 export interface ScreenLayout {
-  /** Text, or text with a `<Text variant="title" tone="link">` inside it. */
-  title?: ReactNode;
+  title?: string;
+  /** Ends the title in the accent colour, as with a payee's name. */
+  accent?: string;
   subtitle?: string;
   beta?: boolean;
   /** Icon buttons, at the top right. */
@@ -30,8 +34,14 @@ export interface ScreenLayout {
 
 const FILL = { flex: 1 };
 
+/** Keeps the top bar as tall as the notice that lies over it, so that the notice covers no content. */
+const RoomForNotice = () => (
+  <View style={{ height: useNotice(({ notice, height }) => (notice ? height : 0)) }} />
+);
+
 export function Screen({
   title,
+  accent,
   subtitle,
   beta,
   actions,
@@ -52,12 +62,16 @@ export function Screen({
   const heading = title !== undefined && (
     <View className="gap-2 pb-5">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text role="heading" variant="title" className="max-w-full shrink">
+        <FittedText role="heading" variant="title" accent={accent} className="max-w-full shrink">
           {title}
-        </Text>
+        </FittedText>
         {beta && <Badge label={t('beta')} tone="link" />}
       </View>
-      {!!subtitle && <Text tone="muted">{subtitle}</Text>}
+      {!!subtitle && (
+        <FittedText variant="body" tone="muted">
+          {subtitle}
+        </FittedText>
+      )}
     </View>
   );
 
@@ -74,9 +88,12 @@ export function Screen({
             {isSandbox && <Badge label={t('playMoney')} />}
           </View>
           {actions}
+          <RoomForNotice />
         </View>
+        <UnconfirmedBar />
         {scroll ? (
-          <ScrollView
+          <RevealingScroll
+            className="flex-1"
             tabIndex={0}
             contentContainerClassName="grow px-5 pb-6"
             keyboardShouldPersistTaps="handled"
@@ -84,7 +101,7 @@ export function Screen({
           >
             {heading}
             {children}
-          </ScrollView>
+          </RevealingScroll>
         ) : (
           <View className="flex-1 px-5">
             {heading}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/theme/themed.component';
+import { useRevealedError } from './revealing-scroll.component';
 import { Text } from './text.component';
 
 export interface TextFieldProps extends TextInputProps {
@@ -27,8 +28,9 @@ export function TextField({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const border = error ? 'border-negative' : focused ? 'border-ink' : 'border-chip';
+  const ref = useRevealedError(error);
   return (
-    <View className={`gap-2 ${className}`}>
+    <View ref={ref} className={`gap-2 ${className}`}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       <View className={`flex-row items-center gap-2 rounded border bg-chip px-3 ${border}`}>
         {leading}
@@ -39,7 +41,7 @@ export function TextField({
           selectionColor={colors.accent}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 py-3 font-medium text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-[50px]'}`}
+          className={`min-w-0 flex-1 py-3 font-medium text-[16px] text-ink web:text-ellipsis web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-[50px]'}`}
           {...input}
           onFocus={event => {
             setFocused(true);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
 
 const VARIANTS = {
@@ -39,23 +40,28 @@ const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
   heading: 1.5,
 };
 
+export const findMostGrowth = (variant: keyof typeof VARIANTS) => MOST_GROWTH[variant] ?? 2;
+
 const TABULAR = { fontVariant: ['tabular-nums' as const] };
 
 /** All text. `className` is for layout: size and colour come from `variant` and `tone`. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   tabular,
   className = '',
   style,
+  maxFontSizeMultiplier = findMostGrowth(variant),
   ...text
 }: TextProps) {
+  // A browser has no such setting, so the tests that imitate it read the limit from the page.
+  const limit = { maxFontSizeMultiplier, dataSet: { growth: maxFontSizeMultiplier } };
   return (
     <NativeText
-      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
+      {...limit}
       className={`${VARIANTS[variant]} ${TONES[tone ?? (variant === 'label' ? 'muted' : 'ink')]} ${className}`}
       style={[tabular && TABULAR, style]}
       {...text}
     />
   );
-}
+});

@@ -41,13 +41,11 @@ export function CardControls({ card }: { card: Card }) {
   const { navigate } = useNavigation();
   const { isSandbox } = useService();
   const online = useOnline();
-  const refreshes = [cardApi.read];
-  const freeze = useApiMutation(cardApi.freeze, { refreshes });
+  const freeze = useApiMutation(cardApi.freeze);
   const unfreeze = useApiMutation(cardApi.unfreeze, {
-    refreshes,
     summary: t('card.unfreezeSummary'),
   });
-  const relink = useApiMutation(cardApi.relink, { refreshes, summary: t('card.relinkSummary') });
+  const relink = useApiMutation(cardApi.relink, { summary: t('card.relinkSummary') });
   const disabled = !online || [freeze, unfreeze, relink].some(change => change.isPending);
 
   if (card.status === 'requested') return <Callout message={t('card.waiting')} />;

@@ -7,7 +7,7 @@ import { PearlCard } from '@/components/shared/pearl-card.component';
 import { Text } from '@/components/shared/text.component';
 import { useUser } from '@/state/session.state';
 
-/** The user's card or, with none, the one that they would get. */
+/** Draws the user's card, or a placeholder card if they have none. */
 export function CardFace({ card }: { card?: Card }) {
   const { t } = useTranslation(['trade', 'common']);
   const { legalName } = useUser();

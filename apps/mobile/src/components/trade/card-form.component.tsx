@@ -5,7 +5,7 @@ import { Button } from '@/components/shared/button.component';
 import { Select } from '@/components/shared/select.component';
 import { TextField } from '@/components/shared/text-field.component';
 
-/** A number pad has no space or slash, so they are put in as the digits come. */
+/** A number pad has no space or slash, so these insert them as the user types. */
 const SPACING: Record<keyof CardDetails, (typed: string) => string> = {
   number: typed => typed.replace(/ /g, '').replace(/(\d{4})(?=\d)/g, '$1 '),
   expiry: typed => typed.replace(/^(0\d|1[0-2])(?=\d)/, '$1/'),
@@ -14,7 +14,7 @@ const SPACING: Record<keyof CardDetails, (typed: string) => string> = {
 
 interface Props {
   details: CardDetails;
-  /** The partner's complaint about one field. */
+  /** The card processor's error for one field. */
   problem?: { field?: string; detail: string };
   onChange: (details: CardDetails) => void;
 }

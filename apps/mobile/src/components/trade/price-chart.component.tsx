@@ -52,11 +52,11 @@ export function PriceChart({ asset }: { asset: CryptoAsset }) {
 function PriceLine({ history }: { history: PriceHistory }) {
   const { asset, currency, range, points, change } = history;
   const { t } = useTranslation(['trade', 'common']);
-  const [held, setHeld] = useState<number | null>(null);
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return <Text tone="muted">{t('chart.empty')}</Text>;
 
-  const read = held === null ? undefined : points[held];
+  const touched = touchedIndex === null ? undefined : points[touchedIndex];
   const period = t(`chart.${range}`);
   const moved = Number(change);
 
@@ -66,14 +66,16 @@ function PriceLine({ history }: { history: PriceHistory }) {
     <View className="gap-3 pb-2">
       <View>
         <Text tabular variant="strong">
-          {priceAt(read ?? last)}
+          {priceAt(touched ?? last)}
         </Text>
         <Text
           tabular
           variant="small"
-          tone={read || moved === 0 ? 'muted' : moved > 0 ? 'positive' : 'negative'}
+          tone={touched || moved === 0 ? 'muted' : moved > 0 ? 'positive' : 'negative'}
         >
-          {read ? showDateTime(read.at) : t('chart.over', { change: showChange(moved), period })}
+          {touched
+            ? showDateTime(touched.at)
+            : t('chart.over', { change: showChange(moved), period })}
         </Text>
       </View>
       <LineChart
@@ -84,7 +86,7 @@ function PriceLine({ history }: { history: PriceHistory }) {
           last: priceAt(last),
           period,
         })}
-        onRead={setHeld}
+        onRead={setTouchedIndex}
       />
     </View>
   );

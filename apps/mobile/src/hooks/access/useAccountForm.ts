@@ -14,7 +14,8 @@ export function useAccountForm<Values extends FieldValues>(
     try {
       await send(values);
     } catch (error) {
-      const { problem, message } = toRefusal(error);
+      const { code, problem, message } = toRefusal(error);
+      if (code === 'cancelled') return;
       const field = problem?.field;
       setError(field && field in blank ? (field as Path<Values>) : 'root', { message });
     }

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
-import { isOnErrand } from '@/platform/errand';
+import { isAutoLockSuspended } from '@/platform/auto-lock';
 import { dismissNotice } from '@/state/notice.state';
 import { setLocked } from '@/state/session.state';
 
-const LONGEST_ERRAND_MS = 120_000;
+const MAX_UNLOCKED_ABSENCE_MS = 120_000;
 
 /** Locks the app when it goes to the background, and says whether it is there now. */
 export function useAutoLock() {
@@ -12,19 +12,23 @@ export function useAutoLock() {
 
   useEffect(() => {
     let leftAt: number | undefined;
+    let lockedOnLeaving = false;
     const watching = AppState.addEventListener('change', state => {
       // iOS is also "inactive" under Face ID and the control centre, which is not leaving.
       if (state === 'background') {
         leftAt = Date.now();
         setAway(true);
-        if (isOnErrand()) return;
+        if (isAutoLockSuspended()) return;
+        lockedOnLeaving = true;
         Keyboard.dismiss();
         dismissNotice();
         setLocked(true);
       } else if (state === 'active') {
-        if (leftAt !== undefined && Math.abs(Date.now() - leftAt) > LONGEST_ERRAND_MS)
-          setLocked(true);
+        const awayMs = leftAt === undefined ? 0 : Math.abs(Date.now() - leftAt);
+        // An unlock that was in flight as the user left may have succeeded in the background.
+        if (lockedOnLeaving || awayMs > MAX_UNLOCKED_ABSENCE_MS) setLocked(true);
         leftAt = undefined;
+        lockedOnLeaving = false;
         setAway(false);
       }
     });

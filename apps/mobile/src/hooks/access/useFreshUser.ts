@@ -1,13 +1,15 @@
 import { meApi } from '@florin/contract';
 import { useQuery } from '@tanstack/react-query';
 import { call } from '@/api/call';
-import { keyOf } from '@/api/useApi';
+import { buildQueryKey } from '@/api/useApi';
 import { updateUser } from '@/state/session.state';
 
-/** Keeps the session's user up to date: it is read again whenever the rest is. */
+/** Keeps the session's user up to date: it is refetched with the `user` topic. */
 export const useFreshUser = () =>
   useQuery({
-    queryKey: keyOf(meApi.get),
+    queryKey: buildQueryKey(meApi.get),
+    // The reply goes to the session, so the query itself has nothing to redraw.
+    notifyOnChangeProps: [],
     async queryFn({ signal }) {
       updateUser(await call(meApi.get, {}, { signal }));
       return null;

@@ -1,23 +1,20 @@
-import { authApi } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
-import { call } from '@/api/call';
+import { signOut } from '@/api/sign-out';
 import { forgetLink } from '@/platform/links';
 import { ask } from '@/state/question.state';
-import { endSession } from '@/state/session.state';
 
-export function useSignOut() {
+/** Asks, then signs out. `recovering` goes on to the screen that resets the password. */
+export function useSignOut(ending: 'signedOut' | 'recovering' = 'signedOut') {
   const { t } = useTranslation('access');
   return async () => {
     const question = {
       title: t('signOut.title'),
-      body: t('signOut.body'),
+      body: t(ending === 'recovering' ? 'signOut.toRecover' : 'signOut.body'),
       confirmLabel: t('signOut.label'),
       overLock: true,
     };
     if (!(await ask(question))) return;
-    // Signing out cannot wait for a connection. A token that the API was not told of just expires.
-    void call(authApi.signOut).catch(() => {});
-    await endSession('signedOut');
+    await signOut(ending);
     forgetLink();
   };
 }

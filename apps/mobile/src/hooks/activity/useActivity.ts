@@ -3,7 +3,6 @@ import type { Asset } from '@florin/money';
 import { useState } from 'react';
 import { callForBytes } from '@/api/call';
 import { useApiPages } from '@/api/useApi';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { shareFile } from '@/platform/files';
@@ -18,11 +17,12 @@ interface Choices extends DayRange {
 export function useActivity(only?: Asset) {
   const [choices, setChoices] = useState<Choices>({});
   const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim()) || undefined;
-  // Days are the phone's, as their headings in the list are.
+  const [timesCleared, setTimesCleared] = useState(0);
+  const q = search || undefined;
+  // Date filters use the phone's time zone, as the list's headings do.
   const [timeZone] = useState(() => new Intl.DateTimeFormat().resolvedOptions().timeZone);
   const query: ActivityFilter = { ...choices, wallet: only ?? choices.wallet, q, timeZone };
-  // Offline no answer is coming, and the last one would pass for it.
+  // While offline, the previous results would be mistaken for those of the new filter.
   const log = useApiPages(activityApi.list, { query }, { keepPrevious: useOnline() });
   const saving = useTask(async () =>
     shareFile({
@@ -37,15 +37,17 @@ export function useActivity(only?: Asset) {
     saving,
     choices,
     choose: (changes: Choices) => setChoices(chosen => ({ ...chosen, ...changes })),
-    search,
     setSearch,
+    /** Changes when the filters are cleared, so that the search field starts again empty. */
+    searchKey: timesCleared,
     hasChoices,
     isNarrowed: hasChoices || q !== undefined,
-    /** Changes whenever the list is another one, which starts at its top. */
+    /** Changes with the filters, so that the list scrolls back to its top. */
     listKey: JSON.stringify(query),
     clear() {
       setChoices({});
       setSearch('');
+      setTimesCleared(times => times + 1);
     },
   };
 }

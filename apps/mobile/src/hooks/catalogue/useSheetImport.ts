@@ -1,6 +1,7 @@
 import {
   MAX_SHEET_BYTES,
   catalogueApi,
+  type ImportQuery,
   type ImportResult,
   type SheetCorrections,
 } from '@florin/contract';
@@ -21,11 +22,12 @@ const SHEET_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.m
 interface Draft {
   file: PickedFile;
   corrections: SheetCorrections;
+  skipConflicts?: boolean;
 }
 
-const inputOf = ({ file, corrections }: Draft, dryRun: boolean) => ({
+const buildInput = ({ file, corrections, skipConflicts }: Draft, query: ImportQuery) => ({
   body: file.bytes,
-  query: { dryRun, corrections: JSON.stringify(corrections) },
+  query: { ...query, skipConflicts, corrections: JSON.stringify(corrections) },
 });
 
 /** Picks a sheet, previews it with any cells fixed since, and imports exactly what was previewed. */
@@ -33,11 +35,11 @@ export function useSheetImport(onImported: (result: ImportResult) => void) {
   const { t } = useTranslation('catalogue');
   const [draft, setDraft] = useState<Draft>();
   const markSaved = useDiscardGuard(Boolean(draft?.corrections.length));
-  const preview = useApiMutation(catalogueApi.import, { onError: 'inline', refreshes: [] });
+  const preview = useApiMutation(catalogueApi.import, { onError: 'inline', dryRun: true });
 
   function check(next = draft) {
     setDraft(next);
-    if (next) preview.mutate(inputOf(next, true));
+    if (next) preview.mutate(buildInput(next, { dryRun: true }));
   }
 
   const saving = useApiMutation(catalogueApi.import, {
@@ -64,7 +66,11 @@ export function useSheetImport(onImported: (result: ImportResult) => void) {
     isSaving: saving.isPending,
     pick: () => picking.mutate(),
     check: () => check(),
-    save: () => draft && saving.mutate(inputOf(draft, false)),
+    save: () =>
+      draft &&
+      preview.data &&
+      saving.mutate(buildInput(draft, { previewId: preview.data.previewId })),
+    skipConflicts: (skipConflicts: boolean) => draft && check({ ...draft, skipConflicts }),
     fix: (correction: SheetCorrections[number]) =>
       draft && check({ ...draft, corrections: [...draft.corrections, correction] }),
   };

@@ -6,8 +6,8 @@ import { useDebounced } from '@/hooks/useDebounced';
 const FOLLOW_PRICES_MS = 15_000;
 
 /**
- * Previews a form once typing pauses. `data` and `error` are only ever those of the input as it
- * stands, so nobody confirms on the strength of an earlier figure.
+ * Previews a form once typing pauses. `data` and `error` always belong to the current input,
+ * so the user cannot confirm while looking at an earlier figure.
  */
 export function useTypedPreview<E extends Endpoint>(endpoint: E, input: Input<E> | undefined) {
   const typed = JSON.stringify(input);

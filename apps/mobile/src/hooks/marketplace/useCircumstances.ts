@@ -3,15 +3,19 @@ import { toMinor } from '@florin/money';
 import { useWallet } from '@/hooks/useWallets';
 import { useMarket, type AboutYou, type Plan } from '@/state/market.state';
 
-interface Asked {
+interface CategoryQuestions {
   usual: Required<Plan>;
   /** Terms to pick from, in months. With none, the term is not asked for. */
   terms: number[];
   about: (keyof AboutYou)[];
 }
 
-export const ASKED: Record<OfferCategory, Asked> = {
-  savings: { usual: { amount: '5000.00', termMonths: 12 }, terms: [6, 12, 24, 36, 60], about: [] },
+export const QUESTIONS: Record<OfferCategory, CategoryQuestions> = {
+  savings: {
+    usual: { amount: '5000.00', termMonths: 12 },
+    terms: [6, 12, 24, 36, 60],
+    about: ['taxBand', 'isaPaidIn'],
+  },
   loan: {
     usual: { amount: '10000.00', termMonths: 48 },
     terms: [12, 24, 36, 48, 60],
@@ -42,7 +46,7 @@ export function useCircumstances(category: OfferCategory) {
     category === 'savings' && held && toMinor(held, 'GBP') >= LEAST_USEFUL_BALANCE
       ? held
       : undefined;
-  const { usual, about } = ASKED[category];
+  const { usual, about } = QUESTIONS[category];
   const plan = { ...usual, ...(balance && { amount: balance }), ...typed };
   const query: Circumstances = {
     ...plan,

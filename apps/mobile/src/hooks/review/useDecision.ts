@@ -7,40 +7,59 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { notify } from '@/state/notice.state';
 
-export type Act = 'approve' | 'reject' | 'ask';
+export type ReviewAction = 'approve' | 'reject' | 'ask';
 
-/** A note and a question are kept apart, so that the one can never reach a customer as the other. */
-const NOTHING_TYPED = { note: '', question: '' };
+/** Each action has its own text, so that a note is not logged under another or sent as a question. */
+const NOTHING_TYPED: Record<ReviewAction, string> = { approve: '', reject: '', ask: '' };
 
-/** Approving, rejecting or asking about one case. What is typed outlives its sheet and a failure. */
-export function useDecision(id: string) {
-  const { t } = useTranslation('review');
+/** Set for a payment: whether its payee is taken for a fraud, by default and already. */
+export interface PayeeRisk {
+  fraudByDefault: boolean;
+  isKnownFraud: boolean;
+}
+
+/** Approving, rejecting or asking about one case. Typed text is kept until it has been sent. */
+export function useDecision(id: string, version?: string, payee?: PayeeRisk) {
+  const { t } = useTranslation(['review', 'customers']);
   const navigation = useNavigation();
-  const [act, setAct] = useState<Act>();
+  const [act, setAct] = useState<ReviewAction>();
   const [typed, setTyped] = useState(NOTHING_TYPED);
   const [reason, setReason] = useState<FailureReason>('unconfirmed');
+  const [chosenFraud, setFraud] = useState<boolean>();
+  const fraud = chosenFraud ?? payee?.fraudByDefault;
+  const [clearPayee, setClearPayee] = useState(false);
+  const [restricts, setRestricts] = useState(false);
   const [missing, setMissing] = useState<string>();
   const [failure, setFailure] = useState<string>();
-  const allowLeaving = useDiscardGuard(!!(typed.note + typed.question).trim());
-  const field = act === 'ask' ? 'question' : 'note';
-  const text = typed[field];
+  // The case is refetched behind the open sheet, but an approval must name the version that the
+  // reviewer saw. A newer one is used only after a refusal has told them that the case changed.
+  const [shown, setShown] = useState({ version, refused: false });
+  if (shown.refused && shown.version !== version) setShown({ version, refused: false });
+  const allowLeaving = useDiscardGuard(Object.values(typed).some(words => words.trim()));
+  const text = act ? typed[act] : '';
 
-  function open(next?: Act) {
+  function open(next?: ReviewAction) {
     setAct(next);
+    setShown({ version, refused: false });
     setMissing(undefined);
     setFailure(undefined);
   }
 
-  const optionsFor = (done: Act) => ({
+  const optionsFor = (done: ReviewAction) => ({
     onSuccess() {
       open(undefined);
-      setTyped(before => ({ ...before, question: '' }));
-      notify({ message: t(`done.${done}`), tone: 'success' });
+      setTyped(before => ({ ...before, ask: '' }));
+      const message = restricts ? t('customers:flagged.rejectedAndRestricted') : t(`done.${done}`);
+      notify({ message, tone: 'success' });
       if (done === 'ask') return;
       allowLeaving();
       if (navigation.canGoBack()) navigation.goBack();
     },
     onError({ code, message }: Refusal) {
+      if (code === 'case_changed' || code === 'wrong_state') {
+        setShown(before => ({ ...before, refused: true }));
+      }
+      if (code === 'case_changed') return setFailure(t('changed'));
       if (code !== 'already_decided') return setFailure(message);
       open(undefined);
       notify({ message, tone: 'error' });
@@ -50,20 +69,39 @@ export function useDecision(id: string) {
   const reject = useApiMutation(reviewApi.reject, optionsFor('reject'));
   const ask = useApiMutation(reviewApi.ask, optionsFor('ask'));
 
-  function submit() {
+  function submit({ restrict = false } = {}) {
     const params = { id };
+    setRestricts(restrict);
     setFailure(undefined);
-    if (act === 'approve') approve.mutate({ params, body: { note: text } });
+    if (act === 'approve')
+      approve.mutate({ params, body: { note: text, version: shown.version, clearPayee } });
     else if (act && !text.trim()) setMissing(t(`missing.${act}`));
-    else if (act === 'reject') reject.mutate({ params, body: { note: text, reason } });
+    else if (act === 'reject')
+      reject.mutate({ params, body: { note: text, reason, fraud, restrict } });
     else ask.mutate({ params, body: { text } });
   }
 
   function setText(next: string) {
-    setTyped(before => ({ ...before, [field]: next }));
+    if (act) setTyped(before => ({ ...before, [act]: next }));
     setMissing(undefined);
   }
 
   const busy = approve.isPending || reject.isPending || ask.isPending;
-  return { act, open, text, setText, reason, setReason, missing, failure, busy, submit };
+  return {
+    act,
+    open,
+    text,
+    setText,
+    reason,
+    setReason,
+    fraud,
+    setFraud,
+    clearPayee,
+    setClearPayee,
+    restricts,
+    missing,
+    failure,
+    busy,
+    submit,
+  };
 }

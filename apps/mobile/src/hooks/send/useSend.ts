@@ -1,27 +1,25 @@
-import { RAIL_LIMITS, checkReference, railFor } from '@florin/banking';
-import { transfersApi, type PayeeCheck, type Rail } from '@florin/contract';
+import { RAIL_LIMITS, checkReference, selectDefaultRail } from '@florin/banking';
+import { transfersApi, type PayeeCheck } from '@florin/contract';
+import { isZero } from '@florin/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '@/api/refusal';
 import { useMoneyCall } from '@/hooks/useMoneyCall';
-import { useSteadied } from '@/hooks/useSteadied';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { showMoney } from '@/locales/numbers';
+import { staysInFlorin } from './draft';
 import type { Draft } from './useDraft';
 import { usePreview } from './usePreview';
+import { useSchedulePayment } from './useSchedulePayment';
 
-const OUTDATED: Refusal['code'][] = ['terms_changed', 'quote_expired', 'quote_used'];
-
-function railOf({ result, to: { iban } }: PayeeCheck, currency: string): Rail {
-  if (result === 'florin') return 'florin';
-  return iban ? railFor({ iban }, currency) : 'faster_payments';
-}
+/** Refusals which mean that the figures on screen must be previewed again. */
+export const OUTDATED: Refusal['code'][] = ['terms_changed', 'quote_expired', 'quote_used'];
 
 /** Sends exactly what the review shows. If that no longer holds, the review refreshes instead. */
 export function useSend(draft: Draft, payee: PayeeCheck) {
   const { t } = useTranslation('send');
-  const preview = usePreview(draft.request);
-  // Confirm appears where Continue was, and a face would approve it at a glance.
-  const steadied = useSteadied();
+  // Confirm appears where Continue was, so with Face ID a double tap would send the payment.
+  const isReady = useDoubleTapGuard();
   const [refreshed, setRefreshed] = useState(false);
   const call = useMoneyCall(transfersApi.send, {
     onRefused({ code }) {
@@ -31,39 +29,57 @@ export function useSend(draft: Draft, payee: PayeeCheck) {
       preview.refresh();
     },
   });
+  const later = useSchedulePayment(draft.schedule);
+  const preview = usePreview(draft.request, call.isPending);
 
-  const rail = railOf(payee, draft.recipientCurrency);
+  const rail = staysInFlorin(payee)
+    ? 'florin'
+    : selectDefaultRail(payee.to, draft.recipientCurrency);
   const reference = checkReference(rail, draft.reference);
   const terms = preview.isSettled && !preview.isExpired ? preview.terms : undefined;
 
   function confirm() {
     if (!terms || reference.isErr()) return;
-    const { amount, currency, recipientCurrency, fee, recipientGets, quote } = terms;
+    const { amount, currency, recipientCurrency, fee, total, recipientGets, quote } = terms;
+    const summary = [
+      t('review.summary', { amount: showMoney(amount, currency), name: payee.name }),
+      !isZero(fee) &&
+        t('review.costs', { fee: showMoney(fee, currency), total: showMoney(total, currency) }),
+      quote && t('review.theyGet', { amount: showMoney(recipientGets, recipientCurrency) }),
+    ]
+      .filter(Boolean)
+      .join('\n');
+    const payment = {
+      to: payee.to,
+      amount,
+      currency,
+      recipientCurrency,
+      reference: reference.value,
+    };
     setRefreshed(false);
+    if (later) return void later.send(payment, summary);
     void call.send(
       {
         body: {
-          to: payee.to,
-          amount,
-          currency,
-          recipientCurrency,
-          reference: reference.value,
+          ...payment,
           quoteId: quote?.id,
+          fixedSide: draft.amountIs === 'received' ? 'received' : 'sent',
           expected: { fee, recipientGets },
         },
       },
-      t('review.summary', { amount: showMoney(amount, currency), name: payee.name }),
+      summary,
     );
   }
 
   return {
     preview,
-    call,
+    call: later?.call ?? call,
+    label: later?.label ?? t('review.confirm'),
     rail,
     refreshed,
     referenceLimit: RAIL_LIMITS[rail].referenceLength,
     referenceError: reference.isErr() ? reference.error.message : undefined,
-    canConfirm: steadied && terms !== undefined,
+    canConfirm: isReady && terms !== undefined,
     confirm,
   };
 }

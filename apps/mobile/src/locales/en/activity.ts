@@ -1,4 +1,4 @@
-import { KIND_NAMES, STATUS_NAMES } from '@florin/contract';
+import { KIND_NAMES, OUTCOME_NAMES } from '@florin/contract';
 
 export const activity = {
   title: 'Activity',
@@ -7,6 +7,8 @@ export const activity = {
   transactions: 'Transactions',
   seeAll: 'See all',
   plusFee: '{{fee}} fee',
+  refundFor: 'Payment to {{name}}',
+  answerOwed: 'Answer needed',
   empty: {
     title: 'Nothing yet',
     message: 'Money that you add, send or exchange shows here, each with its receipt.',
@@ -19,7 +21,7 @@ export const activity = {
   },
   search: {
     label: 'Search activity',
-    placeholder: 'Name, reference or amount',
+    placeholder: 'Name or amount',
     clear: 'Clear search',
   },
   export: 'Export CSV',
@@ -47,12 +49,10 @@ export const activity = {
     since: 'From {{from}}',
     until: 'Until {{to}}',
   },
-  // A fee is part of an entry, so as a filter it finds the entries that bore one.
+  // A fee is part of an entry, so as a filter it finds the entries that had one.
   kinds: { ...KIND_NAMES, fee: 'With a fee' },
   states: {
-    ...STATUS_NAMES,
-    undone: 'Undone',
-    returned: 'Returned',
+    ...OUTCOME_NAMES,
     created: 'Created',
     in_review: 'In review',
     approved: 'Approved',
@@ -79,6 +79,7 @@ export const activity = {
     timeline: 'Timeline',
     arrival: 'Arrives with the payee',
     related: 'Related',
+    split: 'Split',
     payAgain: 'Pay again',
     sendBack: 'Send it back',
     sharePdf: 'Share PDF',
@@ -88,7 +89,9 @@ export const activity = {
     manage: 'Your link',
     title: 'A receipt anyone can check',
     explain:
-      'Screenshots can be forged. This link opens on Florin’s own record: the live status, the amount, the date, shortened names and the last four digits of a bank account. Whoever has it can look, until you turn it off.',
+      'Screenshots can be forged. This link opens on Florin’s own record: the live status, the amount, the date, who paid whom and the last four digits of a bank account. Whoever has it can look, until you turn it off.',
+    details: 'Show my full name and the reference',
+    detailsHint: 'A landlord may need them',
     make: 'Make a link',
     show: 'Show the link',
     copied: 'Link copied',
@@ -100,13 +103,24 @@ export const activity = {
     revokeTitle: 'Turn off this link?',
     revokeBody: 'It stops working for everyone who has it, in shared PDFs too.',
     revokeConfirm: 'Turn it off',
+    revokeUnconfirmed: {
+      title: 'Unconfirmed',
+      message: 'We’re checking whether the link was turned off.',
+    },
     revoked: 'The link no longer works',
     live: 'Anyone with your link can check this payment.',
   },
   statement: {
     title: '{{currency}} statement',
-    subtitle: 'A PDF of one month, with your name, account details and balances.',
+    subtitle: 'A PDF with your name, the balances and every transaction.',
+    wallet: 'Wallet',
+    period: 'Period',
     month: 'Month',
+    taxYear: 'Tax year',
+    dates: 'Any dates',
+    taxYearName: '{{start}} to {{end}}',
+    taxYearDays: '6 April {{start}} to 5 April {{end}}',
+    taxYearSoFar: 'From 6 April {{start}}, so far',
     soFar: 'The month so far',
     save: 'Save PDF',
     offline: 'You’re offline. Statements can be saved once you’re connected.',

@@ -40,6 +40,7 @@ export const common = {
   offline: {
     title: 'You’re offline',
     empty: 'This will load as soon as you’re connected again.',
+    form: 'You’re offline. You can finish this once you’re connected.',
   },
   failed: {
     title: 'That didn’t load',
@@ -47,6 +48,13 @@ export const common = {
     noAnswer: 'We couldn’t reach Florin. Check your connection and try again.',
     unexpected: 'Something went wrong on this device. Try again.',
     notSent: 'That didn’t go through, and no money has moved. Try again.',
+    notSaved: 'That didn’t go through, and nothing has changed. Try again.',
+    replyLost: 'That was done, but its answer didn’t reach you. Try again if you need to see it.',
+    outcomeUnknown: 'We can’t tell whether that was saved. Check before you try again.',
+  },
+  crashed: {
+    title: 'This screen couldn’t be shown',
+    message: 'If you were making a payment, check Activity before you send it again.',
   },
   blocked: {
     offline: 'You’re offline. Money can move again once you’re connected.',
@@ -54,7 +62,23 @@ export const common = {
     unconfirmed:
       'We’re checking whether your last payment went through. No new one starts until we know.',
   },
-  unconfirmed: { title: 'Payment unconfirmed', done: 'Your payment went through' },
+  unconfirmed: {
+    title: 'Payment unconfirmed',
+    changeTitle: 'Change unconfirmed',
+    change: 'We’re checking whether your last change was saved.',
+    saved: 'Your change was saved',
+    // How the payment stands, once it is known to have reached Florin.
+    outcome: {
+      completed: 'Your payment went through',
+      pending: 'Your payment is on its way',
+      flagged: 'Your payment is in review',
+      undone: 'Your payment was undone',
+      failed: 'Your payment failed, and the money is back in your wallet',
+      rejected: 'Your payment was rejected, and the money is back in your wallet',
+      returned: 'Your payment was returned',
+    },
+    received: 'Florin received your request',
+  },
   gate: {
     first: 'Verify identity first',
     verify: 'It takes about two minutes, and opens up payments, exchange and the rest.',

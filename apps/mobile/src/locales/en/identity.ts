@@ -30,6 +30,7 @@ export const identity = {
     label: 'Country',
     search: 'Search countries',
     none: 'No country matches that.',
+    keep: 'Keep {{country}}',
   },
   address: {
     title: 'What’s your home address?',
@@ -58,6 +59,26 @@ export const identity = {
     tooLarge: 'That photo is over 10 MB. Take another.',
   },
   check: { title: 'Is this all correct?', submit: 'Submit' },
+  change: {
+    summary: 'Change your details',
+    proof: {
+      title: 'Photograph your proof',
+      subtitle:
+        'For a new name, your ID. For a new address, a recent bill or statement. Show all four corners.',
+    },
+  },
+  review: {
+    details: 'Change of details',
+    pin_reset: 'PIN reset',
+    onFile: '{{label}} on file',
+    askedFor: 'Asked for',
+    unchanged: 'No change',
+    selfieOnFile: 'Selfie on file',
+    noSelfieOnFile: 'There is no selfie on file to compare with.',
+    compare:
+      'Someone with the password has forgotten the PIN. Approve only if both are the same person.',
+    stopped: 'Stopped or replaced by the customer',
+  },
   leave: { title: 'Leave for now?', body: 'Your answers won’t be kept.', confirm: 'Leave' },
   pending: {
     title: 'We’re checking your details',

@@ -54,7 +54,15 @@ export const lending = {
     product: 'Product',
     aboutBorrowing: 'Your answers go to our lending partner, who decides.',
     aboutPool:
-      'The money leaves your GBP wallet now and, once approved, is lent to other customers. You get it back at the end of the term with your share of their interest, or later if it is still lent out.',
+      'This is lending, not a savings account, and the FSCS does not cover it. The money leaves your GBP wallet now and, once approved, is lent to other customers. You get it back at the end of the term with your share of their interest, or later if it is still lent out.',
+    poolReturn:
+      'In the last {{days}} days, borrowers’ interest came to {{yearlyRate}}% a year of the pool. Your return may differ.',
+    compare: {
+      loan: 'Compare loans in the Marketplace',
+      mortgage: 'Compare mortgages in the Marketplace',
+      savings: 'Compare savings in the Marketplace',
+      investment: 'Compare investments in the Marketplace',
+    },
     amount: 'Amount',
     balance: 'You have {{amount}}',
     income: 'Yearly income',
@@ -75,6 +83,7 @@ export const lending = {
       next: 'Apply for a loan, a mortgage, savings or an investment.',
       start: 'Apply',
     },
+    borrowed: '{{amount}} borrowed',
     latest: 'Latest: {{amount}} · {{status}}',
   },
   loan: {
@@ -126,6 +135,14 @@ export const lending = {
       XRP: 'XRP Ledger',
       ADA: 'Cardano',
     },
-    testNetwork: '{{chain}} test network',
+    testNetworks: {
+      BTC: 'Bitcoin testnet',
+      BCH: 'Bitcoin Cash testnet',
+      LTC: 'Litecoin testnet',
+      ETH: 'Ethereum Sepolia testnet',
+      BNB: 'BNB Smart Chain testnet',
+      XRP: 'XRP Ledger testnet',
+      ADA: 'Cardano testnet',
+    },
   },
 } as const;

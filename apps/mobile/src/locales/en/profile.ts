@@ -7,10 +7,10 @@ export const profile = {
   },
   handle: 'Handle',
   identity: 'Identity',
+  blocked: 'Blocked people',
   fees: 'Fees',
   catalogue: 'Marketplace catalogue',
   security: 'Security',
-  changePin: 'Change PIN',
   biometrics: { faceId: 'Face ID', touchId: 'Touch ID', other: 'Fingerprint or face' },
   biometricsHint: 'Unlock and confirm without your PIN',
   biometricsSummary: 'Turn on {{name}}',
@@ -19,5 +19,71 @@ export const profile = {
   homeCurrency: 'Home currency',
   notifications: 'Notifications',
   notificationsHint: 'Show banners. Your inbox keeps everything.',
+  details: {
+    title: 'Your details',
+    change: 'Change name, address or country',
+    changeHint: 'A reviewer checks your proof first',
+    pendingTitle: 'We’re checking your change',
+    pending:
+      'You asked for {{name}}, {{address}}, {{country}}. Until then, the details below stand.',
+    refusedTitle: 'We couldn’t make your last change',
+    account: 'Account',
+    download: 'Download my data',
+    downloadHint: 'Your details and history, in one file',
+    downloading: 'Preparing your file…',
+  },
+  email: {
+    title: 'Change email',
+    subtitle: 'You sign in with {{email}}.',
+    label: 'New email',
+    submit: 'Save email',
+    changed: 'You now sign in with {{email}}.',
+  },
+  close: {
+    title: 'Close account',
+    notYet: 'Your account can close once your wallets are empty and nothing is open.',
+    empty: 'Empty these wallets',
+    finish: 'Still open',
+    open: {
+      payments: { title: 'Payments', hint: 'Wait for them to arrive' },
+      standingOrders: { title: 'Standing orders', hint: 'Cancel them' },
+      requests: { title: 'Requests for money', hint: 'Cancel them' },
+      directDebits: { title: 'Direct debits', hint: 'Cancel them' },
+      loans: { title: 'Loans', hint: 'Repay them' },
+      investments: { title: 'Savings and investments', hint: 'Wait for their term to end' },
+      applications: { title: 'Applications', hint: 'Wait for the decision' },
+      cardPurchases: { title: 'Card purchases', hint: 'Wait for them to finish' },
+      cases: { title: 'Reports and questions', hint: 'Wait for our answer' },
+      identityChecks: { title: 'Identity checks', hint: 'Wait for the decision' },
+    },
+    final:
+      'This can’t be undone. You’ll be signed out everywhere, and nobody can pay your handle or bank details again.',
+    records:
+      'Download your data and statements first. We keep our records for {{years}} years, then delete your photos and personal details.',
+    summary: 'Close your account for good',
+    submit: 'Close my account',
+    closed: 'Your account is closed.',
+  },
+  recovery: {
+    pinReset: {
+      title: 'Is this you, resetting your PIN?',
+      message:
+        'Another device asked on {{time}}, with your password and a selfie. If it wasn’t you, stop it and change your password.',
+      stop: 'Stop the reset',
+      stopped: 'No PIN reset is waiting now. Change your password next.',
+    },
+    issuedCode: {
+      title: 'Did you ask us for a recovery code?',
+      message:
+        'From {{time}} it can set a new password for your account. If you didn’t ask, stop it.',
+      stop: 'Stop the code',
+      stopped: 'That recovery code will never work.',
+    },
+  },
+  legal: {
+    agreement: 'By creating an account you accept the terms of {{name}}.',
+    termsUrl: 'Terms',
+    privacyUrl: 'Privacy notice',
+  },
   operatedBy: 'Florin is operated by {{name}}, {{address}}.',
 } as const;

@@ -2,6 +2,6 @@ import type { Asset } from '@florin/money';
 
 export type ActivityParams = {
   Receipt: { transactionId: string };
-  Statement: { currency: 'GBP' | 'EUR' };
+  Statement: { currency: Asset };
   WalletLog: { asset: Asset };
 };

@@ -1,5 +1,4 @@
 export type BankParams = {
-  BankAccount: { currency?: 'GBP' | 'EUR' } | undefined;
-  NewStandingOrder: { bankAccountId: string; currency: 'GBP' | 'EUR' };
-  BankExceptions: { status: 'open' | 'resolved' } | undefined;
+  BankAccount: { currency?: 'GBP' | 'EUR'; accountId?: string } | undefined;
+  BankExceptions: { status?: 'open' | 'resolved'; id?: string } | undefined;
 };

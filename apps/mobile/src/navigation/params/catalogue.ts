@@ -1,5 +1,5 @@
 export type CatalogueParams = {
-  Catalogue: undefined;
+  Catalogue: { shown?: 'reported' } | undefined;
   CatalogueOffer: { id: string };
   CatalogueEditor: { id: string } | undefined;
   CatalogueHistory: { id: string };

@@ -7,4 +7,7 @@ export type HomeParams = {
   Inbox: undefined;
   Identity: undefined;
   ChangePin: undefined;
+  ChangePassword: undefined;
+  NewRecoveryCode: undefined;
+  Devices: undefined;
 };

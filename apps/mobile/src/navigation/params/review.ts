@@ -3,5 +3,11 @@ export type ReviewParams = {
   ReviewTransfer: { id: string };
   ReviewSender: { userId: string };
   ReviewLog: { caseId?: string } | undefined;
+  ReviewPrices: undefined;
   ReviewBooks: undefined;
+  ReviewSignOffs: undefined;
+  ReviewCorrections: undefined;
+  ReviewCorrection: { id: string };
+  ReverseCredit: { transactionId?: string } | undefined;
+  PayOutFees: undefined;
 };

@@ -1,20 +1,20 @@
 import { authApi } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/api/call';
+import { withDeviceToken } from '@/api/device-token';
 import {
   EmailField,
   FormScreen,
   PasswordField,
-  VERBATIM,
+  RecoveryCodeField,
 } from '@/components/access/account-fields.component';
-import { FormField } from '@/components/shared/form-field.component';
 import { useAccountForm } from '@/hooks/access/useAccountForm';
 import { beginSession } from '@/state/session.state';
 
 export function RecoverScreen() {
   const { t } = useTranslation('access');
   const form = useAccountForm({ email: '', recoveryCode: '', password: '' }, async body =>
-    beginSession(await call(authApi.recover, { body })),
+    beginSession(await call(authApi.recover, await withDeviceToken(body))),
   );
   const { control, setFocus } = form;
 
@@ -31,14 +31,9 @@ export function RecoverScreen() {
         autoFocus
         onSubmitEditing={() => setFocus('recoveryCode')}
       />
-      <FormField
-        {...VERBATIM}
+      <RecoveryCodeField
         control={control}
         name="recoveryCode"
-        label={t('recover.code')}
-        autoComplete="off"
-        enterKeyHint="next"
-        rules={{ required: t('recover.codeMissing') }}
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField

@@ -1,6 +1,7 @@
 import { authApi } from '@florin/contract';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/api/call';
+import { withDeviceToken } from '@/api/device-token';
 import {
   EmailField,
   FormScreen,
@@ -14,7 +15,7 @@ import { beginSession } from '@/state/session.state';
 export function SignInScreen({ navigation }: AccessProps<'SignIn'>) {
   const { t } = useTranslation('access');
   const form = useAccountForm({ email: '', password: '' }, async body =>
-    beginSession(await call(authApi.signIn, { body })),
+    beginSession(await call(authApi.signIn, await withDeviceToken(body))),
   );
   const { control, setFocus } = form;
 

@@ -112,7 +112,8 @@ describe('a cold start while offline', () => {
     }
     await enterPin(WRONG);
     await see(/session is locked/);
-    await waitFor(async () => expect(await stored()).toBe('[]'));
+    setConnected(true);
+    await waitFor(async () => expect(await stored()).toMatch(/^\[\["florin\.device","\w+"]]$/));
   });
 });
 

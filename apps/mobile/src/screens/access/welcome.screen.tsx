@@ -1,6 +1,7 @@
 import { FIAT_ASSETS } from '@florin/money';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { WaitingLink } from '@/components/requests/waiting-link.component';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { Logo } from '@/components/shared/logo.component';
@@ -15,13 +16,13 @@ const TILTED = { transform: [{ rotate: '-4deg' }, { scale: 0.92 }] };
 export function WelcomeScreen({ navigation }: AccessProps<'Welcome'>) {
   const { t } = useTranslation(['access', 'common']);
   const ending = useSession(state => state.ending);
-  const wasEnded = ending !== null && ending !== 'signedOut';
+  const wasEnded = ending === 'expired' || ending === 'wrongPins';
 
   return (
     <Screen
       footer={
         <>
-          {wasEnded && <Callout tone="error" message={t(`ended.${ending}`)} />}
+          {wasEnded ? <Callout tone="error" message={t(`ended.${ending}`)} /> : <WaitingLink />}
           <Button
             label={t('welcome.signUp')}
             variant={wasEnded ? 'secondary' : 'primary'}

@@ -77,7 +77,7 @@ test('a receipt link is made after a failed try, kept off the device, and turned
   await tap('Prove it');
   network.mishaps.set(/POST .*link/, 'replyLost');
   await tap('Make a link');
-  await see(/couldn’t reach Florin/);
+  await see(/its answer didn’t reach you/);
   network.mishaps.clear();
   await tap('Show the link');
   await button('Share link');
@@ -103,5 +103,7 @@ test('a statement is printed from the API’s HTML and handed to the share sheet
       expect.objectContaining({ mimeType: 'application/pdf' }),
     ),
   );
-  expect(jest.mocked(printToFileAsync).mock.calls[0]![0]!.html).toMatch(/£19,960\.00.*Gas/s);
+  const { html, margins } = jest.mocked(printToFileAsync).mock.calls[0]![0]!;
+  expect(html).toMatch(/£19,960\.00.*Gas/s);
+  expect(margins).toEqual({ top: 40, right: 40, bottom: 40, left: 40 });
 });

@@ -1,61 +1,98 @@
-import { kindOf, receiptsApi, type Receipt } from '@florin/contract';
+import { classifyTransaction, receiptsApi, transfersApi, type Receipt } from '@florin/contract';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
 import { ActivityRows } from '@/components/activity/activity-row.component';
+import { PaymentTimeline } from '@/components/activity/payment-timeline.component';
 import { ReceiptActions } from '@/components/activity/receipt-actions.component';
 import { ReceiptFacts } from '@/components/activity/receipt-facts.component';
-import { STATUS_TONES, isUnderWay, isVoid } from '@/components/activity/transaction-look';
+import { STATUS_TONES, isVoid } from '@/components/activity/transaction-display';
 import { NothingHere } from '@/components/frame/gate.component';
+import { PersonRow } from '@/components/requests/person-row.component';
 import { PaymentProgress } from '@/components/send/payment-progress.component';
 import { Badge } from '@/components/shared/badge.component';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
+import { Deferred } from '@/components/shared/deferred.component';
+import { ListRow } from '@/components/shared/list-row.component';
 import { MoneyText } from '@/components/shared/money-text.component';
 import { Awaiting, Staleness } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Section } from '@/components/shared/section.component';
 import { Text } from '@/components/shared/text.component';
-import { Timeline, type Step } from '@/components/shared/timeline.component';
-import { showDateTime } from '@/locales/dates';
+import { useMessage } from '@/hooks/useMessage';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
-  const { t } = useTranslation(['activity', 'common']);
+  const { t } = useTranslation(['activity', 'common', 'send', 'help']);
   const query = useApi(receiptsApi.get, { params: { id: route.params.transactionId } });
   const receipt = query.data;
+  const answer = useMessage(
+    transfersApi.answer,
+    receipt?.status === 'flagged' ? receipt.transferId : undefined,
+  );
   if (query.error?.code === 'not_found') return <NothingHere />;
 
-  const done = (
-    <Button
-      label={t('common:done')}
-      onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}
-    />
+  const isAnswering = receipt?.answerOwed || answer.isWritten;
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button
+        className="flex-1"
+        variant={isAnswering ? 'secondary' : 'primary'}
+        label={t('common:done')}
+        onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}
+      />
+      {isAnswering && (
+        <Button
+          className="flex-[2]"
+          label={t('send:progress.sendAnswer')}
+          disabled={!answer.isWritten}
+          busy={answer.isSending}
+          onPress={answer.send}
+        />
+      )}
+    </View>
   );
   if (!receipt)
     return (
-      <Screen footer={done}>
+      <Screen footer={footer}>
         <Awaiting query={query} />
       </Screen>
     );
 
-  const { type, transferId, failureReason, related } = receipt;
+  const { type, transferId, failureReason, refundReason, related } = receipt;
+  const handle = receipt.repeat?.to.handle;
   return (
-    <Screen footer={done} onRefresh={query.refetch}>
+    <Screen footer={footer} onRefresh={query.refetch}>
       <Staleness query={query} />
       <Headline receipt={receipt} />
-      {type === 'p2p_out' && transferId && <PaymentProgress transferId={transferId} />}
+      {type === 'p2p_out' && transferId && (
+        <PaymentProgress transferId={transferId} answer={answer} />
+      )}
       {!!failureReason && <Callout tone="error" className="mb-4" message={failureReason} />}
+      {!!refundReason && <Callout className="mb-4" message={refundReason} />}
       <ReceiptActions receipt={receipt} />
       <ReceiptFacts receipt={receipt} />
-      <Section title={t('receipt.timeline')}>
-        <ReceiptTimeline receipt={receipt} />
-      </Section>
-      {related.length > 0 && (
-        <Section title={t('receipt.related')}>
-          <ActivityRows transactions={related} />
+      <Deferred>
+        {' '}
+        <ListRow
+          icon={LifeBuoy}
+          title={t('help:somethingWrong')}
+          onPress={() => navigation.navigate('NewCase', { transactionId: receipt.id })}
+        />
+        {!!handle && (
+          <PersonRow name={receipt[type === 'p2p_in' ? 'from' : 'to'].name} handle={handle} />
+        )}
+        <Section title={t('receipt.timeline')}>
+          <PaymentTimeline transaction={receipt} />
         </Section>
-      )}
+        {related.length > 0 && (
+          <Section title={t('receipt.related')}>
+            <ActivityRows transactions={related} />
+          </Section>
+        )}
+      </Deferred>
     </Screen>
   );
 }
@@ -64,7 +101,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
 function Headline({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation('activity');
   const { amount, asset, status, outcome, from, to } = receipt;
-  const kind = kindOf(receipt);
+  const kind = classifyTransaction(receipt);
   const isProof = status === 'completed';
   const title =
     kind === 'p2p_out' || kind === 'card_spend'
@@ -95,16 +132,4 @@ function Headline({ receipt }: { receipt: Receipt }) {
       </View>
     </View>
   );
-}
-
-function ReceiptTimeline({ receipt }: { receipt: Receipt }) {
-  const { t } = useTranslation('activity');
-  const latest = isVoid(receipt) ? 'failed' : isUnderWay(receipt) ? 'waiting' : 'positive';
-  const steps = receipt.timeline.map(({ step, at }, index, all): Step => ({
-    title: t(`states.${step}`),
-    detail: showDateTime(at),
-    state: index === all.length - 1 ? latest : 'done',
-  }));
-  if (isUnderWay(receipt)) steps.push({ title: t('receipt.arrival'), state: 'upcoming' });
-  return <Timeline steps={steps} />;
 }

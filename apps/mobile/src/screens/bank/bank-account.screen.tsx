@@ -28,8 +28,12 @@ export function BankAccountScreen({ navigation, route }: ScreenProps<'BankAccoun
   const { has } = useService();
   const accounts = useApi(bankAccountsApi.list);
   const accountIn = (wanted: string) => accounts.data?.items.find(at => at.currency === wanted);
+  const named = accounts.data?.items.find(({ id }) => id === route.params?.accountId);
   const currency =
-    CURRENCIES.find(code => code === route.params?.currency) ?? CURRENCIES.find(accountIn) ?? 'GBP';
+    CURRENCIES.find(code => code === route.params?.currency) ??
+    named?.currency ??
+    CURRENCIES.find(accountIn) ??
+    'GBP';
   const account = accountIn(currency);
   const open = useApiMutation(bankAccountsApi.open, {
     onSuccess: opened => notify({ message: t('opened', opened), tone: 'success' }),
@@ -68,12 +72,7 @@ export function BankAccountScreen({ navigation, route }: ScreenProps<'BankAccoun
                   title={t('statement')}
                   onPress={() => navigation.navigate('Statement', { currency })}
                 />
-                <StandingOrders
-                  bankAccountId={account.id}
-                  onAdd={() =>
-                    navigation.navigate('NewStandingOrder', { bankAccountId: account.id, currency })
-                  }
-                />
+                <StandingOrders currency={currency} />
                 {has('directDebits') && <DirectDebits bankAccountId={account.id} />}
               </>
             ) : (

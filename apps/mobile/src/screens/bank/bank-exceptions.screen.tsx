@@ -2,7 +2,7 @@ import { settlementApi, type BankException } from '@florin/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiPages } from '@/api/useApi';
+import { useApi, useApiPages } from '@/api/useApi';
 import { BankImports } from '@/components/bank/bank-imports.component';
 import { ExceptionSheet } from '@/components/bank/exception-sheet.component';
 import { ChipChoice } from '@/components/shared/chip.component';
@@ -16,17 +16,29 @@ import type { ScreenProps } from '@/navigation/routes';
 
 const STATUSES = ['open', 'resolved'] as const;
 
-export function BankExceptionsScreen({ route }: ScreenProps<'BankExceptions'>) {
+export function BankExceptionsScreen({ route, navigation }: ScreenProps<'BankExceptions'>) {
   const { t } = useTranslation('bank');
   const [status, setStatus] = useState(route.params?.status ?? 'open');
   const [chosen, setChosen] = useState<BankException>();
   const exceptions = useApiPages(settlementApi.exceptions, { query: { status } });
+  const linkedId = route.params?.id ?? '';
+  const linked = useApi(
+    settlementApi.exception,
+    { params: { id: linkedId } },
+    { enabled: !!linkedId },
+  );
+  const shown = chosen ?? linked.data;
+
+  function close() {
+    setChosen(undefined);
+    navigation.setParams({ id: undefined });
+  }
 
   return (
     <Screen title={t('exceptions.title')} scroll={false}>
       <PagedList
         query={exceptions}
-        keyOf={({ id }) => id}
+        keyExtractor={({ id }) => id}
         header={
           <>
             <BankImports />
@@ -41,7 +53,7 @@ export function BankExceptionsScreen({ route }: ScreenProps<'BankExceptions'>) {
         renderItem={exception => (
           <ListRow
             title={exception.counterparty || t(`exceptions.kind.${exception.kind}`)}
-            subtitle={`${t(`exceptions.kind.${exception.kind}`)} · ${showDate(exception.createdAt)}`}
+            subtitle={`${exception.correctionId && !exception.resolution ? t('exceptions.returnWaiting') : t(`exceptions.kind.${exception.kind}`)} · ${showDate(exception.createdAt)}`}
             trailing={<MoneyText amount={exception.amount} asset={exception.currency} />}
             onPress={() => setChosen(exception)}
           />
@@ -54,7 +66,7 @@ export function BankExceptionsScreen({ route }: ScreenProps<'BankExceptions'>) {
           />
         }
       />
-      {chosen && <ExceptionSheet exception={chosen} onClose={() => setChosen(undefined)} />}
+      {shown && <ExceptionSheet exception={shown} onClose={close} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {
   catalogueApi,
-  cellText,
+  formatCell,
   type CatalogueOfferDetail,
   type OfferFields,
   type OfferStatus,
@@ -12,9 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
 import { useApiMutation } from '@/api/useApiMutation';
+import { Obstacles } from '@/components/catalogue/obstacles.component';
 import { fieldGroups, showCell } from '@/components/catalogue/offer-fields';
 import { StatusBadge } from '@/components/catalogue/status-badge.component';
-import { Tallies } from '@/components/catalogue/tallies.component';
+import { CountStrip } from '@/components/catalogue/count-strip.component';
 import { Button, IconButton } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { FactRow } from '@/components/shared/fact-row.component';
@@ -22,7 +23,6 @@ import { ListRow } from '@/components/shared/list-row.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Section } from '@/components/shared/section.component';
-import { Text } from '@/components/shared/text.component';
 import { showWhen } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { notify } from '@/state/notice.state';
@@ -48,24 +48,15 @@ export function CatalogueOfferScreen({ navigation, route }: ScreenProps<'Catalog
             {offer.heldBack && (
               <Callout className="mt-4" message={t(`offer.heldBack.${offer.heldBack}`)} />
             )}
-            {offer.obstacles.length > 0 && (
-              <Callout
-                tone="warning"
-                className="mt-4"
-                title={t('offer.obstacles')}
-                action={{ label: t('offer.edit'), onPress: edit }}
-              >
-                {offer.obstacles.map(({ field, message }, index) => (
-                  <Text key={index} variant="small" className="pt-1">
-                    {t(`fields.${field}`)}: {message}
-                  </Text>
-                ))}
-              </Callout>
-            )}
-            <Tallies
-              tallies={(['views', 'opens', 'reports'] as const).map(tally => ({
-                label: t(`offer.${tally}`),
-                count: offer[tally],
+            <Obstacles
+              obstacles={offer.obstacles}
+              isLive={offer.fields.status === 'published'}
+              onEdit={edit}
+            />
+            <CountStrip
+              counts={(['views', 'opens', 'reports'] as const).map(name => ({
+                label: t(`offer.${name}`),
+                count: offer[name],
               }))}
             />
             <ListRow
@@ -103,7 +94,7 @@ function Facts({ offer }: { offer: OfferFields }) {
             <FactRow
               key={field}
               label={t(`fields.${field}`)}
-              value={showCell(field, cellText(offer[field]))}
+              value={showCell(field, formatCell(offer[field]))}
             />
           ))}
         </Section>
@@ -122,16 +113,16 @@ function StatusActions({ offer }: { offer: CatalogueOfferDetail }) {
     change.mutate({ params: { id }, body: { revision, cells: { status } } });
 
   async function close(status: 'paused' | 'ended', confirmLabel: string) {
-    const question = { title: t(`offer.closing.${status}`), body: t('offer.closing.body') };
-    const isLive = fields.status === 'published';
-    if (!isLive || (await ask({ ...question, confirmLabel, destructive: true }))) moveTo(status);
+    const body = t(fields.status === 'draft' ? 'offer.closing.draftBody' : 'offer.closing.body');
+    const question = { title: t(`offer.closing.${status}`), body, confirmLabel, destructive: true };
+    if (await ask(question)) moveTo(status);
   }
 
   return (
     <View className="flex-row gap-2">
       {fields.status !== 'ended' && (
         <Button
-          className="flex-1"
+          inRow
           variant="danger"
           label={t('offer.end')}
           disabled={change.isPending}
@@ -140,7 +131,7 @@ function StatusActions({ offer }: { offer: CatalogueOfferDetail }) {
       )}
       {fields.status === 'published' ? (
         <Button
-          className="flex-1"
+          inRow
           variant="secondary"
           label={t('offer.pause')}
           busy={change.isPending}
@@ -148,7 +139,7 @@ function StatusActions({ offer }: { offer: CatalogueOfferDetail }) {
         />
       ) : (
         <Button
-          className="flex-1"
+          inRow
           label={t('offer.publish')}
           disabled={obstacles.length > 0}
           busy={change.isPending}

@@ -20,25 +20,25 @@ import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { QuickAction } from '@/components/shared/quick-action.component';
 import { Screen } from '@/components/shared/screen.component';
-import { SearchField } from '@/components/shared/search-field.component';
-import { useDebounced } from '@/hooks/useDebounced';
+import { DebouncedSearchField } from '@/components/shared/search-field.component';
 import { useTask } from '@/hooks/useTask';
 import type { ScreenProps } from '@/navigation/routes';
 import { shareFile } from '@/platform/files';
 
 type Shown = 'all' | 'reported' | OfferStatus;
 
-const filterOf = (shown: Shown) =>
+const buildFilter = (shown: Shown) =>
   shown === 'all' ? {} : shown === 'reported' ? { reported: true } : { status: shown };
 
 const renderOffer = (offer: CatalogueOffer) => <CatalogueRow offer={offer} />;
 
-export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
+export function CatalogueScreen({ navigation, route }: ScreenProps<'Catalogue'>) {
   const { t } = useTranslation('catalogue');
-  const [shown, setShown] = useState<Shown>('all');
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
-  const query = { q, ...filterOf(shown) };
+  const [shown, setShown] = useState<Shown>(
+    route.params?.shown === 'reported' ? 'reported' : 'all',
+  );
+  const [q, setSearch] = useState('');
+  const query = { q, ...buildFilter(shown) };
   const offers = useApiPages(catalogueApi.offers, { query }, { keepPrevious: true });
   const exporting = useTask(async () => {
     const content = await callForBytes(catalogueApi.export);
@@ -72,7 +72,12 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
           onPress={() => navigation.navigate('CataloguePartners')}
         />
       </View>
-      <SearchField label={t('search')} maxLength={100} value={search} onChangeText={setSearch} />
+      <DebouncedSearchField
+        label={t('search')}
+        placeholder={t('searchHint')}
+        maxLength={100}
+        onSearch={setSearch}
+      />
       <ChipChoice<Shown>
         label={t('show')}
         value={shown}
@@ -91,7 +96,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
       <PagedList
         query={offers}
         header={header}
-        keyOf={offer => offer.id}
+        keyExtractor={offer => offer.id}
         renderItem={renderOffer}
         empty={
           <EmptyState icon={Store} title={t(`${empty}.title`)} message={t(`${empty}.message`)} />

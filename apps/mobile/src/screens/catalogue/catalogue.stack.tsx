@@ -1,5 +1,5 @@
 import type { CatalogueParams } from '@/navigation/params/catalogue';
-import type { AreaStack } from '@/navigation/routes';
+import type { AreaRoutes } from '@/navigation/routes';
 import { CatalogueOfferScreen } from './catalogue-offer.screen';
 import { CatalogueScreen } from './catalogue.screen';
 import { ImportScreen } from './import.screen';
@@ -11,7 +11,7 @@ import { PartnersScreen } from './partners.screen';
 
 const access = 'reviewer';
 
-export const catalogueStack: AreaStack<CatalogueParams> = {
+export const catalogueRoutes: AreaRoutes<CatalogueParams> = {
   Catalogue: { component: CatalogueScreen, link: 'catalogue', access },
   CatalogueOffer: { component: CatalogueOfferScreen, link: 'catalogue/offers/:id', access },
   CatalogueEditor: { component: OfferEditorScreen, link: 'catalogue/editor', access },

@@ -1,8 +1,8 @@
-import { MAX_SHEET_ROWS, type SheetProblem } from '@florin/contract';
+import { MAX_SHEET_ROWS } from '@florin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FixSheet } from '@/components/catalogue/fix-sheet.component';
-import { SheetPreview } from '@/components/catalogue/sheet-preview.component';
+import { SheetPreview, type FixableProblem } from '@/components/catalogue/sheet-preview.component';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -15,7 +15,7 @@ import { notify } from '@/state/notice.state';
 
 export function ImportScreen({ navigation }: ScreenProps<'CatalogueImport'>) {
   const { t } = useTranslation(['catalogue', 'common']);
-  const [fixing, setFixing] = useState<SheetProblem>();
+  const [fixing, setFixing] = useState<FixableProblem>();
   const sheet = useSheetImport(({ created, updated }) => {
     notify({ message: t('sheet.done', { count: created + updated }), tone: 'success' });
     navigation.popTo('Catalogue');
@@ -25,7 +25,6 @@ export function ImportScreen({ navigation }: ScreenProps<'CatalogueImport'>) {
   const toSave = result?.problemCount === 0 ? result.created + result.updated : 0;
   const limits = { rows: showNumber(MAX_SHEET_ROWS), megabytes: MAX_SHEET_MEGABYTES };
   const fixed = draft?.corrections.length ?? 0;
-  const column = fixing?.column;
 
   const footer = (
     <>
@@ -73,15 +72,21 @@ export function ImportScreen({ navigation }: ScreenProps<'CatalogueImport'>) {
           }
         />
       )}
-      {result && <SheetPreview preview={result} onFix={setFixing} />}
-      {fixing && column && (
+      {result && (
+        <SheetPreview
+          preview={result}
+          skipsConflicts={draft?.skipConflicts ?? false}
+          onSkipConflicts={sheet.skipConflicts}
+          onFix={setFixing}
+        />
+      )}
+      {fixing && (
         <FixSheet
           problem={fixing}
-          column={column}
           onClose={() => setFixing(undefined)}
           onFixed={value => {
             setFixing(undefined);
-            sheet.fix({ row: fixing.row, column, value });
+            sheet.fix({ row: fixing.row, column: fixing.column, value });
           }}
         />
       )}

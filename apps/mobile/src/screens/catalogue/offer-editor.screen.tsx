@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
 import { CellInput } from '@/components/catalogue/cell-input.component';
-import { fieldGroups } from '@/components/catalogue/offer-fields';
+import { ConflictSheet } from '@/components/catalogue/conflict-sheet.component';
+import { Obstacles } from '@/components/catalogue/obstacles.component';
+import { fieldGroups, showCell, showTypedCell } from '@/components/catalogue/offer-fields';
 import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { Awaiting, QueryState } from '@/components/shared/query-state.component';
@@ -23,7 +25,9 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'CatalogueE
     if (id) navigation.popTo('CatalogueOffer', { id });
     else navigation.replace('CatalogueOffer', { id: savedId });
   });
-  const { category, problems, otherError } = editor;
+  const { category, problems, obstacles, conflict } = editor;
+  const isLive = offer.data?.fields.status === 'published';
+  const refusedFields = [...new Set(problems.map(({ field }) => field))];
   const title = id ? t('offer.edit') : t('newOffer');
 
   if (id && !offer.data) {
@@ -38,15 +42,18 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'CatalogueE
     partner: partners.data?.items.map(partner => partner.name),
     kind: category && OFFER_KINDS[category],
   };
-  const inputOf = (field: OfferField) =>
+  const renderInput = (field: OfferField) =>
     (field !== 'kind' || category) && (
       <CellInput
         key={field}
         field={field}
-        value={editor.valueOf(field)}
+        value={editor.readValue(field)}
         onChange={value => editor.change(field, value)}
         choices={choices[field]}
-        error={problems.find(problem => problem.field === field)?.message}
+        error={(refusedFields.includes(field) ? problems : obstacles)
+          .filter(problem => problem.field === field)
+          .map(({ message }) => message)
+          .join(' ')}
       />
     );
 
@@ -55,14 +62,13 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'CatalogueE
       {problems.length > 0 && (
         <Callout
           tone="error"
-          title={t('editor.fix', { count: problems.length })}
-          message={problems
+          title={t('editor.fix', { count: refusedFields.length })}
+          message={refusedFields
             .slice(0, 4)
-            .map(({ field }) => t(`fields.${field}`))
+            .map(field => t(`fields.${field}`))
             .join(', ')}
         />
       )}
-      {!!otherError && <Callout tone="error" message={otherError} />}
       <Button
         label={id ? t('save') : t('editor.saveDraft')}
         busy={editor.isPending}
@@ -76,7 +82,8 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'CatalogueE
       <QueryState query={partners}>
         {({ items }) => (
           <>
-            {offer.data?.fields.status === 'published' && <Callout message={t('editor.live')} />}
+            {isLive && <Callout message={t('editor.live')} />}
+            <Obstacles obstacles={obstacles} isLive={isLive} />
             {items.length === 0 && (
               <Callout
                 message={t('editor.noPartners')}
@@ -90,12 +97,24 @@ export function OfferEditorScreen({ navigation, route }: ScreenProps<'CatalogueE
               .filter(({ fields }) => fields.length > 0)
               .map(({ group, fields }) => (
                 <Section key={group} title={t(`groups.${group}`)}>
-                  <View className="gap-4 pt-1">{fields.map(inputOf)}</View>
+                  <View className="gap-4 pt-1">{fields.map(renderInput)}</View>
                 </Section>
               ))}
           </>
         )}
       </QueryState>
+      {conflict && (
+        <ConflictSheet
+          label={t(`fields.${conflict.field}`)}
+          values={{
+            was: showCell(conflict.field, conflict.from || null),
+            theirs: showCell(conflict.field, conflict.to || null),
+            mine: showTypedCell(conflict.field, editor.readValue(conflict.field)),
+          }}
+          onChoose={keepsTheirs => editor.resolve(conflict, keepsTheirs)}
+          onClose={editor.dismissConflicts}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,8 +17,8 @@ export function OfferHistoryScreen({ route }: ScreenProps<'CatalogueHistory'>) {
     <Screen title={t('offer.history')} scroll={false}>
       <PagedList
         query={history}
-        keyOf={revision => revision.id}
-        // An offer's history starts with its being added.
+        keyExtractor={revision => revision.id}
+        // The list is never empty: an offer's creation is its first entry.
         empty={null}
         renderItem={({ created, source, by, at, changes }, index) => (
           <RailItem first={index === 0} last={created}>

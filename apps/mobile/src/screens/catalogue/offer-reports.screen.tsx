@@ -31,7 +31,7 @@ export function OfferReportsScreen({ route }: ScreenProps<'CatalogueReports'>) {
     <Screen title={t('offer.reports')} scroll={false} footer={footer}>
       <PagedList
         query={reports}
-        keyOf={report => report.id}
+        keyExtractor={report => report.id}
         renderItem={({ reason, note, at, resolved }) => (
           <ListRow
             title={t(`reports.reasons.${reason}`)}

@@ -1,25 +1,35 @@
-import { PartnerFields, catalogueApi, type MarketPartner } from '@florin/contract';
+import {
+  PARTNER_FIELDS,
+  PartnerFields,
+  catalogueApi,
+  formatPartnerField,
+  type EditConflict,
+  type MarketPartner,
+  type PartnerField,
+} from '@florin/contract';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 import type { Refusal } from '@/api/refusal';
 import { useApi } from '@/api/useApi';
 import { useApiMutation } from '@/api/useApiMutation';
+import { ConflictSheet } from '@/components/catalogue/conflict-sheet.component';
 import { Button } from '@/components/shared/button.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { FormField } from '@/components/shared/form-field.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Toggle } from '@/components/shared/toggle.component';
+import { readRefusedFields } from '@/hooks/catalogue/refused-fields';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { readTypedDate } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { notify } from '@/state/notice.state';
 import { ask } from '@/state/question.state';
 
-type Typed = Record<keyof PartnerFields, string>;
+type Typed = Record<PartnerField, string>;
 
-const NAMES = Object.keys(PartnerFields.properties) as (keyof Typed)[];
 const FIRM_REFERENCE = new RegExp(PartnerFields.properties.firmReference.pattern ?? '');
 
 const KEYBOARDS: Partial<Record<keyof Typed, TextInputProps>> = {
@@ -45,10 +55,17 @@ export function PartnerScreen({ navigation, route }: ScreenProps<'CataloguePartn
 
 function PartnerForm({ partner, onSaved }: { partner?: MarketPartner; onSaved: () => void }) {
   const { t } = useTranslation('catalogue');
-  const { control, handleSubmit, setError, formState } = useForm<Typed>({
-    defaultValues: Object.fromEntries(
-      NAMES.map(name => [name, [partner?.[name] ?? ''].flat().join(', ')]),
-    ),
+  // The details that the reviewer's edits are made against, which a refetch must not replace.
+  const [opened, setOpened] = useState(
+    () =>
+      Object.fromEntries(
+        PARTNER_FIELDS.map(name => [name, formatPartnerField(partner?.[name] ?? '')]),
+      ) as Typed,
+  );
+  const [conflicts, setConflicts] = useState<EditConflict<PartnerField>[]>([]);
+  const [conflict] = conflicts;
+  const { control, handleSubmit, setError, getValues, setValue, formState } = useForm<Typed>({
+    defaultValues: opened,
   });
   const markSaved = useDiscardGuard(formState.isDirty);
   const outcome = {
@@ -57,10 +74,12 @@ function PartnerForm({ partner, onSaved }: { partner?: MarketPartner; onSaved: (
       notify({ message: t('saved'), tone: 'success' });
       onSaved();
     },
-    onError({ problem, message }: Refusal) {
-      const name = NAMES.find(each => problem?.field?.startsWith(each));
-      if (name) setError(name, { message }, { shouldFocus: true });
-      else notify({ message, tone: 'error' });
+    onError(refusal: Refusal) {
+      const refused = readRefusedFields(refusal, PARTNER_FIELDS);
+      const [problem] = refused.problems;
+      setConflicts(refused.conflicts);
+      if (problem) setError(problem.field, { message: problem.message }, { shouldFocus: true });
+      else if (refused.conflicts.length === 0) notify({ message: refusal.message, tone: 'error' });
     },
   };
   const add = useApiMutation(catalogueApi.addPartner, outcome);
@@ -73,9 +92,17 @@ function PartnerForm({ partner, onSaved }: { partner?: MarketPartner; onSaved: (
       domains: typed.domains.split(/[\s,;]+/).filter(Boolean),
       registerCheckedOn: readTypedDate(typed.registerCheckedOn) ?? '',
     };
-    if (partner) edit.mutate({ params: { id: partner.id }, body });
+    const edited = PARTNER_FIELDS.filter(name => typed[name] !== opened[name]);
+    const expected = Object.fromEntries(edited.map(name => [name, opened[name]]));
+    if (partner) edit.mutate({ params: { id: partner.id }, body: { ...body, expected } });
     else add.mutate({ body });
   });
+
+  function resolve({ field, to }: EditConflict<PartnerField>, keepsTheirs: boolean) {
+    setOpened({ ...opened, [field]: to });
+    if (keepsTheirs) setValue(field, to);
+    setConflicts(conflicts.filter(other => other.field !== field));
+  }
 
   const checks: Partial<Record<keyof Typed, (text: string) => true | string>> = {
     firmReference: text => FIRM_REFERENCE.test(text.trim()) || t('partner.badReference'),
@@ -89,7 +116,7 @@ function PartnerForm({ partner, onSaved }: { partner?: MarketPartner; onSaved: (
     >
       <View className="gap-4">
         {partner && <PauseToggle partner={partner} />}
-        {NAMES.map(name => (
+        {PARTNER_FIELDS.map(name => (
           <FormField
             {...KEYBOARDS[name]}
             key={name}
@@ -101,6 +128,14 @@ function PartnerForm({ partner, onSaved }: { partner?: MarketPartner; onSaved: (
           />
         ))}
       </View>
+      {conflict && (
+        <ConflictSheet
+          label={t(`partner.fields.${conflict.field}`)}
+          values={{ was: conflict.from, theirs: conflict.to, mine: getValues(conflict.field) }}
+          onChoose={keepsTheirs => resolve(conflict, keepsTheirs)}
+          onClose={() => setConflicts([])}
+        />
+      )}
     </Screen>
   );
 }

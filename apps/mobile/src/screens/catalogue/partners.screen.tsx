@@ -23,7 +23,7 @@ export function PartnersScreen({ navigation }: ScreenProps<'CataloguePartners'>)
     >
       <PagedList
         query={partners}
-        keyOf={partner => partner.id}
+        keyExtractor={partner => partner.id}
         renderItem={({ id, name, firmReference, publishedOffers, paused, fictional }) => (
           <ListRow
             title={name}

@@ -8,6 +8,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { RecentActivity } from '@/components/activity/recent-activity.component';
+import { AttentionStrip } from '@/components/home/attention-strip.component';
 import { BalanceCard } from '@/components/home/balance-card.component';
 import { InboxButton } from '@/components/home/inbox-button.component';
 import { MoneyActions } from '@/components/home/money-actions.component';
@@ -67,6 +68,8 @@ export function HomeScreen() {
   const isVerified = useUser().kycStatus === 'passed';
   const canAdd = useMoneyBlock() === null;
   const isEmpty = wallets.data?.items.every(wallet => isZero(wallet.balance));
+  // One message says so for the whole screen.
+  const isUnreachable = !wallets.data && (wallets.isError || wallets.isPaused);
 
   return (
     <Screen
@@ -76,6 +79,7 @@ export function HomeScreen() {
       <Staleness query={wallets} />
       <BalanceCard wallets={wallets.data} />
       <MoneyActions />
+      <AttentionStrip />
       {isEmpty && canAdd && (
         <Callout
           className="mb-4"
@@ -89,7 +93,7 @@ export function HomeScreen() {
         {data => <WalletList wallets={data} withCrypto={has('crypto')} />}
       </QueryState>
       <Deferred>
-        {isVerified && <RecentActivity />}
+        {isVerified && !isUnreachable && <RecentActivity />}
         <MoreList />
       </Deferred>
     </Screen>

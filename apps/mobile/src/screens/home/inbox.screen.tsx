@@ -42,9 +42,8 @@ function Message({ item, isNew }: { item: Notification; isNew: boolean }) {
 export function InboxScreen() {
   const { t } = useTranslation('home');
   const inbox = useApiPages(notificationsApi.list);
-  // Left unmarked, the messages are simply still new next time.
+  // A failure needs no message: the notifications just stay unread.
   const { mutate: markRead } = useApiMutation(notificationsApi.markRead, {
-    refreshes: [notificationsApi.watch],
     onError: 'inline',
   });
 
@@ -62,7 +61,7 @@ export function InboxScreen() {
     <Screen title={t('inbox.title')} scroll={false}>
       <PagedList
         query={inbox}
-        keyOf={item => item.id}
+        keyExtractor={item => item.id}
         empty={<EmptyState icon={Bell} title={t('inbox.emptyTitle')} message={t('inbox.empty')} />}
         renderItem={(item, index, all) => {
           const isNew = !item.read || fresh.has(item.id);

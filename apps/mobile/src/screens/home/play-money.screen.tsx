@@ -34,7 +34,15 @@ export function PlayMoneyScreen({ route }: ScreenProps<'PlayMoney'>) {
       scroll={false}
       title={t('add.play')}
       subtitle={t('add.playHint')}
-      footer={<MoneyAction call={deposit} label={label} disabled={!decimal} onPress={add} />}
+      footer={
+        <MoneyAction
+          call={deposit}
+          terms={[asset, decimal]}
+          label={label}
+          disabled={!decimal}
+          onPress={add}
+        />
+      }
     >
       <AmountKeypad amount={amount} onSubmit={add}>
         <WalletPicker

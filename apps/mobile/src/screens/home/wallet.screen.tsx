@@ -1,4 +1,5 @@
 import { isAsset, isFiat } from '@florin/money';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WalletActivity } from '@/components/activity/wallet-activity.component';
@@ -7,6 +8,7 @@ import { DayChange } from '@/components/home/day-change.component';
 import { MoneyActions } from '@/components/home/money-actions.component';
 import { TokenReserve } from '@/components/lending/token-reserve.component';
 import { AssetIcon } from '@/components/shared/asset-icon.component';
+import { ListRow } from '@/components/shared/list-row.component';
 import { MoneyText } from '@/components/shared/money-text.component';
 import { Awaiting, Staleness } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -16,7 +18,7 @@ import { useWallets } from '@/hooks/useWallets';
 import type { ScreenProps } from '@/navigation/routes';
 import { useUser } from '@/state/session.state';
 
-export function WalletScreen({ route }: ScreenProps<'Wallet'>) {
+export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>) {
   const { t } = useTranslation(['home', 'common']);
   const { asset } = route.params;
   const wallets = useWallets();
@@ -59,7 +61,16 @@ export function WalletScreen({ route }: ScreenProps<'Wallet'>) {
       <MoneyActions asset={asset} />
       {!isFiat(asset) && <PriceChart asset={asset} />}
       {asset === 'FLN' && <TokenReserve />}
-      {isVerified && <WalletActivity wallet={wallet} />}
+      {isVerified && (
+        <>
+          <WalletActivity wallet={wallet} />
+          <ListRow
+            icon={FileText}
+            title={t('statement')}
+            onPress={() => navigation.navigate('Statement', { currency: asset })}
+          />
+        </>
+      )}
     </Screen>
   );
 }

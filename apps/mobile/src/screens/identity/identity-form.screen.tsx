@@ -1,3 +1,4 @@
+import type { KycDetails } from '@florin/contract';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,22 +13,38 @@ import { useIdentityForm } from '@/hooks/identity/useIdentityForm';
 import { useOnline } from '@/hooks/useOnline';
 import { showCountry } from '@/locales/countries';
 import { showDate } from '@/locales/dates';
+import { keepDraftDuring, type Answers, type FormPurpose } from '@/state/identity-draft.state';
 import { ask } from '@/state/question.state';
 
-const QUESTIONS = ['legalName', 'dob', 'country', 'address', 'document', 'selfie'] as const;
-const CHECK = QUESTIONS.length;
+const QUESTIONS: Record<FormPurpose, (keyof Answers)[]> = {
+  identity: ['legalName', 'dob', 'country', 'address', 'document', 'selfie'],
+  details: ['legalName', 'country', 'address', 'document', 'selfie'],
+};
 
-export function IdentityFormScreen({ onClose }: { onClose: () => void }) {
+interface Props {
+  purpose: FormPurpose;
+  /** The answers to start from. */
+  earlier: KycDetails | null | undefined;
+  onClose: () => void;
+}
+
+export function IdentityFormScreen({ purpose, earlier, onClose }: Props) {
   const { t } = useTranslation(['identity', 'common']);
   const navigation = useNavigation();
   const online = useOnline();
-  const { answers, dob, bind, sending, submit } = useIdentityForm(onClose);
-  const [index, setIndex] = useState(0);
-  // A question opened from the last page goes straight back to it.
+  const form = useIdentityForm(purpose, earlier, onClose);
+  const { answers, dob, bind, sending, submit, hasChanges, resumedAt } = form;
+  const questions = QUESTIONS[purpose];
+  const lastPage = questions.length;
+  // The system may have deleted a photo during a restart. If so, ask for it again.
+  const [index, setIndex] = useState(() =>
+    resumedAt ? questions.indexOf(answers.document ? resumedAt : 'document') : 0,
+  );
+  // True while a question is reopened from the summary page, so that Next returns there.
   const [correcting, setCorrecting] = useState(false);
 
   const mayLeave = async () =>
-    !answers.legalName ||
+    !hasChanges ||
     ask({
       title: t('leave.title'),
       body: t('leave.body'),
@@ -40,26 +57,37 @@ export function IdentityFormScreen({ onClose }: { onClose: () => void }) {
   };
 
   // Android's back button and iOS's swipe step back through the questions.
-  usePreventRemove(answers.legalName !== '', async ({ data: { action } }) => {
+  usePreventRemove(hasChanges || index > 0, async ({ data: { action } }) => {
     if (index > 0 && ['GO_BACK', 'POP'].includes(action.type)) move(index - 1);
     else if (await mayLeave()) navigation.dispatch(action);
   });
 
-  const place = {
+  const position = {
     step: index + 1,
-    count: CHECK + 1,
-    onNext: () => move(correcting ? CHECK : index + 1),
+    count: lastPage + 1,
+    onNext: () => move(correcting ? lastPage : index + 1),
     async onBack() {
       if (index > 0) move(index - 1);
       else if (await mayLeave()) onClose();
     },
   };
 
-  const name = QUESTIONS[index];
-  if (name === 'country') return <CountryQuestion place={place} {...bind(name)} />;
-  if (name === 'document' || name === 'selfie')
-    return <PhotoQuestion key={name} name={name} place={place} {...bind(name)} />;
-  if (name) return <TextQuestion key={name} name={name} place={place} {...bind(name)} />;
+  const name = questions[index];
+  if (name === 'country') return <CountryQuestion position={position} {...bind(name)} />;
+  if (name === 'document' || name === 'selfie') {
+    const isProof = purpose === 'details' && name === 'document';
+    return (
+      <PhotoQuestion
+        key={name}
+        name={name}
+        position={position}
+        wording={isProof ? t('change.proof', { returnObjects: true }) : undefined}
+        aroundCamera={open => keepDraftDuring({ purpose, question: name, answers }, open)}
+        {...bind(name)}
+      />
+    );
+  }
+  if (name) return <TextQuestion key={name} name={name} position={position} {...bind(name)} />;
 
   const taken = t('photo.taken');
   const shown = {
@@ -71,7 +99,7 @@ export function IdentityFormScreen({ onClose }: { onClose: () => void }) {
   };
   return (
     <Question
-      place={place}
+      position={position}
       title={t('check.title')}
       footer={
         <>
@@ -86,7 +114,7 @@ export function IdentityFormScreen({ onClose }: { onClose: () => void }) {
         </>
       }
     >
-      {QUESTIONS.map((question, at) => (
+      {questions.map((question, at) => (
         <ListRow
           key={question}
           title={shown[question]}

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { Linking } from 'react-native';
-import { button, enterPin, launch, see, setAppState, tap, type } from '@/testing/app';
+import { Linking, Platform } from 'react-native';
+import { button, enterPin, launch, see, setAppState, stored, tap, type } from '@/testing/app';
 import { device, imagePicker } from '@/testing/device';
+
+jest.mock('expo-file-system', () => ({
+  File: class {
+    exists = true;
+    delete() {}
+  },
+}));
 
 beforeEach(async () => {
   const handle = `u${randomUUID().slice(0, 8)}`;
@@ -67,3 +74,23 @@ it('asks before typed answers are lost', async () => {
   await tap('Cancel');
   expect(await screen.findByLabelText('Legal name')).toHaveDisplayValue('Ada');
 });
+
+if (Platform.OS === 'android') {
+  it('carries on with the answers and both photos when the app is killed behind the camera', async () => {
+    await answerUpToTheCamera();
+    await tap('Take photo');
+    await tap('Continue');
+    imagePicker.launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+    await tap('Take photo');
+    await waitFor(() => expect(imagePicker.launchCameraAsync).toHaveBeenCalled());
+
+    const assets = [{ uri: 'file:///pending.jpg', width: 4032 }];
+    imagePicker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets });
+    launch();
+    await enterPin('246810');
+    await see('Now take a selfie');
+    await tap('Continue');
+    for (const answer of ['Żaneta Okafor', '1 Mar 2000', '1 Mill Lane, Leeds']) await see(answer);
+    expect(await stored()).not.toContain('Mill Lane');
+  });
+}

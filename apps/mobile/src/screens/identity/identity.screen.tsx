@@ -15,6 +15,7 @@ import { useService } from '@/hooks/useService';
 import { showCountry } from '@/locales/countries';
 import { showDate, showDateTime } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
+import { useResumedDraft } from '@/state/identity-draft.state';
 import { useUser } from '@/state/session.state';
 import { IdentityFormScreen } from './identity-form.screen';
 
@@ -28,12 +29,19 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>) {
   const { t } = useTranslation(['identity', 'common']);
   const { kycStatus, legalName, dob, country } = useUser();
   const check = useApi(kycApi.get).data;
+  const earlier = useApi(kycApi.answers, {}, { enabled: kycStatus === 'failed', staleTime: 0 });
   const { isSandbox } = useService();
-  const [answering, setAnswering] = useState(false);
+  const [answering, setAnswering] = useState(() => useResumedDraft.getState().draft !== null);
   const start = () => setAnswering(true);
 
   if (answering && (kycStatus === 'none' || kycStatus === 'failed')) {
-    return <IdentityFormScreen onClose={() => setAnswering(false)} />;
+    return (
+      <IdentityFormScreen
+        purpose="identity"
+        earlier={earlier.data?.answers}
+        onClose={() => setAnswering(false)}
+      />
+    );
   }
 
   if (kycStatus === 'none') {
@@ -67,7 +75,7 @@ export function IdentityScreen({ navigation }: ScreenProps<'Identity'>) {
       subtitle={t(`${kycStatus}.subtitle`)}
       footer={
         kycStatus === 'failed' ? (
-          <Button label={t('common:tryAgain')} onPress={start} />
+          <Button label={t('common:tryAgain')} busy={earlier.isFetching} onPress={start} />
         ) : (
           <Button label={t('common:done')} onPress={navigation.goBack} />
         )

@@ -1,13 +1,16 @@
 import {
+  LONGEST_TERM_MONTHS,
   MAX_PURPOSE_LENGTH,
   PARTNER_PRODUCTS,
   fundsPool,
   lendingApi,
   type PartnerProduct,
 } from '@florin/contract';
+import { parseAmount, type FiatAsset } from '@florin/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MarketplaceLink, PoolReturn } from '@/components/lending/apply-notes.component';
 import { LoansLink } from '@/components/lending/loans-link.component';
 import { TermChoice, defaultTerm } from '@/components/lending/term-choice.component';
 import { AmountField } from '@/components/shared/amount-field.component';
@@ -25,17 +28,35 @@ import { finishOn } from '@/navigation/navigator';
 import type { ScreenProps } from '@/navigation/routes';
 import { useUser } from '@/state/session.state';
 
-export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
+const useFigures = (currency: FiatAsset, amount?: bigint) => ({
+  amount: useAmount(currency, amount),
+  income: useAmount(currency),
+});
+
+/** The figures that the screen was opened with. A link can carry anything, so each is checked. */
+function readStart(params: ScreenProps<'Apply'>['route']['params']) {
+  const product = PARTNER_PRODUCTS.find(each => each === params?.product) ?? 'loan';
+  const months = Number(params?.termMonths);
+  const isOffered =
+    Number.isInteger(months) && months >= 1 && months <= LONGEST_TERM_MONTHS[product];
+  const pence = parseAmount(String(params?.amount), 'GBP').unwrapOr(undefined);
+  return { product, pence, termMonths: isOffered ? months : defaultTerm(product) };
+}
+
+export function ApplyScreen({ navigation, route }: ScreenProps<'Apply'>) {
   const { t } = useTranslation('lending');
   const { homeCurrency } = useUser();
   const pounds = useWallet('GBP');
-  const [product, setProduct] = useState<PartnerProduct>('loan');
-  const [termMonths, setTermMonths] = useState<number>(defaultTerm(product));
+  const start = readStart(route.params);
+  const [product, setProduct] = useState<PartnerProduct>(start.product);
+  const [termMonths, setTermMonths] = useState(start.termMonths);
   const [purpose, setPurpose] = useState('');
   const lends = fundsPool(product);
-  const currency = lends ? 'GBP' : homeCurrency;
-  const amount = useAmount(currency);
-  const income = useAmount(currency);
+  const currency = lends || start.pence ? 'GBP' : homeCurrency;
+  // Each currency has its own inputs, so that changing the product never turns euros into pounds.
+  const inPounds = useFigures('GBP', start.pence);
+  const inHomeCurrency = useFigures(homeCurrency);
+  const { amount, income } = currency === 'GBP' ? inPounds : inHomeCurrency;
   const yearlyIncome = income.decimalOrZero;
   const apply = useMoneyCall(lendingApi.apply, { onDone: ({ id }) => finishOn('Loan', { id }) });
 
@@ -57,6 +78,7 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
       footer={
         <MoneyAction
           call={apply}
+          terms={[product, termMonths, purpose, amount.text, income.text]}
           label={t('apply.submit')}
           disabled={!amount.decimal || !yearlyIncome || !purpose.trim()}
           onPress={submit}
@@ -80,6 +102,7 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
           <Text variant="small" tone="muted">
             {t(lends ? 'apply.aboutPool' : 'apply.aboutBorrowing')}
           </Text>
+          {lends && <PoolReturn />}
         </View>
         <AmountField
           label={t('apply.amount')}
@@ -90,7 +113,15 @@ export function ApplyScreen({ navigation }: ScreenProps<'Apply'>) {
               : undefined
           }
         />
-        <TermChoice product={product} months={termMonths} onChange={setTermMonths} />
+        <View>
+          <TermChoice
+            product={product}
+            months={termMonths}
+            extra={product === start.product ? start.termMonths : undefined}
+            onChange={setTermMonths}
+          />
+          <MarketplaceLink product={product} amount={amount} termMonths={termMonths} />
+        </View>
         <AmountField label={t('apply.income')} amount={income} />
         <TextField
           label={t('apply.purpose')}

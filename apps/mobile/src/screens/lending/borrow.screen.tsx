@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoanTerms } from '@/components/lending/loan-terms.component';
 import { LoansLink } from '@/components/lending/loans-link.component';
-import { PreviewState, refusalOf } from '@/components/lending/preview-state.component';
+import { PreviewState, findFieldRefusal } from '@/components/lending/preview-state.component';
 import { TermChoice, defaultTerm } from '@/components/lending/term-choice.component';
 import { AmountField } from '@/components/shared/amount-field.component';
 import { Callout } from '@/components/shared/callout.component';
@@ -65,6 +65,7 @@ export function BorrowScreen({ navigation }: ScreenProps<'Borrow'>) {
       footer={
         <MoneyAction
           call={borrow}
+          terms={body}
           label={label}
           disabled={!body || !preview.data}
           onPress={() => body && borrow.send({ body }, label)}
@@ -84,14 +85,15 @@ export function BorrowScreen({ navigation }: ScreenProps<'Borrow'>) {
             <AmountField
               label={t('borrow.collateral')}
               amount={collateral}
-              error={refusalOf(preview, 'collateralAmount')}
-              // From here on a change of price must not change the wallet under the typed amount.
+              error={findFieldRefusal(preview, 'collateralAmount')}
+              // Pin the default wallet, so that a price change cannot switch it while the user
+              // types.
               onFocus={() => choose(asset)}
             />
             <AmountField
               label={t('borrow.amount')}
               amount={amount}
-              error={refusalOf(preview, 'amount')}
+              error={findFieldRefusal(preview, 'amount')}
               hint={
                 preview.data &&
                 t('borrow.upTo', {

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { navigator } from '@/navigation/navigator';
 import {
-  balanceOf,
+  fetchBalance,
   button,
   enterPin,
   makeCustomer,
@@ -39,12 +39,18 @@ it('borrows, then repays and frees the collateral', async () => {
   await tap('Borrow £400.00');
   await enterPin(ada.pin);
   await see('Left to repay');
-  expect([await balanceOf(ada), await balanceOf(ada, 'FLN')]).toEqual(['400.00', '0.00000000']);
+  expect([await fetchBalance(ada), await fetchBalance(ada, 'FLN')]).toEqual([
+    '400.00',
+    '0.00000000',
+  ]);
 
   await tap('Repay');
   await tap('Repay £400.00');
   await waitFor(() => expect(navigator.getCurrentRoute()?.name).toBe('Receipt'));
-  expect([await balanceOf(ada), await balanceOf(ada, 'FLN')]).toEqual(['0.00', '1000.00000000']);
+  expect([await fetchBalance(ada), await fetchBalance(ada, 'FLN')]).toEqual([
+    '0.00',
+    '1000.00000000',
+  ]);
 });
 
 it('takes an application from someone with no income', async () => {

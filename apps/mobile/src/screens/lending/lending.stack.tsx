@@ -1,5 +1,5 @@
 import type { LendingParams } from '@/navigation/params/lending';
-import type { AreaStack } from '@/navigation/routes';
+import type { AreaRoutes } from '@/navigation/routes';
 import { ApplyScreen } from './apply.screen';
 import { BorrowScreen } from './borrow.screen';
 import { LoanScreen } from './loan.screen';
@@ -8,7 +8,7 @@ import { RepayScreen } from './repay.screen';
 
 const needs = { access: 'verified', feature: 'lending' } as const;
 
-export const lendingStack: AreaStack<LendingParams> = {
+export const lendingRoutes: AreaRoutes<LendingParams> = {
   Borrow: { component: BorrowScreen, link: 'borrow', ...needs },
   Apply: { component: ApplyScreen, link: 'apply', ...needs },
   Loans: { component: LoansScreen, link: 'loans', ...needs },

@@ -23,17 +23,22 @@ const REFRESH_MS: Partial<Record<LoanApplication['status'], number>> = {
 function LoanFacts({ loan }: { loan: LoanApplication }) {
   const { t } = useTranslation('lending');
   const { currency, owed, collateralAsset: asset, collateralAmount, liquidationPrice } = loan;
+  const isBorrowed = loan.product === 'crypto_backed';
   const fact = (label: string, value: string | null) =>
     value !== null && <FactRow label={label} value={value} />;
   return (
     <>
       <View className="gap-1 pb-4">
-        {owed !== null && <Text variant="label">{t('loan.owed')}</Text>}
-        <MoneyText variant="amount" amount={owed ?? loan.amount} asset={currency} />
+        <Text variant="label">{t(isBorrowed ? 'loan.owed' : 'apply.amount')}</Text>
+        <MoneyText
+          variant="amount"
+          amount={isBorrowed ? (owed ?? '0.00') : loan.amount}
+          asset={currency}
+        />
       </View>
       <LoanAdvice loan={loan} />
       <FactRow label={t('facts.status')} value={<LoanBadge loan={loan} />} />
-      {fact(t('facts.borrowed'), owed && showMoney(loan.amount, currency))}
+      {fact(t('facts.borrowed'), isBorrowed ? showMoney(loan.amount, currency) : null)}
       {fact(t('facts.collateral'), asset && collateralAmount && showMoney(collateralAmount, asset))}
       {asset && liquidationPrice && (
         <LoanTerms
@@ -50,7 +55,11 @@ function LoanFacts({ loan }: { loan: LoanApplication }) {
       <FactRow
         label={t('facts.term')}
         value={showTerm(loan.termMonths)}
-        note={loan.dueOn ? t('facts.until', { date: showDate(loan.dueOn) }) : undefined}
+        note={
+          loan.dueOn && loan.status === 'active'
+            ? t('facts.until', { date: showDate(loan.dueOn) })
+            : undefined
+        }
       />
       {fact(t('facts.purpose'), loan.purpose)}
       {fact(t('facts.reference'), loan.partnerRef)}
@@ -78,13 +87,13 @@ export function LoanScreen({ route, navigation }: ScreenProps<'Loan'>) {
           <View className="flex-row gap-2">
             <Button
               variant="secondary"
-              className="flex-1"
+              inRow
               label={t('loan.receipt')}
               onPress={() => navigation.navigate('Receipt', { transactionId })}
             />
             {!!owed && (
               <Button
-                className="flex-1"
+                inRow
                 label={t('loan.repay')}
                 disabled={blocked}
                 onPress={() => navigation.navigate('Repay', { id })}

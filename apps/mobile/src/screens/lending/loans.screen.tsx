@@ -1,4 +1,4 @@
-import { lendingApi, type LoanKind } from '@florin/contract';
+import { lendingApi, type LoanApplication, type LoanKind } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
@@ -15,14 +15,20 @@ function LoanList({ kind, form }: { kind: LoanKind; form: 'Borrow' | 'Apply' }) 
   const { t } = useTranslation('lending');
   const navigation = useNavigation();
   const query = useApiPages(lendingApi.list, { query: { kind } });
+
+  function showAmount(loan: LoanApplication) {
+    const amount = showMoney(loan.amount, loan.currency);
+    return kind === 'crypto_backed' ? t('lists.borrowed', { amount }) : amount;
+  }
+
   return (
     <Screen title={t(`lists.${kind}.title`)} scroll={false}>
       <PagedList
         query={query}
-        keyOf={loan => loan.id}
+        keyExtractor={loan => loan.id}
         renderItem={loan => (
           <ListRow
-            title={showMoney(loan.amount, loan.currency)}
+            title={showAmount(loan)}
             subtitle={`${t(`products.${loan.product}`)} · ${showDay(loan.createdAt)}`}
             trailing={<LoanBadge loan={loan} />}
             onPress={() => navigation.navigate('Loan', { id: loan.id })}

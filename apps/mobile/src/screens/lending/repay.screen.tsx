@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
-import { PreviewState, refusalOf } from '@/components/lending/preview-state.component';
+import { PreviewState, findFieldRefusal } from '@/components/lending/preview-state.component';
 import { AmountField } from '@/components/shared/amount-field.component';
 import { ChipChoice } from '@/components/shared/chip.component';
 import { FactRow } from '@/components/shared/fact-row.component';
@@ -40,6 +40,7 @@ export function RepayScreen({ route }: ScreenProps<'Repay'>) {
       footer={
         <MoneyAction
           call={repay}
+          terms={[from, everything, amount.text]}
           label={
             shown ? t('repay.submit', { amount: showMoney(shown.repaid, 'GBP') }) : t('loan.repay')
           }
@@ -65,7 +66,7 @@ export function RepayScreen({ route }: ScreenProps<'Repay'>) {
                 autoFocus
                 label={t('repay.amount')}
                 amount={amount}
-                error={refusalOf(preview, 'amount')}
+                error={findFieldRefusal(preview, 'amount')}
               />
             )}
             <WalletPicker

@@ -10,7 +10,7 @@ import { PlanSheet } from '@/components/marketplace/plan-sheet.component';
 import {
   Notices,
   RepresentativeExample,
-  Warnings,
+  SharedWarnings,
 } from '@/components/marketplace/small-print.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { QueryState } from '@/components/shared/query-state.component';
@@ -41,13 +41,7 @@ export function ComparisonScreen() {
       <QueryState query={comparison}>
         {({ items, notices }) => (
           <View className="gap-3">
-            <Warnings
-              warnings={[
-                ...new Map(
-                  items.flatMap(offer => offer.warnings).map(each => [each.kind, each]),
-                ).values(),
-              ]}
-            />
+            <SharedWarnings offers={items} />
             <ComparisonTable offers={items} />
             {items.map(offer => (
               <RepresentativeExample named key={offer.id} offer={offer} />

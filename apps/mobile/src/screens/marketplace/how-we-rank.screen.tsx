@@ -5,7 +5,7 @@ import { Screen } from '@/components/shared/screen.component';
 import { Section } from '@/components/shared/section.component';
 import { Text } from '@/components/shared/text.component';
 
-const TOPICS = [...OFFER_CATEGORIES, 'criteria', 'limits'] as const;
+const TOPICS = [...OFFER_CATEGORIES, 'tax', 'plan', 'criteria', 'limits'] as const;
 
 export function HowWeRankScreen() {
   const { t } = useTranslation('marketplace');

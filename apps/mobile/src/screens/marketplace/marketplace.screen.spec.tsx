@@ -15,7 +15,7 @@ import {
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
-// Both platforms share one catalogue, so each finds its own offers by this name.
+// The iOS and Android runs share a catalogue, so each finds its own offers by partner name.
 const partner = `Fictional-${randomUUID().slice(0, 8)}`;
 
 beforeAll(async () => {

@@ -1,4 +1,4 @@
-import { marketplaceApi, type MarketOffer, type OfferList } from '@florin/contract';
+import { marketplaceApi, type MarketOffer } from '@florin/contract';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
@@ -8,25 +8,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiPages } from '@/api/useApi';
+import { showChoice } from '@/components/catalogue/offer-fields';
 import { CategoryTabs } from '@/components/marketplace/category-tabs.component';
 import { CompareTick, CompareTray } from '@/components/marketplace/compare-controls.component';
 import { CriterionLine } from '@/components/marketplace/criterion.component';
 import { Filters, showSort } from '@/components/marketplace/filters.component';
+import { ListFooter, ListHeader } from '@/components/marketplace/list-notes.component';
 import { OfferCard } from '@/components/marketplace/offer-card.component';
-import { rateTrapIn, verdictOf } from '@/components/marketplace/offer-words';
+import { formatEligibility } from '@/components/marketplace/offer-text';
 import { PlanSentence } from '@/components/marketplace/plan-sentence.component';
 import { PlanSheet } from '@/components/marketplace/plan-sheet.component';
-import { Notices } from '@/components/marketplace/small-print.component';
 import { Button, IconButton } from '@/components/shared/button.component';
-import { Callout } from '@/components/shared/callout.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
-import { SearchField } from '@/components/shared/search-field.component';
+import { DebouncedSearchField } from '@/components/shared/search-field.component';
 import { Text } from '@/components/shared/text.component';
 import { useCircumstances } from '@/hooks/marketplace/useCircumstances';
-import { useDebounced } from '@/hooks/useDebounced';
-import { useRereadOnFocus } from '@/hooks/useRereadOnFocus';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { clearFilters, useMarket } from '@/state/market.state';
 
 const PAGE_SIZE = 20;
@@ -35,7 +34,7 @@ const FRESH_FOR_MS = 60_000;
 
 const renderOffer = (offer: MarketOffer) => (
   <OfferCard offer={offer}>
-    <CriterionLine outcome={offer.criteria.outcome} text={verdictOf(offer)} />
+    <CriterionLine outcome={offer.criteria.outcome} text={formatEligibility(offer)} />
     <CompareTick offer={offer} />
   </OfferCard>
 );
@@ -49,21 +48,31 @@ export function MarketplaceScreen() {
   const [planning, setPlanning] = useState(false);
   /** Undefined while the search box is closed. */
   const [search, setSearch] = useState<string>();
-  const q = useDebounced(search?.trim() || undefined);
+  const q = search || undefined;
   const query = { category, q, limit: PAGE_SIZE, ...filters, ...useCircumstances(category).query };
-  // Nothing is kept from the last answer: its pounds would be for other figures than those shown.
+  // Do not keep the previous list while loading: it was priced for a different amount or term.
   const offers = useApiPages(marketplaceApi.list, { query });
-  useRereadOnFocus(OFFERS, FRESH_FOR_MS);
+  useRefetchOnFocus(OFFERS, FRESH_FOR_MS);
   const list = offers.data?.first;
-  const { sort = 'best', ...narrowing } = filters;
+  const { sort = 'best', kind, isa, noFees, noBonus, meetsCriteria } = filters;
+  const isFiltered =
+    (category !== 'insurance' && kind) || isa || noFees || noBonus || meetsCriteria;
+  const scope =
+    category === 'insurance' && kind
+      ? t('search.insurance', { kind: showChoice(kind) })
+      : t(`categories.${category}`);
 
   const header = (
     <View>
       <PlanSentence category={category} onPress={() => setPlanning(true)} />
-      <Filters category={category} />
+      <Filters category={category} list={list} />
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="small" tone="muted" className="flex-1">
-          {list && [t('list.count', { count: list.total }), showSort(sort, category)].join(' · ')}
+          {list &&
+            [
+              t(q ? 'list.countIn' : 'list.count', { count: list.total, scope }),
+              showSort(sort, category),
+            ].join(' · ')}
         </Text>
         <Button
           compact
@@ -72,7 +81,7 @@ export function MarketplaceScreen() {
           onPress={() => navigation.navigate('HowWeRank')}
         />
       </View>
-      {list && <Preface list={list} showsTrap={sort === 'best'} />}
+      {list && <ListHeader list={list} category={category} warnsOfRate={sort === 'best'} />}
     </View>
   );
 
@@ -85,14 +94,14 @@ export function MarketplaceScreen() {
     <EmptyState
       icon={Store}
       title={t('list.noneFitTitle')}
-      message={t('list.noneFit')}
+      message={t(isa ? 'list.noIsaFits' : 'list.noneFit')}
       action={{ label: t('plan.change'), onPress: () => setPlanning(true) }}
     />
-  ) : q || Object.values(narrowing).some(Boolean) ? (
+  ) : q || isFiltered ? (
     <EmptyState
       icon={Search}
       title={t('list.noMatchTitle')}
-      message={t('list.noMatch')}
+      message={q ? t('list.noMatchIn', { scope }) : t('list.noMatch')}
       action={{ label: t('filters.clear'), onPress: clearSearch }}
     />
   ) : (
@@ -122,14 +131,15 @@ export function MarketplaceScreen() {
     >
       <CategoryTabs />
       {search !== undefined && (
-        <SearchField
+        <DebouncedSearchField
           autoFocus
           className="pt-3"
           label={t('search.open')}
-          placeholder={t('search.placeholder')}
+          placeholder={t('search.placeholder', {
+            scope: category === 'insurance' && kind ? showChoice(kind) : scope,
+          })}
           maxLength={100}
-          value={search}
-          onChangeText={setSearch}
+          onSearch={setSearch}
         />
       )}
       <PagedList
@@ -137,32 +147,11 @@ export function MarketplaceScreen() {
         query={offers}
         header={header}
         empty={empty}
-        keyOf={offer => offer.id}
+        keyExtractor={offer => offer.id}
         renderItem={renderOffer}
-        footer={list && list.total > 0 && <Afterword list={list} />}
+        footer={list && list.total > 0 && <ListFooter list={list} category={category} />}
       />
       {planning && <PlanSheet category={category} onClose={() => setPlanning(false)} />}
     </Screen>
-  );
-}
-
-/** What has to be read before the offers, since few people reach the foot of a list. */
-function Preface({ list, showsTrap }: { list: OfferList; showsTrap: boolean }) {
-  const trap = showsTrap && list.nextCursor === null && rateTrapIn(list.items);
-  return (
-    <View className="gap-2 pb-4">
-      {!!trap && <Callout message={trap} />}
-      <Notices notices={list.notices.filter(notice => notice.kind !== 'illustration')} />
-    </View>
-  );
-}
-
-function Afterword({ list: { outOfRange, notices } }: { list: OfferList }) {
-  const { t } = useTranslation('marketplace');
-  return (
-    <View className="gap-2 border-t border-rule pt-4">
-      {outOfRange > 0 && <Text variant="small">{t('list.outOfRange', { count: outOfRange })}</Text>}
-      <Notices notices={notices.filter(notice => notice.kind === 'illustration')} />
-    </View>
   );
 }

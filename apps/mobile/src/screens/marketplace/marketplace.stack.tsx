@@ -1,13 +1,17 @@
 import type { MarketplaceParams } from '@/navigation/params/marketplace';
-import type { AreaStack } from '@/navigation/routes';
+import type { AreaRoutes } from '@/navigation/routes';
 import { ComparisonScreen } from './comparison.screen';
+import { HoldingScreen } from './holding.screen';
 import { HowWeRankScreen } from './how-we-rank.screen';
 import { OfferScreen } from './offer.screen';
+import { SavingsPlanScreen } from './savings-plan.screen';
 import { YourOffersScreen } from './your-offers.screen';
 
-export const marketplaceStack: AreaStack<MarketplaceParams> = {
+export const marketplaceRoutes: AreaRoutes<MarketplaceParams> = {
   Offer: { component: OfferScreen, link: 'offers/:id', access: 'uk' },
   OfferComparison: { component: ComparisonScreen, link: 'compare-offers', access: 'uk' },
+  SavingsPlan: { component: SavingsPlanScreen, link: 'savings-plan', access: 'uk' },
   YourOffers: { component: YourOffersScreen, link: 'your-offers', access: 'uk' },
+  Holding: { component: HoldingScreen, link: 'holding', access: 'uk' },
   HowWeRank: { component: HowWeRankScreen, link: 'how-we-rank', access: 'uk' },
 };

@@ -2,6 +2,7 @@ import type { OfferDetail } from '@florin/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AgainstHoldings } from '@/components/holdings/against-holdings.component';
 import { OfferChart } from '@/components/marketplace/offer-chart.component';
 import {
   CriteriaSection,
@@ -9,12 +10,11 @@ import {
   PartnerSection,
 } from '@/components/marketplace/offer-sections.component';
 import {
-  figuresOf,
-  leadOf,
-  stagesOf,
-  termsOf,
-  tiersOf,
-} from '@/components/marketplace/offer-words';
+  listFigureFacts,
+  findRankingFigure,
+  listTermFacts,
+  listTierFacts,
+} from '@/components/marketplace/offer-text';
 import { OpenOffer } from '@/components/marketplace/open-offer.component';
 import { PartnerLine } from '@/components/marketplace/partner-line.component';
 import { PlanSentence } from '@/components/marketplace/plan-sentence.component';
@@ -35,10 +35,11 @@ import { Screen } from '@/components/shared/screen.component';
 import { Section } from '@/components/shared/section.component';
 import { Text } from '@/components/shared/text.component';
 import { useOffer } from '@/hooks/marketplace/useOffer';
+import { showPounds } from '@/locales/numbers';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function OfferScreen({ route: { params } }: ScreenProps<'Offer'>) {
-  const query = useOffer(params.id, params.category);
+  const query = useOffer(params.id, params.category, params.share);
   const offer = query.data;
   return (
     <Screen
@@ -47,22 +48,18 @@ export function OfferScreen({ route: { params } }: ScreenProps<'Offer'>) {
       actions={offer && <SaveButton offer={offer} />}
       footer={offer && <OpenOffer offer={offer} />}
     >
-      <QueryState query={query}>{loaded => <Offer offer={loaded} />}</QueryState>
+      <QueryState query={query}>
+        {loaded => <Offer offer={loaded} isInPlan={!!params.share} />}
+      </QueryState>
     </Screen>
   );
 }
 
-function Offer({ offer }: { offer: OfferDetail }) {
+function Offer({ offer, isInPlan }: { offer: OfferDetail; isInPlan: boolean }) {
   const { t } = useTranslation('marketplace');
   const [planning, setPlanning] = useState(false);
-  const { category, availability, illustration, partner } = offer;
-  const lead = leadOf(offer);
-  const stages = stagesOf(illustration);
-  const figures = figuresOf(
-    illustration && stages.length > 0
-      ? { ...illustration, monthlyPayment: undefined }
-      : illustration,
-  );
+  const { category, availability, partner, pricedFor } = offer;
+  const ranking = findRankingFigure(offer);
 
   return (
     <>
@@ -79,23 +76,30 @@ function Offer({ offer }: { offer: OfferDetail }) {
         )}
         <Warnings warnings={offer.warnings} />
         <View className="border-y border-rule">
-          <PlanSentence category={category} onPress={() => setPlanning(true)} />
+          {isInPlan && pricedFor?.amount ? (
+            <Text variant="heading" className="py-3">
+              {t('savingsPlan.share', { amount: showPounds(pricedFor.amount) })}
+            </Text>
+          ) : (
+            <PlanSentence category={category} onPress={() => setPlanning(true)} />
+          )}
         </View>
-        {lead ? (
+        {ranking ? (
           <View className="pt-1">
-            <Text variant="label">{[lead.label, t('offer.illustration')].join(' · ')}</Text>
-            <MoneyFigure tone={lead.worth > 0n ? 'positive' : 'ink'}>{lead.value}</MoneyFigure>
+            <Text variant="label">{[ranking.label, t('offer.illustration')].join(' · ')}</Text>
+            <MoneyFigure tone={ranking.worth > 0 ? 'positive' : 'ink'}>{ranking.value}</MoneyFigure>
           </View>
         ) : (
           <Callout message={t('offer.notPriced')} />
         )}
         <RepresentativeExample offer={offer} />
         <OfferChart offer={offer} />
-        <Facts facts={[...stages, ...figures]} />
+        <Facts facts={listFigureFacts(offer)} />
       </View>
       <Deferred>
+        <AgainstHoldings offer={offer} />
         <Section title={t('facts.title')}>
-          <Facts facts={[...termsOf(offer), ...tiersOf(offer)]} />
+          <Facts facts={[...listTermFacts(offer), ...listTierFacts(offer)]} />
         </Section>
         <CriteriaSection offer={offer} onAddDetails={() => setPlanning(true)} />
         <PartnerSection offer={offer} />

@@ -1,22 +1,27 @@
 import { meApi } from '@florin/contract';
 import { FIAT_ASSETS } from '@florin/money';
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Coins from 'lucide-react-native/icons/coins';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Percent from 'lucide-react-native/icons/percent';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation } from '@/api/useApiMutation';
+import { SecurityRows } from '@/components/access/security-rows.component';
 import { BiometricsToggle } from '@/components/profile/biometrics-toggle.component';
+import { LegalLinks } from '@/components/profile/legal-links.component';
 import { AssetIcon } from '@/components/shared/asset-icon.component';
 import { Avatar } from '@/components/shared/avatar.component';
 import { Badge } from '@/components/shared/badge.component';
 import { Button } from '@/components/shared/button.component';
 import { CopyRow } from '@/components/shared/copy-row.component';
+import { FittedText } from '@/components/shared/fitted-text.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Section } from '@/components/shared/section.component';
@@ -76,22 +81,23 @@ function Preferences() {
 }
 
 export function ProfileScreen() {
-  const { t } = useTranslation(['profile', 'common', 'access']);
+  const { t } = useTranslation(['profile', 'common', 'access', 'help']);
   const { navigate } = useNavigation();
   const { legalName, handle, email, kycStatus, role } = useUser();
   const operator = useService().service?.operator;
   const signOut = useSignOut();
-  const offline = !useOnline();
 
   return (
     <Screen title={t('common:tabs.profile')}>
       <View className="flex-row items-center gap-4 pb-2">
         <Avatar name={legalName ?? handle} size={56} />
         <View className="flex-1">
-          <Text variant="heading">{legalName ?? `@${handle}`}</Text>
-          <Text variant="small" tone="muted">
+          <FittedText variant="heading" beside={72}>
+            {legalName ?? `@${handle}`}
+          </FittedText>
+          <FittedText variant="small" tone="muted" beside={72}>
             {email}
-          </Text>
+          </FittedText>
         </View>
       </View>
       <CopyRow label={t('handle')} value={`@${handle}`} />
@@ -101,19 +107,23 @@ export function ProfileScreen() {
         trailing={<Badge label={t(`status.${kycStatus}`)} tone={STATUS_TONES[kycStatus]} />}
         onPress={() => navigate('Identity')}
       />
+      <ListRow
+        icon={UserRound}
+        title={t('details.title')}
+        onPress={() => navigate('YourDetails')}
+      />
       <ListRow icon={Percent} title={t('fees')} onPress={() => navigate('Fees')} />
+      <ListRow icon={LifeBuoy} title={t('help:title')} onPress={() => navigate('Help')} />
       {role === 'reviewer' && (
         <ListRow icon={Store} title={t('catalogue')} onPress={() => navigate('Catalogue')} />
       )}
 
       <Section title={t('security')}>
-        <ListRow
-          icon={KeyRound}
-          title={t('changePin')}
-          disabled={offline}
-          onPress={() => navigate('ChangePin')}
-        />
+        <SecurityRows />
         <BiometricsToggle />
+        {kycStatus === 'passed' && (
+          <ListRow icon={Ban} title={t('blocked')} onPress={() => navigate('BlockedPeople')} />
+        )}
       </Section>
       <Preferences />
 
@@ -129,6 +139,7 @@ export function ProfileScreen() {
           {[t('operatedBy', operator), operator.regulatoryNote].filter(Boolean).join(' ')}
         </Text>
       )}
+      <LegalLinks />
     </Screen>
   );
 }

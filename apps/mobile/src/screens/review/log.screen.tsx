@@ -1,75 +1,67 @@
-import { reviewApi, type LogEntry } from '@florin/contract';
+import { LOG_TOPICS, reviewApi, type LogEntry } from '@florin/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { useApiPages } from '@/api/useApi';
+import { LogRow } from '@/components/review/log-row.component';
+import { ChipChoice } from '@/components/shared/chip.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
-import { Text } from '@/components/shared/text.component';
-import { RailItem, type DotState } from '@/components/shared/timeline.component';
-import { showDateTime } from '@/locales/dates';
 import type { ScreenProps } from '@/navigation/routes';
 
-const DOTS: Record<LogEntry['action'], DotState> = {
-  approved: 'positive',
-  rejected: 'failed',
-  asked: 'done',
-  viewed_document: 'upcoming',
-  viewed_selfie: 'upcoming',
-  credit_customer: 'positive',
-  fund_conversions: 'done',
-  dismiss: 'done',
-  confirm_paid: 'positive',
-  refund: 'failed',
+type Props = ScreenProps<'ReviewLog'>;
+
+const CASE_OPENERS: Partial<
+  Record<LogEntry['caseKind'], (navigation: Props['navigation'], id: string) => void>
+> = {
+  kyc: (navigation, id) => navigation.push('ReviewCheck', { id }),
+  transfer: (navigation, id) => navigation.push('ReviewTransfer', { id }),
+  report: (navigation, id) => navigation.push('ReviewReport', { id }),
+  customer: (navigation, id) => navigation.push('ReviewCustomer', { id }),
+  correction: (navigation, id) => navigation.push('ReviewCorrection', { id }),
+  bank_exception: (navigation, id) => navigation.push('BankExceptions', { id }),
+  reconciliation: navigation => navigation.push('ReviewSignOffs'),
 };
 
-const CASE_SCREENS = { kyc: 'ReviewCheck', transfer: 'ReviewTransfer' } as const;
-
-export function LogScreen({ route, navigation }: ScreenProps<'ReviewLog'>) {
-  const { t } = useTranslation('review');
+export function LogScreen({ route, navigation }: Props) {
+  const { t } = useTranslation('reviewLog');
   const caseId = route.params?.caseId;
-  const log = useApiPages(reviewApi.log, { query: { caseId } });
+  const [about, setAbout] = useState<(typeof LOG_TOPICS)[number]>('cases');
+  const log = useApiPages(reviewApi.log, { query: caseId ? { caseId } : { about } });
 
-  function openCase({ caseKind, caseId: id }: LogEntry) {
-    if (caseId && navigation.canGoBack()) navigation.goBack();
-    else if (caseKind === 'bank_exception')
-      navigation.push('BankExceptions', { status: 'resolved' });
-    else navigation.push(CASE_SCREENS[caseKind], { id });
+  function renderEntry(entry: LogEntry, index: number, entries: LogEntry[]) {
+    const open = CASE_OPENERS[entry.caseKind];
+    // One case's log is opened from that case, so going back returns to it.
+    const openCase = () =>
+      caseId && navigation.canGoBack() ? navigation.goBack() : open?.(navigation, entry.caseId);
+    return (
+      <LogRow
+        entry={entry}
+        first={index === 0}
+        last={index === entries.length - 1}
+        onPress={open && openCase}
+      />
+    );
   }
 
-  const renderEntry = (entry: LogEntry, index: number, entries: LogEntry[]) => (
-    <RailItem state={DOTS[entry.action]} first={index === 0} last={index === entries.length - 1}>
-      <Pressable role="button" className="py-3 active:opacity-60" onPress={() => openCase(entry)}>
-        <Text variant="strong">{t(`log.actions.${entry.action}`)}</Text>
-        <Text variant="small">
-          {entry.customerHandle
-            ? t(`log.${entry.caseKind}`, { customerHandle: entry.customerHandle })
-            : t('log.noCustomer')}
-        </Text>
-        <Text variant="small" tone="muted">
-          {t('log.by', { reviewerHandle: entry.reviewerHandle, when: showDateTime(entry.at) })}
-        </Text>
-        {!!entry.note && (
-          <Text variant="small" className="mt-2 rounded bg-chip p-3">
-            {entry.note}
-          </Text>
-        )}
-      </Pressable>
-    </RailItem>
-  );
-
   return (
-    <Screen
-      title={t(caseId ? 'log.ofCase' : 'log.title')}
-      subtitle={t('log.subtitle')}
-      scroll={false}
-    >
+    <Screen title={t(caseId ? 'ofCase' : 'title')} subtitle={t('subtitle')} scroll={false}>
       <PagedList
         query={log}
-        keyOf={entry => entry.id}
+        header={
+          caseId ? undefined : (
+            <ChipChoice
+              label={t('about')}
+              value={about}
+              onChange={setAbout}
+              options={LOG_TOPICS.map(value => ({ value, label: t(`topics.${value}`) }))}
+            />
+          )
+        }
+        keyExtractor={entry => entry.id}
         renderItem={renderEntry}
-        empty={<EmptyState icon={ScrollText} {...t('log.empty', { returnObjects: true })} />}
+        empty={<EmptyState icon={ScrollText} {...t(`empty.${about}`, { returnObjects: true })} />}
       />
     </Screen>
   );

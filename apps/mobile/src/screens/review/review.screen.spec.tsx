@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
-  balanceOf,
+  fetchBalance,
   button,
   callApi,
   makeCustomer,
@@ -48,13 +48,13 @@ it('rejects only with a note, which outlives a failed call', async () => {
   network.mishaps.set(/reject$/, 'requestLost');
   await type('Note', 'No answer from the sender');
   await tap('Reject and refund');
-  await see(/We couldn’t reach Florin/);
+  await see(/nothing has changed/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('No answer from the sender');
 
   network.mishaps.clear();
   await tap('Reject and refund');
   await see('Nothing matches');
-  expect(await balanceOf(sender)).toBe('20000.00');
+  expect(await fetchBalance(sender)).toBe('20000.00');
   await tap('Log');
   await see('No answer from the sender');
 });
@@ -82,7 +82,7 @@ it('tells the slower of two reviewers who decided', async () => {
   await see(`@${rival.user.handle} has already rejected this case.`);
   await see(`Rejected by @${rival.user.handle}`);
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
-  expect(await balanceOf(payee)).toBe('0.00');
+  expect(await fetchBalance(payee)).toBe('0.00');
 });
 
 it('keeps no case on the device, and decides none offline', async () => {

@@ -2,7 +2,7 @@ import { reviewApi } from '@florin/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/api/useApi';
-import { renderQueued } from '@/components/review/queue-row.component';
+import { renderQueueItem } from '@/components/review/queue-row.component';
 import { EmptyState } from '@/components/shared/empty-state.component';
 import { PagedList } from '@/components/shared/paged-list.component';
 import { Screen } from '@/components/shared/screen.component';
@@ -16,8 +16,8 @@ export function SenderScreen({ route }: ScreenProps<'ReviewSender'>) {
     <Screen title={t('sender.title')} subtitle={handle && t('handle', { handle })} scroll={false}>
       <PagedList
         query={payments}
-        keyOf={payment => payment.id}
-        renderItem={renderQueued}
+        keyExtractor={payment => payment.id}
+        renderItem={renderQueueItem}
         empty={<EmptyState icon={CheckCheck} title={t('empty.transfers.title')} />}
       />
     </Screen>

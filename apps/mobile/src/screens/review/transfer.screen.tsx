@@ -3,22 +3,26 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApi } from '@/api/useApi';
-import { CaseLogButton, Decided } from '@/components/review/case-parts.component';
+import {
+  CaseLogButton,
+  DecisionNotice,
+  ScreeningAlert,
+} from '@/components/review/case-parts.component';
 import { DecisionBar } from '@/components/review/decision-bar.component';
 import { FlagReasons } from '@/components/review/flag-reasons.component';
-import { Marks } from '@/components/review/marks.component';
+import { CaseBadges } from '@/components/review/case-badges.component';
+import { PartyAlerts } from '@/components/review/party-alerts.component';
+import { RecentMoney } from '@/components/review/recent-money.component';
 import { PaymentFacts, SenderFacts } from '@/components/review/transfer-facts.component';
 import { Callout } from '@/components/shared/callout.component';
+import { Conversation } from '@/components/shared/conversation.component';
 import { QueryState } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import { Section } from '@/components/shared/section.component';
-import { Text } from '@/components/shared/text.component';
-import { RailItem } from '@/components/shared/timeline.component';
-import { showWhen } from '@/locales/dates';
 import { showMoney } from '@/locales/numbers';
 import type { ScreenProps } from '@/navigation/routes';
 
-/** The sender may answer, or ask to cancel, while the case is open. */
+/** Poll, because the sender may answer or ask to cancel while the case is open. */
 const REFRESH_MS = 10_000;
 
 export function TransferScreen({ route }: ScreenProps<'ReviewTransfer'>) {
@@ -30,38 +34,60 @@ export function TransferScreen({ route }: ScreenProps<'ReviewTransfer'>) {
     { refetchInterval: useIsFocused() && REFRESH_MS },
   );
   const { data } = query;
-  const title = data && (
-    <>
-      {t('transfer.to', { amount: showMoney(data.amount, data.currency) })}
-      {'\n'}
-      <Text variant="title" tone="link">
-        {data.payeeName}
-      </Text>
-    </>
-  );
+  const title = data && `${t('transfer.to', { amount: showMoney(data.amount, data.currency) })}\n`;
 
   return (
     <Screen
       title={title ?? t('transfer.title')}
+      accent={data?.payeeName}
       subtitle={data && t('transfer.from', { name: data.legalName })}
       actions={data && <CaseLogButton caseId={id} />}
       footer={
-        data?.status === 'flagged' && <DecisionBar kind="transfer" id={id} name={data.payeeName} />
+        data?.status === 'flagged' && (
+          <DecisionBar
+            kind="transfer"
+            id={id}
+            name={data.payeeName}
+            version={data.version}
+            payee={{
+              fraudByDefault: !data.to.handle && !data.cancelRequested,
+              isKnownFraud: !!data.fraudCaseId,
+            }}
+            cautions={
+              <>
+                <Cautions {...data} />
+                <LastMessage {...data} />
+              </>
+            }
+          />
+        )
       }
       onRefresh={query.refetch}
     >
       <QueryState query={query}>
         {transfer => (
           <>
-            {transfer.status === 'flagged' ? (
-              <Waiting {...transfer} />
-            ) : (
-              <Decided decision={transfer.decision} />
+            <View className="gap-4">
+              {transfer.status === 'flagged' ? (
+                <CaseBadges
+                  dueAt={transfer.dueAt}
+                  overdue={transfer.overdue}
+                  lastWord={transfer.lastWord}
+                />
+              ) : (
+                <DecisionNotice decision={transfer.decision} />
+              )}
+              <Cautions {...transfer} />
+            </View>
+            {transfer.messages.length > 0 && (
+              <Section title={t('transfer.conversation')}>
+                <Conversation messages={transfer.messages} customerName={transfer.legalName} />
+              </Section>
             )}
-            {transfer.messages.length > 0 && <Conversation {...transfer} />}
             <FlagReasons transfer={transfer} />
             <SenderFacts transfer={transfer} />
             <PaymentFacts transfer={transfer} />
+            <RecentMoney {...transfer.recentMoney} />
           </>
         )}
       </QueryState>
@@ -69,37 +95,22 @@ export function TransferScreen({ route }: ScreenProps<'ReviewTransfer'>) {
   );
 }
 
-function Waiting({ dueAt, overdue, lastWord, cancelRequested }: TransferCase) {
+function Cautions(transfer: TransferCase) {
+  const { status, screeningMatch, cancelRequested } = transfer;
   const { t } = useTranslation('review');
   return (
-    <View className="gap-4">
-      <Marks dueAt={dueAt} overdue={overdue} lastWord={lastWord} />
-      {cancelRequested && (
-        <Callout title={t('transfer.cancel')} message={t('transfer.cancelDetail')} />
+    <>
+      <ScreeningAlert kind="transfer" match={screeningMatch} />
+      {status === 'flagged' && <PartyAlerts {...transfer} />}
+      {status === 'flagged' && cancelRequested && (
+        <Callout tone="warning" title={t('transfer.cancel')} message={t('transfer.cancelDetail')} />
       )}
-    </View>
+    </>
   );
 }
 
-function Conversation({ messages, legalName }: TransferCase) {
+function LastMessage({ messages }: TransferCase) {
   const { t } = useTranslation('review');
-  return (
-    <Section title={t('transfer.conversation')}>
-      {messages.map(({ from, text, at }, index) => (
-        <RailItem
-          key={index}
-          state={from === 'customer' ? 'done' : 'plain'}
-          first={index === 0}
-          last={index === messages.length - 1}
-        >
-          <View className="py-3">
-            <Text selectable>{text}</Text>
-            <Text variant="small" tone="muted">
-              {`${from === 'customer' ? legalName : t('transfer.reviewer')} · ${showWhen(at)}`}
-            </Text>
-          </View>
-        </RailItem>
-      ))}
-    </Section>
-  );
+  const last = messages.at(-1);
+  return last && <Callout title={t(`transfer.lastMessage.${last.from}`)} message={last.text} />;
 }

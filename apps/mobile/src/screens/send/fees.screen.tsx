@@ -1,5 +1,5 @@
 import type { Feature } from '@florin/contract';
-import { FEES, feeFor, minimumFee, unitOf, type FeeKind } from '@florin/money';
+import { FEES, feeFor, minimumFee, getMinorUnitsPerWhole, type FeeKind } from '@florin/money';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '@/components/shared/amount-field.component';
@@ -19,7 +19,7 @@ export function FeesScreen() {
   const { t } = useTranslation('send');
   const { has } = useService();
   const { homeCurrency } = useUser();
-  const amount = useAmount(homeCurrency, 250n * unitOf(homeCurrency));
+  const amount = useAmount(homeCurrency, 250n * getMinorUnitsPerWhole(homeCurrency));
   const show = (minor: bigint) => showMoney(minor, homeCurrency);
 
   function row(kind: FeeKind) {

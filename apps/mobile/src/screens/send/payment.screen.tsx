@@ -5,7 +5,7 @@ import { Awaiting } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
 import type { ScreenProps } from '@/navigation/routes';
 
-/** A notification knows a payment by its own id. All about it is on its receipt. */
+/** Redirects from a payment's id, which is what a notification holds, to its receipt. */
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   const query = useApi(
     transfersApi.get,

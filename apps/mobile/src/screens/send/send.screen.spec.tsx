@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
-  balanceOf,
+  fetchBalance,
   button,
   callApi,
   enterPin,
@@ -61,7 +61,7 @@ it('pays a handle for nothing, with the PIN', async () => {
   await enterPin(ada.pin);
 
   await see('Completed');
-  expect([await balanceOf(ada), await balanceOf(sam)]).toEqual(['60.00', '40.00']);
+  expect([await fetchBalance(ada), await fetchBalance(sam)]).toEqual(['60.00', '40.00']);
 });
 
 it('confirms with biometrics, once they are on', async () => {
@@ -75,7 +75,7 @@ it('confirms with biometrics, once they are on', async () => {
   await pay('5', handle);
   await tap('Confirm and send');
   await see('Completed');
-  expect(await balanceOf(sam)).toBe('5.00');
+  expect(await fetchBalance(sam)).toBe('5.00');
 });
 
 it('works the fee out as the amount is typed, and leaves room for it in everything', async () => {
@@ -128,25 +128,25 @@ it('drops a typed name for the one in a pasted message', async () => {
   await pay('10', '990000 10000001', LANDLORD.name);
   await button('Confirm and send');
   await tap('Back');
-  await address('Name: Lena Vogel\nIBAN: DE89 3704 0044 0532 0130 00');
+  await address('Name: Lena Vogel\nIBAN: DE89 3704 0044 0532 0130 00\nTown: Köln');
   await see(/to Lena Vogel/);
 });
 
 it('refreshes the review when the quote has expired, having sent nothing', async () => {
   const { ada } = await start();
-  await pay('50', 'DE89370400440532013000', 'Lena Vogel');
+  await pay('50', 'DE89370400440532013000\nTown: Köln', 'Lena Vogel');
   await choose('radio', 'EUR');
   await see(/Held for \d+ seconds/);
   await tap('Confirm and send');
   await callApi(null, 'POST /sandbox/clock', { advanceSeconds: 31 });
   await enterPin(ada.pin);
   await see(/nothing was sent/);
-  expect(await balanceOf(ada)).toBe('100.00');
+  expect(await fetchBalance(ada)).toBe('100.00');
 
   await tap('Confirm and send');
   await enterPin(ada.pin);
   await button('Undo payment');
-  expect(await balanceOf(ada)).toBe('49.50');
+  expect(await fetchBalance(ada)).toBe('49.50');
 });
 
 it('has a recent payee one tap away, with their reference, and warns of a repeat', async () => {

@@ -65,7 +65,8 @@ export function BuyWithCardScreen({ route }: ScreenProps<'BuyWithCard'>) {
       title={t('buy.title')}
       footer={
         <MoneyAction
-          call={{ isPending: quoting.isPending, error: isBesideField ? null : quoting.error }}
+          call={{ ...quoting, error: isBesideField ? null : quoting.error }}
+          terms={[asset, currency, amount.text, details]}
           label={t('quote.get')}
           disabled={!amount.decimal || !Object.values(details).every(Boolean)}
           onPress={() => quoting.mutate()}

@@ -50,6 +50,7 @@ export function ExchangeScreen({ route }: ScreenProps<'Exchange'>) {
       footer={
         <MoneyAction
           call={quoting}
+          terms={[from, to, amount.text]}
           label={t('quote.get')}
           disabled={!amount.decimal || isShort}
           onPress={() => quoting.mutate()}

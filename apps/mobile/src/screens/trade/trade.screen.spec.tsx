@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { navigator } from '@/navigation/navigator';
 import {
-  balanceOf,
+  fetchBalance,
   button,
   callApi,
   enterPin,
@@ -15,8 +15,8 @@ import {
 } from '@/testing/app';
 import { network } from '@/testing/network';
 
-async function open(name: 'Exchange' | 'BuyWithCard' | 'Card', wish = {}) {
-  const ada = await makeCustomer({ balances: { GBP: '100' }, ...wish });
+async function open(name: 'Exchange' | 'BuyWithCard' | 'Card', options = {}) {
+  const ada = await makeCustomer({ balances: { GBP: '100' }, ...options });
   await openAs(ada);
   act(() => navigator.navigate(name));
   return ada;
@@ -25,7 +25,10 @@ async function open(name: 'Exchange' | 'BuyWithCard' | 'Card', wish = {}) {
 const receipt = () => waitFor(() => expect(navigator.getCurrentRoute()?.name).toBe('Receipt'));
 const choose = async (name: RegExp) => fireEvent.press(await screen.findByRole('radio', { name }));
 
-/** Never put back: the cache's throttle would wait for the clock to catch up, and Jest with it. */
+/**
+ * Moves the clock forward for good. Restoring it would stall the cache's throttle, and Jest with
+ * it.
+ */
 function jump(clock: { now(): number }, ms: number) {
   const now = clock.now.bind(clock);
   clock.now = () => now() + ms;
@@ -42,7 +45,7 @@ describe('Exchange', () => {
     await see('£0.99');
     await tap('Confirm');
     await receipt();
-    expect(await balanceOf(ada)).toBe('0.00');
+    expect(await fetchBalance(ada)).toBe('0.00');
   });
 
   it("counts down by elapsed time, not by the phone's clock, then asks for a refresh", async () => {
@@ -58,7 +61,7 @@ describe('Exchange', () => {
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
     await tap('Refresh quote');
     await button('Confirm');
-    expect(await balanceOf(ada)).toBe('100.00');
+    expect(await fetchBalance(ada)).toBe('100.00');
   });
 
   it('cannot be confirmed offline, and happens once when its reply is lost', async () => {
@@ -72,7 +75,7 @@ describe('Exchange', () => {
     network.mishaps.set(/POST \/exchanges/, 'replyLost');
     await tap('Confirm');
     await receipt();
-    expect(await balanceOf(ada)).toBe('89.90');
+    expect(await fetchBalance(ada)).toBe('89.90');
   });
 });
 
@@ -91,7 +94,7 @@ describe('Buy with card', () => {
     await see('£41.00');
     await tap('Confirm');
     await receipt();
-    expect(Number(await balanceOf(ada, 'BTC'))).toBeGreaterThan(0);
+    expect(Number(await fetchBalance(ada, 'BTC'))).toBeGreaterThan(0);
     expect(await stored()).not.toMatch(/(4242 ?){4}/);
   });
 

@@ -1,11 +1,11 @@
 import type { TradeParams } from '@/navigation/params/trade';
-import type { AreaStack } from '@/navigation/routes';
+import type { AreaRoutes } from '@/navigation/routes';
 import { BuyWithCardScreen } from './buy-with-card.screen';
 import { CardScreen } from './card.screen';
 import { ExchangeScreen } from './exchange.screen';
 import { SandboxPurchaseScreen } from './sandbox-purchase.screen';
 
-export const tradeStack: AreaStack<TradeParams> = {
+export const tradeRoutes: AreaRoutes<TradeParams> = {
   Exchange: {
     component: ExchangeScreen,
     link: 'exchange',

@@ -1,0 +1,56 @@
+export const holdings = {
+  list: 'What you have',
+  add: 'Add what you have',
+  edit: 'Edit {{name}}',
+  emptyTitle: 'Is yours still a good deal?',
+  empty:
+    'Note a savings account or mortgage that you have. Offers then say how much better or worse they are, and we remind you before its rate ends.',
+  missing: 'This is no longer in your list',
+  summary: '{{amount}} at {{rate}}%',
+  until: 'until {{day}}',
+  then: 'then {{rate}}%',
+  reminder: 'We’ll remind you on {{day}}',
+  compare: 'Compare offers',
+  categories: { savings: 'Savings', mortgage: 'Mortgage' },
+  form: {
+    private: 'Only you see this. It is never passed to a partner.',
+    category: 'What is it?',
+    name: 'Name',
+    nameHint: 'Whatever you call it',
+    amount: { savings: 'Balance', mortgage: 'Still owed' },
+    rate: { savings: 'AER, with any bonus', mortgage: 'Interest rate' },
+    endsOn: { savings: 'Bonus or fix ends (optional)', mortgage: 'Deal ends (optional)' },
+    endsOnHint: {
+      savings: 'We remind you 30 days before',
+      mortgage: 'We remind you six months before',
+    },
+    datePlaceholder: 'DD/MM/YYYY',
+    laterRate: 'Rate after that (optional)',
+    laterRateHint: 'Without it, we assume that your rate stays the same',
+    isa: 'It is a cash ISA',
+    poundsMark: '£',
+    rateMark: '%',
+    needed: 'This is needed.',
+    badDate: 'Give a date such as 31/01/2027.',
+    save: 'Save',
+    remove: 'Remove',
+    removing: {
+      title: 'Remove it from your list?',
+      body: 'Offers are no longer compared with it, and you get no reminder.',
+      confirmLabel: 'Remove',
+    },
+  },
+  against: {
+    title: 'Against what you have',
+    better: '{{amount}} better than {{name}} over {{term}}',
+    worse: '{{amount}} worse than {{name}} over {{term}}',
+    same: 'The same as {{name}} over {{term}}',
+    basis: {
+      savings:
+        'For {{amount}} in each, at the rates that you gave. Any charge for withdrawing is left out.',
+      mortgage:
+        'For {{amount}} on each, at the rates that you gave. Your lender may charge you for leaving early, which is left out.',
+    },
+  },
+  savedFor: 'For {{amount}} over {{term}}',
+} as const;

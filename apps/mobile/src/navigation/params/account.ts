@@ -1,0 +1,6 @@
+export type AccountParams = {
+  YourDetails: undefined;
+  ChangeDetails: undefined;
+  ChangeEmail: undefined;
+  CloseAccount: undefined;
+};

@@ -1,0 +1,6 @@
+export type CustomersParams = {
+  ReviewCustomers: { q?: string } | undefined;
+  ReviewCustomer: { id: string };
+  ReviewTransaction: { id: string };
+  ReviewMatches: undefined;
+};

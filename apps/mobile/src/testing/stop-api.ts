@@ -1,1 +1,0 @@
-export default () => (globalThis as any).server.stop();
