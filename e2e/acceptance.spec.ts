@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from './harness';
 import { newcomer, signUp, submitIdentity } from './harness/newcomer';
 import { confirm, review } from './harness/paying';
@@ -35,7 +34,7 @@ test('2. The reviewer approves a pending check, and Send is enabled', async ({
   const reviewer = await anotherPhone();
   await reviewer.open(await api.customer({ role: 'reviewer' }));
   await reviewer.tab('Review');
-  await reviewer.page.getByRole('radio', { name: /^Identity/ }).click();
+  await reviewer.choose(/^Identity/);
   await reviewer.tap(/Imogen Farrow/);
   await reviewer.tap('Approve');
   await reviewer.tap('Approve identity');
@@ -121,7 +120,7 @@ test('6. A loan at 60% loan-to-value is refused, stating the 50% maximum', async
 test('7. Opening a EUR account shows an IBAN that passes mod-97', async ({ api, app }) => {
   await app.open(await api.customer());
   await app.tap(/^Bank account/);
-  await app.page.getByRole('radio', { name: 'EUR' }).click();
+  await app.choose('EUR');
   await app.tap('Open EUR account');
 
   const iban = (await app.text(/^[A-Z]{2}\d\d [A-Z\d ]+$/).innerText()).replaceAll(' ', '');
@@ -135,10 +134,10 @@ test('8. The current month’s statement is saved as a PDF', async ({ api, app }
   await app.open(ada);
   await app.tap(/^Bank account/);
   await app.tap(/^Download statement/);
-  const [saved] = await Promise.all([app.page.waitForEvent('download'), app.tap('Save PDF')]);
+  const saved = await app.download('Save PDF', 'latin1');
 
-  expect(saved.suggestedFilename()).toMatch(/^florin-statement-GBP-\d{4}-\d\d\.pdf$/);
-  expect(await readFile(await saved.path(), 'latin1')).toMatch(/^%PDF-.*%%EOF\s*$/s);
+  expect(saved.name).toMatch(/^florin-statement-GBP-\d{4}-\d\d\.pdf$/);
+  expect(saved.text).toMatch(/^%PDF-.*%%EOF\s*$/s);
 });
 
 test('9. A user in France sees no Card or Marketplace', async ({ api, app }) => {

@@ -79,7 +79,9 @@ test('a link waits through sign-in, and signing out leaves nothing behind', asyn
   await app.tap('Sign out');
   await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await app.see('in one place');
-  expect(await app.page.evaluate(() => sessionStorage.length + localStorage.length)).toBe(0);
+  await expect
+    .poll(() => app.page.evaluate(() => Object.keys({ ...sessionStorage, ...localStorage })))
+    .toEqual(['florin.device']);
 });
 
 test('settings change the home currency and the PIN', async ({ api, app }) => {
@@ -87,7 +89,7 @@ test('settings change the home currency and the PIN', async ({ api, app }) => {
   await app.open(ada, 'profile');
   await app.expectAccessible();
   await app.tap(/^Home currency/);
-  await app.page.getByRole('radio', { name: 'Euro' }).click();
+  await app.choose(/Euro/);
   await expect(app.button(/^Home currency/)).toContainText('EUR');
 
   await app.tap('Change PIN');

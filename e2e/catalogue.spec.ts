@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test, type Phone } from './harness';
 
 test.use({ demoData: true });
@@ -9,9 +8,6 @@ async function chooseSheet(app: Phone, lines: string[]) {
   const buffer = Buffer.from(`\uFEFF${lines.join('\r\n')}`);
   await (await chooser).setFiles({ name: 'January rates.csv', mimeType: 'text/csv', buffer });
 }
-
-const choose = (app: Phone, name: string) =>
-  app.page.getByRole('radio', { name, exact: true }).click();
 
 test('a reviewer imports a sheet, fixes a refused row and publishes; the saver is told', async ({
   api,
@@ -41,7 +37,7 @@ test('a reviewer imports a sheet, fixes a refused row and publishes; the saver i
   await app.shot('catalogue-import-problem');
   await app.expectAccessible();
 
-  await app.tap(/Row 3, aer/);
+  await app.tap(/Row 3, AER/);
   await app.field('AER').fill('4,60%');
   await app.shot('catalogue-import-fix');
   await app.tap('Check again');
@@ -89,6 +85,10 @@ test('a reviewer adds a partner and an offer, which is held back until it is rig
   await app.shot('catalogue-partner');
   await app.expectAccessible();
   await app.field('Firm reference number').fill('012345');
+  await app.field('Legal name').fill(' ');
+  await app.tap('Save');
+  await app.see('This must not be empty.');
+  await app.field('Legal name').fill(partner['Legal name']);
   await app.tap('Save');
   await app.see('FRN 012345 · 0 published offers');
 
@@ -98,7 +98,7 @@ test('a reviewer adds a partner and an offer, which is held back until it is rig
   await app.tap('Back');
   await app.tap('Keep editing');
   await app.tap('Partner: Choose');
-  for (const choice of ['Aldercroft', 'Insurance', 'Pet', 'FSCS']) await choose(app, choice);
+  for (const choice of ['Aldercroft', 'Insurance', 'Pet', 'FSCS']) await app.choose(choice);
   const offer = {
     Title: 'Cat Cover',
     Summary: 'Vets’ bills for a cat.',
@@ -113,16 +113,83 @@ test('a reviewer adds a partner and an offer, which is held back until it is rig
   await app.shot('catalogue-editor');
   await app.expectAccessible();
   await app.field('Monthly premium').fill('7.50');
-  await app.tap('Save as draft');
+  // A quick second tap is absorbed. A slow one lands on "End offer", which asks first.
+  await app.button('Save as draft').dblclick({ position: { x: 40, y: 20 }, delay: 50 });
+  await app.tap('End offer');
+  await app.see('Customers have never seen it.');
+  await app.tap('Close');
 
+  await app.see(/^Draft$/);
   await app.see('The link must be on the partner’s domain: aldercroft.example.');
   await expect(app.button('Publish')).toBeDisabled();
   await app.shot('catalogue-obstacles');
   await app.button('Edit offer').first().click();
+  await expect(app.field('Link')).toHaveAttribute('aria-invalid', 'true');
+  await app.see('Not ready to publish');
+  await app.shot('catalogue-editor-obstacles');
   await app.field('Link').fill('https://aldercroft.example/cats');
   await app.tap('Save');
   await app.tap('Publish');
   await expect(app.button('Pause')).toBeVisible();
+});
+
+test('two reviewers edit one offer at once, and neither’s change is lost', async ({
+  api,
+  app,
+  anotherPhone,
+}) => {
+  const [rita, sam] = [
+    await api.customer({ role: 'reviewer' }),
+    await api.customer({ role: 'reviewer' }),
+  ];
+  const [{ id }] = (await api.call(rita, 'GET /admin/market-offers?q=savings-05')).items;
+  const samsPhone = await anotherPhone();
+  await app.open(rita, `catalogue/editor?id=${id}`);
+  await samsPhone.open(sam, `catalogue/editor?id=${id}`);
+
+  await app.field('AER').fill('4.25');
+  await app.field('Commission').fill('12');
+  await samsPhone.field('AER').fill('3.9');
+  await samsPhone.field('Summary').fill('No bonus to run out.');
+  await app.tap('Save');
+  await app.see('4.25%');
+  await samsPhone.tap('Save');
+  await samsPhone.see('A colleague changed “AER”');
+  await samsPhone.see('4.25%');
+  await samsPhone.shot('catalogue-conflict');
+  await samsPhone.expectAccessible();
+  await samsPhone.tap('Keep theirs');
+  await samsPhone.tap('Save');
+  await expect(samsPhone.button('Pause')).toBeVisible();
+
+  expect((await api.call(rita, `GET /admin/market-offers/${id}`)).fields).toMatchObject({
+    aer: '4.25',
+    commission: '12.00',
+    summary: 'No bonus to run out.',
+  });
+});
+
+test('an import leaves a colleague’s newer change alone', async ({ api, app }) => {
+  const reviewer = await api.customer({ role: 'reviewer' });
+  const [{ id }] = (await api.call(reviewer, 'GET /admin/market-offers?q=savings-06')).items;
+  await app.open(reviewer, 'catalogue');
+  const { text } = await app.download('Export');
+  await app.tap('Import');
+  await chooseSheet(app, [text.slice(1).replace('Steady Saver', 'Steadier Saver')]);
+  await expect(app.button('Import 1 offer')).toBeVisible();
+
+  const cells = { status: 'ended', aer: '3' };
+  await api.call(reviewer, `PATCH /admin/market-offers/${id}`, { cells });
+  await app.tap('Import 1 offer');
+  await app.see('1 offer has changed since your export');
+  await app.see('Status: Ended → Published');
+  await app.shot('catalogue-import-conflict');
+  await app.page.getByRole('switch', { name: 'Leave this row out' }).click();
+  await app.tap('Import 1 offer');
+  await app.see('1 offer imported');
+
+  const { fields } = await api.call(reviewer, `GET /admin/market-offers/${id}`);
+  expect(fields).toMatchObject({ status: 'ended', aer: '3.00' });
 });
 
 test('a reviewer reads a report, and exports the catalogue', async ({ api, app }) => {
@@ -132,11 +199,9 @@ test('a reviewer reads a report, and exports the catalogue', async ({ api, app }
   await api.call(customer, `POST /market-offers/${loan.id}/reports`, report);
 
   await app.open(await api.customer({ role: 'reviewer' }), 'catalogue');
-  const download = app.page.waitForEvent('download');
-  await app.tap('Export');
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(loan.title);
+  expect((await app.download('Export')).text).toContain(loan.title);
 
-  await choose(app, 'Reported');
+  await app.choose('Reported');
   await app.tap(/Oskerby Clear Loan/);
   await app.tap(/^Reports/);
   await app.see(report.note);

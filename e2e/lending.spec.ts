@@ -7,9 +7,13 @@ async function fillLoan(app: Phone, amount: string) {
   await app.field('Amount to borrow').fill(amount);
 }
 
-async function fillApplication(app: Phone, product: string, amount: string) {
+async function chooseProduct(app: Phone, product: string) {
   await app.tap(/^Product/);
-  await app.page.getByRole('radio', { name: product }).click();
+  await app.choose(product);
+}
+
+async function fillApplication(app: Phone, product: string, amount: string) {
+  await chooseProduct(app, product);
   await app.field('Amount').fill(amount);
   await app.field('Yearly income').fill('40,000');
   await app.field('Purpose').fill('A new roof');
@@ -43,13 +47,13 @@ test('a customer borrows at up to 50%, then repays and gets the collateral back'
   expect(await api.balance(ada, 'GBP')).toBe('900.00');
 
   await app.tap('Repay');
-  await app.page.getByRole('radio', { name: 'Part of it' }).click();
+  await app.choose('Part of it');
   await app.field('Amount to repay').fill('900.01');
   await app.see('more than the £900.00 left');
   await app.field('Amount to repay').fill('400');
   await app.see('£500.00');
   await app.shot('repay');
-  await app.page.getByRole('radio', { name: 'Everything' }).click();
+  await app.choose('Everything');
   await app.tap('Repay £900.00');
   await expect.poll(() => api.balance(ada, 'ETH')).toBe('1.00000000');
 });
@@ -78,6 +82,49 @@ test('a falling price shows on the loan: at risk, then liquidated', async ({ api
   await holdPrice(api, '990');
   await app.see('£90.00 came back to you');
   await expect(app.button('Repay')).toBeHidden();
+  await expect(app.text('Left to repay').locator('..')).toHaveText('Left to repay£0.00');
+  await app.shot('loan-closed');
+});
+
+test('a refusal in Borrow or Repay goes when the form is changed', async ({ api, app }) => {
+  await holdPrice(api, '2000');
+  const ada = await api.customer({ balances: { ETH: '1' } });
+  await app.open(ada, 'borrow');
+  await fillLoan(app, '900');
+  await app.tap('Borrow £900.00');
+  await holdPrice(api, '1000');
+  await app.enterPin(ada.pin);
+  const refusal = app.page.getByRole('alert').filter({ hasText: 'maximum loan-to-value is 50%' });
+  await expect(refusal.last()).toBeVisible();
+  await fillLoan(app, '400');
+  await expect(app.button('Borrow £400.00')).toBeEnabled();
+  await expect(refusal).toHaveCount(0);
+
+  await app.tap('Borrow £400.00');
+  await app.enterPin(ada.pin);
+  await app.tap('Repay');
+  // The money leaves after the preview, just before the repayment reaches the API.
+  await app.page.route('**/repayments', async request => {
+    await api.pay(ada, await api.customer(), '300');
+    await request.continue();
+  });
+  await app.tap('Repay £400.00');
+  await app.see(/insufficient funds/i);
+  await app.choose('Part of it');
+  await expect(app.text(/insufficient funds/i)).toHaveCount(0);
+});
+
+test('changing the product never turns typed euros into pounds', async ({ api, app }) => {
+  const ada = await api.customer();
+  await api.call(ada, 'PATCH /me', { homeCurrency: 'EUR' });
+  await app.open(ada, 'apply');
+  await app.field('Amount').fill('5000');
+  await app.field('Yearly income').fill('40000');
+  await chooseProduct(app, 'Savings');
+  await expect(app.field('Amount')).toHaveValue('');
+  await expect(app.field('Yearly income')).toHaveValue('');
+  await chooseProduct(app, 'Mortgage');
+  await expect(app.field('Amount')).toHaveValue('5000');
 });
 
 test('an application shows the partner’s decision', async ({ api, app }) => {

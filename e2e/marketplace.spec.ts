@@ -5,8 +5,6 @@ test.use({ demoData: true });
 const cards = (app: Phone) => app.page.getByRole('article').filter({ visible: true });
 const card = (app: Phone, name: string) =>
   app.page.getByRole('article', { name, exact: true }).filter({ visible: true });
-const choose = (app: Phone, name: string) =>
-  app.page.getByRole('radio', { name, exact: true }).click();
 const tick = (app: Phone, name: string) =>
   app.page.getByRole('checkbox', { name, exact: true }).click();
 
@@ -39,7 +37,7 @@ test('a saver finds that the highest rate is not the best, compares, saves and o
   await app.tab('Marketplace');
   await app.see('Beta');
   await app.tap(/^Save £8,000 for 1 year/);
-  await choose(app, '2 years');
+  await app.choose('2 years');
   await look(app, 'market-figures');
   await app.tap('Show the figures');
 
@@ -50,7 +48,7 @@ test('a saver finds that the highest rate is not the best, compares, saves and o
 
   await tick(app, 'Compare Two Year Fixed Bond');
   await app.tap('Filters');
-  await choose(app, 'Highest rate');
+  await app.choose('Highest rate');
   await look(app, 'market-filters');
   await app.tap('Done');
   await tick(app, 'Compare Monthly Habit Saver');
@@ -82,7 +80,7 @@ test('a saver finds that the highest rate is not the best, compares, saves and o
   await app.tap('Back');
   await app.tap('Your offers');
   await expect(card(app, 'Two Year Fixed Bond')).toBeVisible();
-  await choose(app, 'Opened');
+  await app.choose('Opened');
   await app.see(/^Opened \d/);
   await look(app, 'market-yours');
 });
@@ -90,7 +88,7 @@ test('a saver finds that the highest rate is not the best, compares, saves and o
 test('a borrower reads a representative example and the criterion missed', async ({ api, app }) => {
   await app.open(await api.customer());
   await app.tab('Marketplace');
-  await choose(app, 'Loans');
+  await app.choose('Loans');
   await app.see(/credit broker, not the lender.*Example Street/);
   await expect(cards(app).first()).toContainText(
     /5\.8% APR.*Representative example.*Borrow £10,000 over 48 months.*48 monthly payments of £233\.25\. Total amount payable £11,196\.00/,
@@ -109,7 +107,7 @@ test('a borrower reads a representative example and the criterion missed', async
   await app.see('£60 if you take it');
   await look(app, 'market-loan');
   await app.tap('Report this offer');
-  await choose(app, 'It is misleading');
+  await app.choose('It is misleading');
   await look(app, 'market-report');
   await app.tap('Send report');
   await app.see('Our team will look at this offer.');
@@ -126,13 +124,19 @@ test('each category carries its warning, and the list stays readable offline', a
   await look(app, 'market-ranking');
   await app.tap('Back');
 
-  await choose(app, 'Mortgages');
+  await app.choose('Mortgages');
   await expect(cards(app).first()).toContainText(/APRC representative.*home may be repossessed/);
   await app.shot('market-mortgages');
-  await choose(app, 'Investing');
-  await expect(cards(app).first()).toContainText(/Cost a year.*fall as well as rise/);
+  await app.choose('Investing');
+  await expect(cards(app).first()).toContainText(
+    /Cost a year.*Charges of 0\.37% a year.*fall as well as rise/,
+  );
   await app.shot('market-investments');
-  await choose(app, 'Savings');
+  await app.choose('Insurance');
+  await expect(cards(app)).toHaveCount(2);
+  await app.choose('Pet');
+  await expect(cards(app)).toHaveText([/Lifetime Pet Cover/]);
+  await app.choose('Savings');
   await app.tap(/^Save £5,000/);
   await app.field('Amount to save').fill('119000');
   await app.tap('Show the figures');
@@ -144,6 +148,134 @@ test('each category carries its warning, and the list stays readable offline', a
   await app.shot('market-offline');
 });
 
+test('a remortgager finds the cheapest two-year deal', async ({ api, app }) => {
+  await app.open(await api.customer(), 'marketplace');
+  await app.choose('Mortgages');
+  await app.tap(/^Borrow £200,000 over 25 years/);
+  await app.field('Property price or value').fill('350,000');
+  await app.field('Deposit, or equity if you remortgage').fill('350,000');
+  await app.see('The deposit must be less than the price.');
+  await app.field('Deposit, or equity if you remortgage').fill('150,000');
+  await app.field('Yearly income before tax').fill('60,000');
+  await app.see('Borrowing £200,000 · 57.2% loan-to-value on £350,000');
+  await look(app, 'market-mortgage-figures');
+  await app.tap('Show the figures');
+
+  await expect(app.radio('2-year deals')).toBeChecked();
+  await expect(cards(app).first()).toContainText(
+    /Two Year Fix, Low Rate.*Cost of the deal£16,696\.84.*left after the deal.*2% to leave early.*Meets the listed/,
+  );
+  await look(app, 'market-remortgage');
+  await expect(cards(app).first()).toBeInViewport({ ratio: 1 });
+
+  for (const title of ['Two Year Fix, Low Rate', 'Two Year Fix, No Fee', 'Stepped Tracker'])
+    await tick(app, `Compare ${title}`);
+  await app.tap('Compare 3 offers');
+  await app.see('£17,377.10');
+  await expect(app.page.getByTestId('screen').last()).toContainText(
+    /£16,696\.84Best in pounds.*Monthly payment.*Next payment.*5\.74%.*Payment to the end.*7\.74%.*Next rate.*Rate afterwards/,
+  );
+  await look(app, 'market-mortgage-comparison');
+  await app.tap('Back');
+  await app.choose('5-year deals');
+  await expect(cards(app).first()).toContainText('Five Year Fix');
+  await expect(card(app, 'Two Year Fix, Low Rate')).toHaveCount(0);
+});
+
+async function saveAtHigherRate(app: Phone, amount: string, term: string) {
+  await app.tap(/^Save £5,000/);
+  await app.field('Amount to save').fill(amount);
+  await app.choose(term);
+  await app.choose('Higher rate');
+  await app.shot('market-tax-band');
+  await app.tap('Show the figures');
+}
+
+test('a higher-rate saver finds that an ISA with a lower rate keeps more', async ({ api, app }) => {
+  await app.open(await api.customer(), 'marketplace');
+  await saveAtHigherRate(app, '12,000', '2 years');
+  await expect(card(app, 'Two Year Fixed Cash ISA')).toContainText(
+    /You’d keep£1,041\.68.*4\.25% AER/,
+  );
+  await look(app, 'market-after-tax');
+
+  await app.tap('Search offers');
+  await app.field('Search offers').fill('fenlarrow two year');
+  await app.see('2 offers in Savings');
+  await expect(cards(app).first()).toContainText('Two Year Fixed Cash ISA');
+  await expect(card(app, 'Two Year Fixed Bond')).toContainText(/You’d keep£843\.22.*4\.45% AER/);
+  await app.tap(/Two Year Fixed Bond.*AER/);
+  await app.see('£248.54');
+  await app.see('gov.uk’s figures of November 2025');
+});
+
+test('£300,000 is planned with all of it protected', async ({ api, app }) => {
+  const saver = await api.customer();
+  const plan = await api.call(
+    saver,
+    'GET /market-offers/savings-plan?amount=300000&termMonths=12&taxBand=higher',
+  );
+  await app.open(saver, 'marketplace');
+  await saveAtHigherRate(app, '300,000', '1 year');
+  await app.tap('Split it over several accounts');
+
+  await app.see('All of it is protected by the FSCS, interest included.');
+  await app.see(/than the best single account.*would leave £19\d,.* unprotected/);
+  await app.see('an illustration, not advice');
+  for (const { offer } of plan.items)
+    await expect(app.button(new RegExp(`^${offer.title}.*Earns`))).toBeVisible();
+  await look(app, 'market-plan');
+
+  await app.tap(new RegExp(`^${plan.items[0].offer.title}.*Earns`));
+  await app.see(/^£11\d,.* of your plan/);
+  await expect(app.text('would pass the £120,000')).toHaveCount(0);
+});
+
+test('Compare warns of no cover, and never calls an ended offer best', async ({ api, app }) => {
+  const [saver, reviewer] = [await api.customer(), await api.customer({ role: 'reviewer' })];
+  async function change(q: string, cells: object) {
+    const [{ id }] = (await api.call(reviewer, `GET /admin/market-offers?q=${q}`)).items;
+    await api.call(reviewer, `PATCH /admin/market-offers/${id}`, { cells });
+  }
+  await change('savings-09', { protection: 'unprotected', aer: '4.62' });
+  await app.open(saver, 'marketplace');
+  await expect(card(app, '30 Day Notice Account')).toContainText('Not protected by the FSCS');
+  await tick(app, 'Compare One Year Fixed Bond');
+  await tick(app, 'Compare 30 Day Notice Account');
+  await change('savings-10', { status: 'ended' });
+  await app.tap('Compare 2 offers');
+
+  await expect(app.page.getByTestId('screen').last()).toContainText(
+    /Ended[^]*£232\.50£231\.00Best in poundsFSCS coverProtectedNot protected/,
+  );
+  await look(app, 'market-unprotected');
+  await app.tap('Stop comparing One Year Fixed Bond');
+  await expect(app.button('View One Year Fixed Bond')).toHaveCount(0);
+  await change('savings-09', { protection: 'fscs', aer: '4.2' });
+  await change('savings-10', { status: 'published' });
+});
+
+test('Apply and the Marketplace pass the amount and term to each other', async ({ api, app }) => {
+  await app.open(await api.customer(), 'apply');
+  await app.field('Amount').fill('7,450');
+  await app.choose('3 years');
+  await app.tap('Compare loans in the Marketplace');
+  await app.see(/^Borrow £7,500 with .* less in all/);
+  await look(app, 'market-larger-loan');
+  await app.tap('Show loans of £7,500');
+  await app.choose('Loans');
+  await tick(app, 'Car');
+  await app.tap(/^Apply through Florin/);
+  await expect(app.field('Amount')).toHaveValue('7500.00');
+  await expect(app.radio('3 years')).toBeChecked();
+
+  await app.tap(/^Product/);
+  await app.choose('Savings');
+  await app.see('This is lending, not a savings account');
+  await app.see(/^In the last 90 days.* \d\.\d\d% a year/);
+  await look(app, 'apply-savings');
+});
+
 test('a paused offer can be read but not opened', async ({ api, app }) => {
   const [customer, reviewer] = [await api.customer(), await api.customer({ role: 'reviewer' })];
   const [{ id }] = (await api.call(customer, 'GET /market-offers?q=stepped+tracker')).items;
@@ -152,4 +284,20 @@ test('a paused offer can be read but not opened', async ({ api, app }) => {
   await app.open(customer, `offers/${id}`);
   await app.see('This offer is paused');
   await expect(app.button('Go to Tarnwold')).toBeDisabled();
+});
+
+test('Insurance opens on a kind that has offers', async ({ api, app }) => {
+  const [customer, reviewer] = [await api.customer(), await api.customer({ role: 'reviewer' })];
+  const { items } = await api.call(customer, 'GET /market-offers?category=insurance&kind=home');
+  async function moveHomeOffersTo(status: string) {
+    for (const { id } of items)
+      await api.call(reviewer, `PATCH /admin/market-offers/${id}`, { cells: { status } });
+  }
+  await moveHomeOffersTo('paused');
+  await app.open(customer, 'marketplace');
+  await app.choose('Insurance');
+  await expect(app.radio('Travel')).toBeChecked();
+  await expect(card(app, 'Worldwide Travel')).toBeVisible();
+  await expect(app.radio('Home')).toHaveCount(0);
+  await moveHomeOffersTo('published');
 });

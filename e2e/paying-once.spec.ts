@@ -95,6 +95,7 @@ test.describe('one payment is made, and its receipt shows,', () => {
     await review(app, { amount: '40', to: at(sam) });
     await confirm(app, ada);
     await expectReceipt(app, 'Completed');
+    await expect(app.page).toHaveURL(/receipts/);
     await app.page.goBack();
     await app.see('Total balance');
     await app.page.goForward();
@@ -107,7 +108,7 @@ test.describe('one payment is made, and its receipt shows,', () => {
     await expectReceipt(app, 'Completed');
     await expect(app.page).toHaveURL(/receipts/);
     await app.page.goBack();
-    await app.see('Transactions');
+    await app.see('Total balance');
     await app.page.goForward();
   });
 

@@ -1,7 +1,7 @@
 import { expect, test } from './harness';
-import { choose, confirm, expectFact, expectReceipt, review } from './harness/paying';
+import { confirm, expectFact, expectReceipt, review } from './harness/paying';
 
-/** The sandbox's bank takes this one, and sends it back an hour later. */
+/** The sandbox's bank accepts a payment to this account, and returns it an hour later. */
 const RETURNS = { to: 'FR14 2004 1010 0505 0001 3M02 606', name: 'Camille Roux' };
 
 test('rent to a sort code is undone, then sent again', async ({ api, app }) => {
@@ -56,11 +56,11 @@ test('pounds go to a euro IBAN, and are later returned', async ({ api, app }) =>
   const ada = await api.customer({ balances: { GBP: '500' } });
   await app.open(ada);
   await review(app, { amount: '200', ...RETURNS });
-  await choose(app, 'EUR');
+  await app.choose('EUR');
   await expectFact(app, 'They get', '€250.00');
 
   await app.tap('Change amount');
-  await choose(app, 'They get');
+  await app.choose('They get');
   await app.field('Amount').fill('300');
   await expectFact(app, 'Total', '£241.20');
   await app.shot('send-amount-abroad');
@@ -90,7 +90,7 @@ test('a small phone fits a long name and a large amount, and keeps the payee', a
   await app.open(ada);
   await review(app, { amount: '12345678.90', to: 'NL91ABNA0417164300', name });
   await app.see('We couldn’t check the name');
-  await choose(app, 'EUR');
+  await app.choose('EUR');
   await app.see(/Held for/);
   await app.shot('send-small-review');
   await expect(app.button('Confirm and send')).toBeInViewport({ ratio: 1 });
@@ -112,7 +112,7 @@ test('a small phone shows a conversion and the whole keypad together', async ({ 
   await app.page.setViewportSize({ width: 320, height: 568 });
   await app.open(await api.customer({ balances: { GBP: '1500' } }));
   await review(app, { amount: '200', ...RETURNS });
-  await choose(app, 'EUR');
+  await app.choose('EUR');
   await app.tap('Change amount');
   for (const part of [app.field('Amount'), app.text(/Held for/), app.button('0')])
     await expect(part).toBeInViewport({ ratio: 1 });

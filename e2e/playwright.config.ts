@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { fileURLToPath } from 'node:url';
 import which from 'which';
 
 const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -8,6 +9,7 @@ if (!executablePath)
   throw new Error(`The browser tests need one of ${BROWSERS.join(', ')} on PATH.`);
 
 export default defineConfig({
+  globalSetup: fileURLToPath(import.meta.resolve('@florin/api/testing/global-setup')),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   // Each worker runs its own API and browser.

@@ -1,5 +1,5 @@
 import { expect, test } from './harness';
-import { at, choose, confirm, expectReceipt, twoPeople } from './harness/paying';
+import { at, confirm, expectReceipt, twoPeople } from './harness/paying';
 
 test('a payment link is opened and paid, and the payee’s open app shows the money', async ({
   api,
@@ -10,18 +10,18 @@ test('a payment link is opened and paid, and the payee’s open app shows the mo
   const samsApp = await anotherPhone();
   await samsApp.open(sam);
   await samsApp.tap('Receive');
-  await samsApp.tap('Ask for an amount');
-  await samsApp.field('Amount').fill('12,50');
-  await samsApp.field('Reference').fill('Pizza & wine?');
-  await samsApp.shot('receive-ask');
-  await samsApp.tap('Update link');
-  await samsApp.see(`Scan to pay £12.50 to ${at(sam)}`);
+  await samsApp.see(`Scan to pay ${at(sam)}`);
   await samsApp.shot('receive');
   await samsApp.expectAccessible();
-  const link = await samsApp.text(/\/app\/pay\?/).innerText();
   await samsApp.tap('Back');
 
-  await app.open(ada, link.split('/app/')[1]);
+  await app.visit(
+    `pay?to=${sam.user.handle}&amount=12.50&currency=GBP&reference=Pizza%20%26%20wine%3F`,
+  );
+  await app.see(`A link to pay £12.50 to ${at(sam)}`);
+  await app.shot('welcome-link');
+  await app.signIn(ada);
+  await app.unlock(ada);
   await app.see(/Send £12.50\s+to Samira O\./);
   await expect(app.field('Reference')).toHaveValue('Pizza & wine?');
   await app.shot('send-review-link');
@@ -36,11 +36,35 @@ test('Receive has bank details and deposit addresses too', async ({ api, app }) 
   const ada = await api.customer();
   const { accountNumber } = await api.call(ada, 'POST /bank-accounts', { currency: 'GBP' });
   await app.open(ada, 'receive');
-  await choose(app, 'Bank transfer');
+  await app.choose('Bank transfer');
   await app.see(accountNumber);
   await app.shot('receive-bank');
-  await choose(app, 'Crypto');
+  await app.choose('Crypto');
   await app.see(/^tb1\w+/);
   await app.shot('receive-crypto');
   await app.expectAccessible();
+});
+
+test('the link from Receive shows bank details to someone with no account', async ({
+  api,
+  app,
+  anotherPhone,
+  context,
+}) => {
+  const [ada, sam] = await twoPeople(api);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.open(sam, 'receive');
+  await app.tap('Share link');
+  const link = await app.page.evaluate(() => navigator.clipboard.readText());
+
+  const friend = await anotherPhone();
+  await friend.page.goto(link);
+  await friend.see('Pay from your bank');
+  await friend.see((await api.call(sam, 'GET /pay-in-details')).reference);
+  await friend.shot('handle-page');
+  await friend.expectAccessible();
+  await friend.page.getByRole('link', { name: 'Pay with Florin' }).click();
+  await friend.signIn(ada);
+  await friend.unlock(ada);
+  await expect(friend.field('Amount')).toBeVisible();
 });

@@ -1,4 +1,6 @@
 import { expect, test } from './harness';
+import { expectInView } from './harness/paying';
+import { SMALL_PHONE } from './harness/phone';
 
 const RISK_WARNING = /prepared to lose all the money you invest/;
 
@@ -8,7 +10,7 @@ test('charts a coin over 7 and 30 days, and reads the price under a finger', asy
 }) => {
   await app.open(await api.customer({ balances: { ETH: '1.5' } }), 'wallets/ETH');
   await app.see(/% in 7 days/);
-  await app.page.getByRole('radio', { name: '30 days' }).click();
+  await app.choose('30 days');
   await app.see(/% in 30 days/);
   await app.shot('price-chart');
   await app.expectAccessible();
@@ -28,7 +30,7 @@ test('exchanges pounds for ADA, after refreshing an expired quote', async ({ api
   await app.shot('exchange');
   await app.expectAccessible();
   await app.tap('To: Euro');
-  await app.page.getByRole('radio', { name: /Cardano/ }).click();
+  await app.choose(/Cardano/);
   await app.see(RISK_WARNING);
   await app.tap('Get quote');
   await app.see('1 ADA = 0.4 GBP');
@@ -62,7 +64,7 @@ test('buys gold with a second card after the first is declined', async ({ api, a
 
   await app.field('Amount').fill('80');
   await app.tap('Use a sandbox test card');
-  await app.page.getByRole('radio', { name: /Visa, declined/ }).click();
+  await app.choose(/Visa, declined/);
   await app.shot('buy');
   await app.expectAccessible();
   await app.tap('Get quote');
@@ -84,6 +86,18 @@ test('buys gold with a second card after the first is declined', async ({ api, a
   await app.shot('buy-receipt');
 });
 
+test('a small phone shows a card purchase’s fee and total beside Confirm', async ({ api, app }) => {
+  await app.page.setViewportSize(SMALL_PHONE);
+  await app.open(await api.customer(), 'buy');
+  await app.field('Amount').fill('80');
+  await app.tap('Use a sandbox test card');
+  await app.choose(/5555 5555 5555 4444/);
+  await app.tap('Get quote');
+  for (const part of [app.button('Confirm'), app.text('£2.00'), app.text('£82.00')])
+    await expectInView(part);
+  await app.shot('buy-small');
+});
+
 test('spends FLN with the card, but not while it is frozen', async ({ api, app }) => {
   const ada = await api.customer({
     legalName: 'Wilhelmina Featherstonehaugh-Cholmondeley',
@@ -92,7 +106,7 @@ test('spends FLN with the card, but not while it is frozen', async ({ api, app }
   await app.page.setViewportSize({ width: 320, height: 640 });
   await app.open(ada, 'card');
   await app.tap('Spends from: British pound');
-  await app.page.getByRole('radio', { name: /Florin token/ }).click();
+  await app.choose(/Florin token/);
   await app.shot('card-request');
   await app.tap('Request card');
   await app.enterPin(ada.pin);

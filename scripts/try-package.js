@@ -55,6 +55,6 @@ async function useAt(address) {
     }),
   );
   const month = new Date().toISOString().slice(0, 7);
-  const headers = { authorization: `Bearer ${token}` };
+  const headers = { authorization: `Bearer ${token}`, confirmation: 'pin 246810' };
   assert.match(await fetched(`/statements?month=${month}&currency=GBP`, { headers }), /^%PDF/);
 }

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
-import { apiOf, type Api } from './api';
-import { phoneOf, type Phone } from './phone';
+import { createApiClient, type Api } from './api';
+import { createPhone, type Phone } from './phone';
 import { startServer, type Server } from './server';
 
 export { expect };
@@ -19,10 +19,14 @@ function watch(context: BrowserContext, url: string, faults: string[]) {
   context.on('weberror', error => faults.push(`Page error: ${error.error().stack}`));
   context.on('console', message => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
+    // An error boundary keeps a render error from the page, and React logs it instead.
+    if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+      faults.push(message.text());
   });
 }
 
 interface Fixtures {
+  server: Server;
   api: Api;
   app: Phone;
   /** Someone else's phone, with its own storage. */
@@ -30,16 +34,34 @@ interface Fixtures {
   faults: string[];
 }
 
-export const test = base.extend<Fixtures, { demoData: boolean; server: Server }>({
+interface WorkerFixtures {
+  demoData: boolean;
+  running: { file?: string; server?: Server };
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
   /** `test.use({ demoData: true })` starts the API with the demo accounts. */
   demoData: [false, { option: true, scope: 'worker' }],
-  server: [
-    async ({ demoData }, use) => {
-      const server = await startServer({ root: ROOT, demoData });
-      await use(server);
-      await server.stop();
+  running: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
+    async ({}, use) => {
+      const running: WorkerFixtures['running'] = {};
+      await use(running);
+      await running.server?.stop();
     },
-    { scope: 'worker', timeout: 180_000 },
+    { scope: 'worker' },
+  ],
+  // Tests move the clock and hold prices, and chance decides which files share a worker. So each
+  // file has an API of its own.
+  server: [
+    async ({ running, demoData }, use, { file }) => {
+      if (running.file !== file) {
+        await running.server?.stop();
+        Object.assign(running, { file, server: await startServer({ demoData }) });
+      }
+      await use(running.server!);
+    },
+    { timeout: 180_000 },
   ],
   faults: [
     async ({ context, server }, use) => {
@@ -50,15 +72,15 @@ export const test = base.extend<Fixtures, { demoData: boolean; server: Server }>
     },
     { auto: true },
   ],
-  api: ({ server }, use) => use(apiOf(server)),
-  app: ({ page, server }, use) => use(phoneOf(page, server.url)),
+  api: ({ server }, use) => use(createApiClient(server)),
+  app: ({ page, server }, use) => use(createPhone(page, server.url)),
   anotherPhone: async ({ browser, server, faults }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       watch(context, server.url, faults);
-      return phoneOf(await context.newPage(), server.url);
+      return createPhone(await context.newPage(), server.url);
     });
     await Promise.all(contexts.map(context => context.close()));
   },

@@ -1,9 +1,14 @@
-// These run inside the page, so each stands alone.
+// These functions run inside the page, so they cannot use imports or each other.
 
-/** What a careful eye would catch: text off the edge or in the wrong font, raw keys, tiny targets. */
-export function findBlemishes() {
+/**
+ * Finds text that is off screen or in the wrong font, untranslated keys, a word or a coin's code that
+ * breaks across lines, a placeholder that is cut off and small tap targets.
+ */
+export function findVisualDefects() {
   const RAW = /\{\{|\bundefined\b|\bNaN\b|\[object |^[a-z]+(_[a-z]+)+$|^[a-z]\w*([.:]\w+)+$/;
   const ADDRESS = /\.(example|com|csv)$/;
+  // A longer run is an address or a code, which may break anywhere.
+  const WORD = /(?<![\p{L}\d_])[\p{L}\d_]{2,24}(?![\p{L}\d_])/gu;
   const CONTROLS =
     'button, input, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]';
   const THUMB = 44;
@@ -12,6 +17,14 @@ export function findBlemishes() {
   const scrollsSideways = (element: Element | null): boolean =>
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const findBrokenWords = (node: Node) =>
+    [...(node instanceof Text ? node.data.matchAll(WORD) : [])].filter(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+    });
+  const ruler = new OffscreenCanvas(1, 1).getContext('2d')!;
 
   const found: string[] = [];
   for (const text of [...document.querySelectorAll('[dir=auto]')].filter(isShown)) {
@@ -22,6 +35,16 @@ export function findBlemishes() {
       found.push(`Off the edge: ${words}`);
     if (!getComputedStyle(text).fontFamily.includes('Manrope')) found.push(`System font: ${words}`);
     if (RAW.test(words) && !ADDRESS.test(words)) found.push(`Raw text: ${words}`);
+    for (const [word] of [...text.childNodes].flatMap(findBrokenWords))
+      found.push(`Broken word: ${word} in ${words}`);
+  }
+  for (const input of [...document.querySelectorAll<HTMLInputElement>('input, textarea')].filter(
+    isShown,
+  )) {
+    const { fontSize, fontFamily } = getComputedStyle(input);
+    ruler.font = `${fontSize} ${fontFamily}`;
+    if (ruler.measureText(input.placeholder).width > input.clientWidth)
+      found.push(`Cut off: ${input.placeholder}`);
   }
   for (const control of [...document.querySelectorAll(CONTROLS)].filter(isShown)) {
     const { width, height } = control.getBoundingClientRect();
@@ -31,23 +54,20 @@ export function findBlemishes() {
   return found;
 }
 
-/** Does what a phone's largest text setting does, within the limits that the app's `Text` sets. */
+/**
+ * Imitates a phone's largest text setting, within the limits that the app's `Text` sets. Run again,
+ * it follows any limit that has changed.
+ */
 export function doubleText() {
-  const [TITLE_SIZE, HEADING_SIZE] = [32, 20];
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')];
-  // A size given inline belongs to text that fits itself to its room.
-  const sized = texts
-    .filter(text => !text.style.fontSize)
-    .map(text => {
-      const { fontSize, lineHeight } = getComputedStyle(text);
-      return { text, size: parseFloat(fontSize), leading: parseFloat(lineHeight) };
-    });
-  for (const { text, size, leading } of sized) {
-    const growsLeast = size >= TITLE_SIZE || text.dataset.testid === 'quick-action-label';
-    const scale = growsLeast ? 1.3 : size >= HEADING_SIZE ? 1.5 : 2;
-    Object.assign(text.style, {
-      fontSize: `${size * scale}px`,
-      lineHeight: `${leading * scale}px`,
-    });
+  const texts = [...document.querySelectorAll<HTMLElement>('[data-growth], input, textarea')];
+  // Skip text with an inline size, which shrinks itself to fit.
+  for (const text of texts.filter(({ style }) => !style.fontSize)) {
+    const { fontSize, lineHeight } = getComputedStyle(text);
+    Object.assign(text.dataset, { size: parseFloat(fontSize), leading: parseFloat(lineHeight) });
+  }
+  for (const { dataset, style } of texts.filter(({ dataset }) => dataset.size)) {
+    const scale = Number(dataset.growth ?? 2);
+    style.fontSize = `${Number(dataset.size) * scale}px`;
+    style.lineHeight = `${Number(dataset.leading) * scale}px`;
   }
 }

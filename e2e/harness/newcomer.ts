@@ -4,7 +4,12 @@ import { fileURLToPath } from 'node:url';
 import type { Api } from './api';
 import type { Phone } from './phone';
 
-const ANY_PHOTO = fileURLToPath(new URL('../../apps/mobile/assets/icon.png', import.meta.url));
+export const ANY_PHOTO = fileURLToPath(
+  new URL('../../apps/mobile/assets/icon.png', import.meta.url),
+);
+
+export const readAnyPhoto = async () =>
+  new Blob([await readFile(ANY_PHOTO)], { type: 'image/png' });
 
 export function newcomer() {
   const handle = `new_${randomUUID().slice(0, 8)}`;
@@ -24,12 +29,15 @@ export async function submitCheck(api: Api, legalName: string) {
   const form = new FormData();
   const details = { legalName, dob: '1990-03-14', country: 'GB', address: '1 Mill Lane, Leeds' };
   for (const [name, value] of Object.entries(details)) form.append(name, value);
-  const photo = new Blob([await readFile(ANY_PHOTO)], { type: 'image/png' });
+  const photo = await readAnyPhoto();
   for (const name of ['document', 'selfie']) form.append(name, photo, `${name}.png`);
   return api.call(await applicant(api), 'POST /kyc', form);
 }
 
-/** From a fresh install to the start of onboarding. Gives the recovery code. */
+export const readRecoveryCode = async (app: Phone) =>
+  (await app.button(/^Copy Recovery code/).getAttribute('aria-label'))!.split(', ')[1]!;
+
+/** Signs up on a fresh install, as far as the identity check. Returns the recovery code. */
 export async function signUp(
   app: Phone,
   { email, handle, password, pin }: ReturnType<typeof newcomer>,
@@ -40,7 +48,7 @@ export async function signUp(
   await app.field('Handle').fill(handle);
   await app.field('Password').fill(password);
   await app.tap('Create account');
-  const shown = await app.button(/^Copy Recovery code/).getAttribute('aria-label');
+  const recoveryCode = await readRecoveryCode(app);
   await app.shot('recovery-code');
   await app.tap('I’ve saved it');
   await app.enterPin(pin);
@@ -48,7 +56,7 @@ export async function signUp(
   await app.shot('choose-pin');
   await app.enterPin(pin);
   await app.see('Verify your identity');
-  return shown!.split(', ')[1]!;
+  return recoveryCode;
 }
 
 /** Answers onboarding's questions and submits them. */
@@ -62,9 +70,15 @@ export async function submitIdentity(
   await app.shot('identity-dob');
   await app.tap('Continue');
   await app.shot('identity-country');
-  await app.page.getByRole('radio', { name: 'United Kingdom' }).click();
+  await app.choose('United Kingdom');
   await app.field('Address').fill('1 Mill Lane\nLeeds LS1 1AA');
   await app.tap('Continue');
+  await takePhotos(app);
+  await app.shot('identity-check');
+  await app.tap('Submit');
+}
+
+export async function takePhotos(app: Phone) {
   for (const photo of ['document', 'selfie']) {
     await app.shot(`identity-${photo}`);
     const [camera] = await Promise.all([
@@ -72,8 +86,8 @@ export async function submitIdentity(
       app.tap('Take photo'),
     ]);
     await camera.setFiles(ANY_PHOTO);
+    await app.button('Retake').waitFor();
+    await app.shot(`identity-${photo}-taken`);
     await app.tap('Continue');
   }
-  await app.shot('identity-check');
-  await app.tap('Submit');
 }

@@ -1,6 +1,12 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { Api, Customer } from './api';
 import type { Phone } from './phone';
+
+export const LANDLORD = {
+  sortCode: '990000',
+  accountNumber: '10000001',
+  name: 'Juniper Lettings Ltd',
+};
 
 interface Payment {
   amount: string;
@@ -8,15 +14,19 @@ interface Payment {
   to: string;
   /** The name on a bank account. */
   name?: string;
+  /** The town of a payee abroad. */
+  town?: string;
 }
 
-/** From Home, as far as the review. */
-export async function review(app: Phone, { amount, to, name }: Payment) {
+/** Fills in a payment from Home, and stops on the review step. */
+export async function review(app: Phone, { amount, to, name, town = 'Springfield' }: Payment) {
   await app.tap('Send');
   await app.field('Amount').fill(amount);
   await app.tap('Continue');
   await app.field('Recipient').fill(to);
   if (name) await app.field('Name on the account').fill(name);
+  if (await app.field('Their town or city').isVisible())
+    await app.field('Their town or city').fill(town);
   await app.tap('Continue');
   await app.field('Reference').waitFor();
 }
@@ -34,9 +44,6 @@ export const twoPeople = (api: Api, balance = '100') =>
     api.customer({ legalName: 'Samira Okafor' }),
   ]);
 
-export const choose = (app: Phone, name: string) =>
-  app.page.getByRole('radio', { name, exact: true }).click();
-
 export const expectFact = (app: Phone, label: string, value: string) =>
   expect(
     app
@@ -44,6 +51,8 @@ export const expectFact = (app: Phone, label: string, value: string) =>
       .locator('..')
       .last(),
   ).toContainText(value);
+
+export const expectInView = (part: Locator) => expect(part.first()).toBeInViewport({ ratio: 1 });
 
 export async function expectReceipt(app: Phone, status: string) {
   await expect(app.button('Done')).toBeVisible();

@@ -1,16 +1,21 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Customer } from './api';
 
+/** The screen of an iPhone SE. */
+export const SMALL_PHONE = { width: 375, height: 667 };
+
 /** One browser tab, driven as its user would. A string names a control exactly. */
-export function phoneOf(page: Page, url: string) {
+export function createPhone(page: Page, url: string) {
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const field = (label: string) =>
     page
       .getByLabel(label, { exact: true })
       .and(page.locator('input, textarea'))
       .filter({ visible: true });
+  const radio = (name: string | RegExp) => page.getByRole('radio', { name, exact: true });
   const text = (words: string | RegExp) => page.getByText(words).filter({ visible: true });
 
   async function enterPin(pin: string) {
@@ -27,10 +32,12 @@ export function phoneOf(page: Page, url: string) {
     page,
     button,
     field,
+    radio,
     text,
     enterPin,
     unlock,
     tap: (name: string | RegExp) => button(name).click(),
+    choose: (name: string | RegExp) => radio(name).click(),
     tab: (name: string) => page.getByRole('tab', { name, exact: true }).click(),
     see: (words: string | RegExp) => expect(text(words).first()).toBeVisible(),
     visit: (path = '') => page.goto(`${url}/app/${path}`),
@@ -55,6 +62,12 @@ export function phoneOf(page: Page, url: string) {
       await field('Password').press('Enter');
     },
 
+    /** Taps a button that saves a file, and returns the file's name and content. */
+    async download(name: string | RegExp, encoding: BufferEncoding = 'utf8') {
+      const [file] = await Promise.all([page.waitForEvent('download'), button(name).click()]);
+      return { name: file.suggestedFilename(), text: await readFile(await file.path(), encoding) };
+    },
+
     /** Saves a picture into the folder that SHOTS names, if it is set. */
     async shot(name: string) {
       if (!process.env.SHOTS) return;
@@ -74,4 +87,4 @@ export function phoneOf(page: Page, url: string) {
   };
 }
 
-export type Phone = ReturnType<typeof phoneOf>;
+export type Phone = ReturnType<typeof createPhone>;

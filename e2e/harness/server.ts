@@ -1,30 +1,25 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { freePort } from '@florin/api/testing/local-postgres';
+import { createInterface } from 'node:readline';
+import { listProgramArguments } from '@florin/api/testing/prepared-program';
 
 interface Options {
-  /** The repository. */
-  root: string;
   apiOnly?: boolean;
   demoData?: boolean;
   settings?: Record<string, string>;
 }
 
 /** The real API serving the app's web build, on an in-memory database unless `settings` name one. */
-export async function startServer({ root, apiOnly = false, demoData = false, settings }: Options) {
-  const port = await freePort();
-  const url = `http://127.0.0.1:${port}`;
+export async function startServer({ apiOnly = false, demoData = false, settings }: Options) {
   const sandboxKey = randomUUID();
   const { DATABASE_URL, PUBLIC_URL, MODE, ...inherited } = process.env;
-  const command = ['apps/api/src/main.ts', 'serve', ...(apiOnly ? ['--api-only'] : [])];
-  const child = spawn(process.execPath, ['--import', 'tsx', ...command], {
-    cwd: root,
+  const command = ['serve', ...(apiOnly ? ['--api-only'] : [])];
+  const child = spawn(process.execPath, [...listProgramArguments(), ...command], {
     env: {
       ...inherited,
       HOST: '127.0.0.1',
-      PORT: String(port),
+      PORT: '0',
       DATA_DIR: 'memory://',
       SANDBOX_KEY: sandboxKey,
       DEMO_DATA: String(demoData),
@@ -37,15 +32,13 @@ export async function startServer({ root, apiOnly = false, demoData = false, set
     stream.on('data', chunk => (output = (output + chunk).slice(-20_000)));
   }
 
-  const isUp = () =>
-    fetch(`${url}/health`).then(
-      reply => reply.ok,
-      () => false,
-    );
-  while (!(await isUp())) {
-    if (child.exitCode !== null) throw new Error(`The API did not start:\n${output}`);
-    await sleep(200);
-  }
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', line => {
+      const address = /(http\S+)\/docs/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    child.once('close', () => reject(new Error(`The API did not start:\n${output}`)));
+  });
 
   return {
     url,

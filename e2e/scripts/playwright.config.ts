@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import tests from '../playwright.config';
 
-/** Scripts that borrow the browser tests' harness, and are no part of the test run. */
+/** Runs the scripts that use the browser tests' harness but are not tests. */
 export default defineConfig({
   ...tests,
   testMatch: ['*.script.ts', '*.bench.ts'],
