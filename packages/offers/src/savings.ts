@@ -70,16 +70,22 @@ export function createSavingsCalculator(terms: SavingsTerms) {
       : balance * rate;
   }
 
-  /** The months from this one until interest is paid, the rate changes or the term ends. */
-  const countLikeMonths = (month: number, months: number) =>
+  /** The interest over a run of months at one month's rates. Monthly interest compounds within it. */
+  function runInterest(balance: number, month: number, length: number) {
+    if (paymentsPerYear === 1) return monthsInterest(balance, month) * length;
+    let earned = 0;
+    for (let paid = 0; paid < length; paid += 1) earned += monthsInterest(balance + earned, month);
+    return earned;
+  }
+
+  /** The last month before the rate changes, the term ends or a new year starts. */
+  const findRunEnd = (month: number, months: number, yearOffset: number) =>
     Math.min(
-      Math.ceil(month / 12) * 12,
+      Math.ceil((month + yearOffset) / 12) * 12 - yearOffset,
       month <= bonusMonths ? bonusMonths : months,
       month <= lastMonth ? lastMonth : months,
       months,
-    ) -
-    month +
-    1;
+    );
 
   return (amount: Pence, months: number, options: ProjectionOptions = {}): SavingsOutcome => {
     const { watch } = options;
@@ -88,6 +94,8 @@ export function createSavingsCalculator(terms: SavingsTerms) {
     const depositMonths = Math.min(months, lastMonth);
     const monthlyDeposit =
       maxMonthlyDeposit && Math.min(maxMonthlyDeposit, Math.floor(amount / depositMonths));
+    // Yearly interest is paid on the account's anniversary. Monthly interest is summed by tax year.
+    const yearOffset = tax && paymentsPerYear === 12 ? tax.monthsElapsed + 1 : 0;
     let balance = monthlyDeposit === undefined ? amount : 0;
     let interest = 0;
     let unpaid = 0;
@@ -95,11 +103,9 @@ export function createSavingsCalculator(terms: SavingsTerms) {
     for (let month = 1; month <= months; month += 1) {
       const isPayingIn = monthlyDeposit && month <= depositMonths;
       if (isPayingIn) balance += monthlyDeposit;
-      // Yearly interest leaves the balance unchanged for months at a time, which take one step.
-      const same =
-        paymentsPerYear === 1 && !isPayingIn && !watch ? countLikeMonths(month, months) : 1;
-      const earned = monthsInterest(balance, month) * same;
-      month += same - 1;
+      const runEnd = isPayingIn || watch ? month : findRunEnd(month, months, yearOffset);
+      const earned = runInterest(balance, month, runEnd - month + 1);
+      month = runEnd;
       interest += earned;
       unpaid += earned;
       // Closing the account at the end of the term also pays the interest that has built up.
