@@ -22,12 +22,14 @@ export class Catalogue {
 
   constructor(
     readonly revision = -1,
-    readonly offers: ReadonlyMap<string, Listing> = new Map(),
+    readonly offers: readonly Listing[] = [],
     readonly partners: ReadonlyMap<string, Partner> = new Map(),
+    private readonly positions = new Map(offers.map(({ id }, position) => [id, position])),
   ) {}
 
   offer(id: string) {
-    return this.offers.get(id.toLowerCase());
+    const position = this.positions.get(id.toLowerCase());
+    return position === undefined ? undefined : this.offers[position];
   }
 
   partner(id: string) {
@@ -65,7 +67,7 @@ export class Catalogue {
   listOpenOffers(day: string, category?: OfferCategory): Listing[] {
     const known = this.#open.get(category);
     if (known?.day === day) return known.listings;
-    const listings = [...this.offers.values()].filter(
+    const listings = this.offers.filter(
       listing =>
         (!category || listing.category === category) &&
         this.getAvailability(listing, day) === 'open',
@@ -77,15 +79,24 @@ export class Catalogue {
   /** A snapshot that also has every change committed since this one's revision. */
   async refresh(db: Db, revision: number): Promise<Catalogue> {
     if (revision <= this.revision) return this;
-    const offers = new Map(this.offers);
-    const changed = inBatches<StoredOffer>(OFFERS_PER_READ, last =>
+    const changed = new Map<string, Listing>();
+    const batches = inBatches<StoredOffer>(OFFERS_PER_READ, last =>
       findOffersChangedSince(db, this.revision, OFFERS_PER_READ, last),
     );
-    for await (const batch of changed)
-      for await (const offer of paced(batch)) offers.set(offer.id, toListing(offer));
+    for await (const batch of batches)
+      for await (const offer of paced(batch)) changed.set(offer.id, toListing(offer));
+    const offers = [...this.offers];
+    for (const [id, listing] of changed) offers[this.positions.get(id) ?? offers.length] = listing;
+    // Offers are never removed, so the index is rebuilt only when one is added.
+    const positions = offers.length === this.offers.length ? this.positions : undefined;
     // Read partners after offers, so that an offer committed meanwhile has its partner loaded.
     const partners = await findPartners(db);
-    return new Catalogue(revision, offers, new Map(partners.map(each => [each.id, each])));
+    return new Catalogue(
+      revision,
+      offers,
+      new Map(partners.map(each => [each.id, each])),
+      positions,
+    );
   }
 }
 

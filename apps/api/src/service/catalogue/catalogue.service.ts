@@ -59,7 +59,7 @@ export const listCatalogue = (
     const catalogue = await readCatalogue(context);
     const reportedIds = reported ? await findReportedIds(context.db) : undefined;
     const matches = createSearchMatcher(q);
-    const listings = [...catalogue.offers.values()]
+    const listings = catalogue.offers
       .filter(
         listing =>
           (!status || listing.fields.status === status) &&
@@ -158,7 +158,7 @@ export const listHistory = ({ db }: Context, offerId: string, { limit, cursor }:
 export async function endExpiredOffers(context: Context) {
   const today = londonDay(context.clock.now());
   const expiredIn = ({ offers }: Catalogue) =>
-    [...offers.values()].filter(
+    offers.filter(
       ({ wasPublished, fields: { status, endsOn } }) =>
         wasPublished && status !== 'ended' && endsOn && endsOn < today,
     );

@@ -33,7 +33,7 @@ export function buildSystemEdit(before: StoredOffer, change: Partial<OfferFields
 
 /** Checks changes to offers, by the same rules for the app's editor and for an imported sheet. */
 export function createOfferEditor(catalogue: Catalogue, today: string) {
-  const byCode = new Map([...catalogue.offers.values()].map(each => [each.fields.code, each]));
+  const byCode = new Map(catalogue.offers.map(each => [each.fields.code, each]));
   const partners = new Map(
     [...catalogue.partners.values()].map(each => [toNameKey(each.name), each]),
   );

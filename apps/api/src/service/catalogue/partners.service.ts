@@ -23,7 +23,7 @@ import { toNameKey, tidyText } from '#lib/tables/text';
 const MAX_PARTNERS = 1000;
 
 const listPartnerOffers = ({ offers }: Catalogue, partnerId: string) =>
-  [...offers.values()].filter(offer => offer.partnerId === partnerId);
+  offers.filter(offer => offer.partnerId === partnerId);
 
 function createPresenter({ offers }: Catalogue) {
   const published = new Map<string, number>();

@@ -13,7 +13,7 @@ import type { Caller } from '#service/auth/sessions.service';
 import { loadCustomerView } from './customer-view';
 import { findOpened, insertView } from './engagement.repository';
 import { buildChart, listNotices } from './offer-view';
-import { findLargerLoan, rankOffers } from './ranking';
+import { rankOffers } from './ranking';
 
 export const listOffers = async (context: Context, caller: Caller, query: OfferQuery) =>
   Result.combine([
@@ -21,7 +21,7 @@ export const listOffers = async (context: Context, caller: Caller, query: OfferQ
     readCursor(query.cursor, ['number', 'number', 'text']),
   ]).asyncMap(async ([customerView, after]) => {
     const open = customerView.catalogue.listOpenOffers(customerView.today, query.category);
-    const { ranked, ...counts } = await rankOffers(open, query, customerView.applicant, {
+    const { ranked, ...summary } = await rankOffers(open, query, customerView.applicant, {
       after,
       count: countRowsToRead(query.limit),
     });
@@ -32,16 +32,7 @@ export const listOffers = async (context: Context, caller: Caller, query: OfferQ
       ({ listing }) => customerView.view(listing),
     );
     const notices = listNotices(page.items, context.config.operator);
-    const largerLoan = await findLargerLoan(open, query, customerView.applicant);
-    const kinds = [...new Set(open.flatMap(({ kind }) => kind ?? []))].sort();
-    return {
-      ...page,
-      ...counts,
-      kinds,
-      largerLoan,
-      notices,
-      asOf: context.clock.now().toISOString(),
-    };
+    return { ...page, ...summary, notices, asOf: context.clock.now().toISOString() };
   });
 
 export async function readOffer(

@@ -3,12 +3,8 @@ import { forEachPaced } from '#lib/concurrency/long-work';
 import { acceptsAmountAndTerm } from '#service/catalogue/limits';
 import { failsNoCriterion, type Applicant } from './criteria';
 import { createSearchMatcher, type Listing } from '#service/catalogue/listing';
-import {
-  SCORE_STEPS,
-  formatLargerLoan,
-  type LargerLoan,
-  type Scenario,
-} from '#service/catalogue/pricing';
+import { SCORE_STEPS, type Scenario } from '#service/catalogue/pricing';
+import { createLargerLoanSearch } from './larger-loan';
 
 /** Offers sort by category first, since scores cannot be compared across categories. */
 export type SortKey = readonly [category: number, score: number, code: string];
@@ -65,6 +61,8 @@ export async function rankOffers(
   const isWanted = createFilter(query);
   let [total, outOfRange] = [0, 0];
   const dealLengths = new Set<number>();
+  const kinds = new Set<NonNullable<Listing['kind']>>();
+  const largerLoans = query.category === 'loan' ? createLargerLoanSearch(applicant) : undefined;
   let candidates: { listing: Listing; sortKey: SortKey }[] = [];
   let cutoff: SortKey | undefined;
   const keepBest = () =>
@@ -72,7 +70,9 @@ export async function rankOffers(
 
   // Only offers that could still reach this page are sorted, so time grows linearly with the list.
   await forEachPaced(listings, listing => {
+    if (listing.kind) kinds.add(listing.kind);
     if (!isWanted(listing)) return;
+    largerLoans?.consider(listing);
     const { category, code, limits } = listing;
     const dealMonths = category === 'mortgage' ? listing.fixedMonths : undefined;
     const isOtherDeal = query.dealMonths !== undefined && query.dealMonths !== dealMonths;
@@ -101,37 +101,7 @@ export async function rankOffers(
     total,
     outOfRange,
     dealLengths: [...dealLengths].sort((a, b) => a - b),
+    kinds: [...kinds].sort(),
+    largerLoan: largerLoans?.finish() ?? null,
   };
-}
-
-/**
- * A larger loan that repays less than the cheapest loan of the amount asked for. Neither may have a
- * criterion that the customer misses.
- */
-export async function findLargerLoan(
-  listings: readonly Listing[],
-  query: OfferQuery,
-  applicant: Applicant,
-) {
-  const { amount, months } = applicant;
-  if (query.category !== 'loan' || !amount || !months) return null;
-  const [scenario, anyAmount] = [
-    { amount, months },
-    { ...applicant, amount: undefined },
-  ];
-  const isWanted = createFilter(query);
-  const loans = listings.filter(loan => isWanted(loan) && failsNoCriterion(loan.limits, anyAmount));
-  let cheapest = Infinity;
-  await forEachPaced(loans, ({ limits, pricing }) => {
-    if (acceptsAmountAndTerm(limits, scenario))
-      cheapest = Math.min(cheapest, pricing.poundsScore(scenario));
-  });
-  if (cheapest === Infinity) return null;
-
-  let best: (LargerLoan & { title: string }) | undefined;
-  await forEachPaced(loans, ({ pricing, fields }) => {
-    const larger = pricing.findLargerLoan?.(scenario, best?.total ?? cheapest);
-    if (larger) best = { ...larger, title: fields.title };
-  });
-  return best ? { ...formatLargerLoan(best, cheapest), title: best.title } : null;
 }

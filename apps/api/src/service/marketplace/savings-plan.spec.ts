@@ -59,7 +59,7 @@ it.each([
 
 it('ignores commission, and the order in which offers are kept', async () => {
   const catalogue = await readCatalogue(market.api.context);
-  const savings = [...catalogue.offers.values()].filter(offer => offer.category === 'savings');
+  const savings = catalogue.offers.filter(offer => offer.category === 'savings');
   // Each offer has a twin with the same terms, so that ties are tested too.
   const offers = savings.flatMap(offer => [
     offer,

@@ -54,9 +54,10 @@ export async function importSheet(
 }
 
 export async function exportSheet(context: Context) {
-  const offers = [...(await readCatalogue(context)).offers.values()].map(
-    ({ fields, revision }) => ({ ...fields, revision }),
-  );
+  const offers = (await readCatalogue(context)).offers.map(({ fields, revision }) => ({
+    ...fields,
+    revision,
+  }));
   return Readable.from(paced(writeSheet(offers.sort((a, b) => (a.code < b.code ? -1 : 1)))), {
     objectMode: false,
   });
