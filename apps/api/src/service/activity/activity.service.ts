@@ -56,13 +56,14 @@ export async function readFilter(
   const findDayStart = (day: string, days = 0) =>
     DateTime.fromISO(day, { zone: zone.value }).plus({ days }).startOf('day').toJSDate();
   const walletId = wallet ? await findWalletId(context, userId, wallet) : ok(undefined);
+  const search = await readSearch(q);
   return walletId.map(id => ({
     userId,
     walletId: id,
     type,
     since: from ? findDayStart(from) : undefined,
     before: to ? findDayStart(to, 1) : undefined,
-    search: readSearch(q),
+    search,
     zone: zone.value,
   }));
 }

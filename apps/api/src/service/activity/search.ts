@@ -1,5 +1,6 @@
 import { KIND_NAMES } from '@florin/contract';
 import { ASSETS, getMinorUnitsPerWhole, readTypedAmount, type Asset } from '@florin/money';
+import { forEachPaced } from '#lib/concurrency/long-work';
 import { cleanSearch, findSearchedId } from '#lib/database/text-search';
 
 export type Kind = keyof typeof KIND_NAMES;
@@ -58,23 +59,23 @@ function readKinds(word: string) {
 }
 
 /** An amount may span several words, such as `40 EUR`. Each of those words then matches it. */
-function readTerms(words: string[]) {
+async function readTerms(words: string[]) {
   const terms = words.map((word): Term => ({ word, amounts: [], kinds: readKinds(word) }));
-  for (let start = 0; start < terms.length; start += 1) {
+  await forEachPaced(terms.keys(), start => {
     const furthest = Math.min(terms.length, start + MAX_WORDS_IN_AMOUNT);
     for (let end = start + 1; end <= furthest; end += 1) {
       const amounts = readAmounts(words.slice(start, end).join(' '));
       for (const term of terms.slice(start, end)) term.amounts.push(...amounts);
     }
-  }
+  });
   return terms;
 }
 
 /** Undefined if there is nothing to look for. */
-export function readSearch(typed?: string): Search | undefined {
+export async function readSearch(typed?: string): Promise<Search | undefined> {
   const text = cleanSearch(typed);
   if (!text) return undefined;
-  const all = readTerms(text.split(/\s+/));
+  const all = await readTerms(text.split(/\s+/));
   const terms = all.filter(term => term.amounts.length + term.kinds.length > 0).slice(0, MAX_TERMS);
   const words = all.filter(term => !terms.includes(term)).map(term => term.word);
   return { id: findSearchedId(text), words, terms };
