@@ -12,21 +12,20 @@ it('runs together what arrives together, within its size', async () => {
   expect(batches).toEqual([[1, 2], [3]]);
 });
 
-it('runs a batch beside another only when enough wait, and strands none', async () => {
+it('runs a batch beside others only if it is full or as large as they are, and strands none', async () => {
   const [batches, finish] = [[], []];
-  const limits = { maxSize: 10, concurrency: 2, minToOverlap: 2 };
-  const echo = batcher(limits, (items: number[]) => {
+  const echo = batcher({ maxSize: 3, concurrency: 5 }, (items: number[]) => {
     batches.push(items);
     return new Promise(resolve => finish.push(() => resolve(items)));
   });
-  const answers = [];
-  for (const item of [1, 2, 3, 4]) {
+  const [items, answers] = [[1, 2, 3, 4, 5, 6, 7, 8, 9], []];
+  for (const item of items) {
     answers.push(echo(item));
     await setImmediate();
   }
-  expect(batches).toEqual([[1], [2, 3]]);
+  expect(batches).toEqual([[1], [2], [3, 4], [5, 6, 7]]);
   while (finish.length > 0) await setImmediate(finish.shift()());
-  expect(await Promise.all(answers)).toEqual([1, 2, 3, 4]);
+  expect(await Promise.all(answers)).toEqual(items);
 });
 
 it('lets one bad item fail alone', async () => {

@@ -3,10 +3,11 @@ import { BUSY, RefusalError } from '#lib/refusal';
 
 interface Limits {
   maxSize: number;
-  /** Batches in flight at once. */
+  /**
+   * Batches in flight at once. Small batches waste round trips, so one starts beside others only if
+   * it is full, or as large as they are together.
+   */
   concurrency?: number;
-  /** How many items must be waiting before a batch starts while another is still running. */
-  minToOverlap?: number;
   /** Past this many waiting, callers are refused at once. */
   maxWaiting?: number;
   /** One batch that stalls, as on a silent connection, gives its place to those behind it. */
@@ -27,11 +28,12 @@ interface Waiter<In, Out> {
  * item cannot fail the others. `run` must be safe to repeat, and return one result for each item.
  */
 export function batcher<In, Out>(
-  { maxSize, concurrency = 1, minToOverlap = 1, maxWaiting = 2000, bypassStalled }: Limits,
+  { maxSize, concurrency = 1, maxWaiting = 2000, bypassStalled }: Limits,
   run: (items: In[]) => Promise<Out[]>,
 ): (item: In) => Promise<Out> {
   const waiting: Waiter<In, Out>[] = [];
   let workers = 0;
+  let itemsInFlight = 0;
   let stalled: Waiter<In, Out>[] | undefined;
 
   /** Returns the error if the database is unreachable, so that the other items can fail at once. */
@@ -53,13 +55,17 @@ export function batcher<In, Out>(
     }
   }
 
-  const shouldStart = (running: number) => waiting.length >= (running === 0 ? 1 : minToOverlap);
+  const shouldStart = () =>
+    waiting.length > 0 &&
+    waiting.length >= Math.min(maxSize, itemsInFlight - (stalled?.length ?? 0));
 
   async function work() {
-    while (shouldStart(workers - 1)) {
+    while (shouldStart()) {
       const batch = waiting.splice(0, maxSize);
       const timer = bypassStalled ? setInterval(bypass, STALLED_MS, batch) : undefined;
+      itemsInFlight += batch.length;
       await settle(batch);
+      itemsInFlight -= batch.length;
       clearInterval(timer);
       if (stalled === batch) return void (stalled = undefined);
     }
@@ -75,7 +81,7 @@ export function batcher<In, Out>(
   }
 
   function addWorker() {
-    if (workers >= concurrency || !shouldStart(workers)) return;
+    if (workers >= concurrency || !shouldStart()) return;
     workers += 1;
     setImmediate(() => void work());
   }

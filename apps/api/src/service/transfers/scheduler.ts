@@ -19,9 +19,8 @@ interface QueueItem {
  * not hold up a whole batch. The blocking queue waits for the locks.
  */
 const getQueues = perContext(context => ({
-  nonBlocking: batcher(
-    { maxSize: 64, concurrency: 3, minToOverlap: 40, bypassStalled: true },
-    (items: QueueItem[]) => runBatch(context, items, { wait: false }),
+  nonBlocking: batcher({ maxSize: 64, concurrency: 3, bypassStalled: true }, (items: QueueItem[]) =>
+    runBatch(context, items, { wait: false }),
   ),
   blocking: batcher({ maxSize: 250 }, (items: QueueItem[]) =>
     runBatch(context, items, { wait: true }),
