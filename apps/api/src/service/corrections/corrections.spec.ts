@@ -229,7 +229,7 @@ describe('the fees earned', () => {
 });
 
 describe('a reimbursement', () => {
-  it('repays what has not come back, and a later return goes to a reviewer', async () => {
+  async function scamPayment() {
     const { ada, debit, endToEndId } = await duePayment();
     const [{ id: transactionId }] = (await succeed(ada.get('/transactions'))).items;
     async function reimburse(amount?: string) {
@@ -238,6 +238,11 @@ describe('a reimbursement', () => {
       );
       return rita.post(`/admin/cases/${id}/reimburse`, { amount, note });
     }
+    return { ada, debit, endToEndId, reimburse };
+  }
+
+  it('repays what has not come back, and a later return goes to a reviewer', async () => {
+    const { ada, debit, endToEndId, reimburse } = await scamPayment();
     expect(await readCode(reimburse())).toBe('wrong_state');
     await sendFiles();
     await book(debit);
@@ -256,14 +261,7 @@ describe('a reimbursement', () => {
   });
 
   it('waits for a return that is in suspense, and then leaves out what was credited', async () => {
-    const { ada, debit, endToEndId } = await duePayment();
-    const [{ id: transactionId }] = (await succeed(ada.get('/transactions'))).items;
-    async function reimburse(amount?: string) {
-      const { id } = await succeed(
-        ada.post('/cases', { kind: 'scam', text: 'A scam', transactionId }),
-      );
-      return rita.post(`/admin/cases/${id}/reimburse`, { amount, note });
-    }
+    const { ada, debit, endToEndId, reimburse } = await scamPayment();
     await sendFiles();
     await book(debit);
     await succeed(decide(omar, await succeed(reimburse('50'))));
