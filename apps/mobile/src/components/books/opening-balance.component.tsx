@@ -8,9 +8,9 @@ import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { ListRow } from '@/components/shared/list-row.component';
 import { Sheet } from '@/components/shared/sheet.component';
-import { TextField } from '@/components/shared/text-field.component';
 import { useOnline } from '@/hooks/useOnline';
 import { showMoney } from '@/locales/numbers';
+import { ReasonField } from './reason-field.component';
 
 /** Explains a difference that dates from before the first statement, and proposes to book it. */
 export function OpeningBalance({
@@ -54,12 +54,7 @@ export function OpeningBalance({
       >
         <View className="gap-4">
           <Callout title={hint} message={t('opening.warning')} />
-          <TextField
-            label={t('corrections.reason')}
-            hint={t('corrections.reasonHint')}
-            value={note}
-            onChangeText={setNote}
-          />
+          <ReasonField value={note} onChangeText={setNote} />
         </View>
       </Sheet>
     </>

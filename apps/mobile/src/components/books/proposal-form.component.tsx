@@ -5,8 +5,8 @@ import { Button } from '@/components/shared/button.component';
 import { Callout } from '@/components/shared/callout.component';
 import { OfflineCallout } from '@/components/shared/query-state.component';
 import { Screen } from '@/components/shared/screen.component';
-import { TextField } from '@/components/shared/text-field.component';
 import { useOnline } from '@/hooks/useOnline';
+import { ReasonField } from './reason-field.component';
 
 interface Props {
   title: string;
@@ -41,12 +41,7 @@ export function ProposalForm({ title, subtitle, mutation, onPropose, children }:
     >
       <View className="gap-4">
         {children}
-        <TextField
-          label={t('corrections.reason')}
-          hint={t('corrections.reasonHint')}
-          value={note}
-          onChangeText={setNote}
-        />
+        <ReasonField value={note} onChangeText={setNote} />
       </View>
     </Screen>
   );
