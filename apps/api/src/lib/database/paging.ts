@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE, type Page } from '@florin/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { Result, ok } from 'neverthrow';
 import { invalidField, type Outcome } from '#lib/refusal';
 
@@ -48,6 +48,15 @@ export function followsPosition(
   const comparison = sql.raw(direction === 'asc' ? '>' : '<');
   return sql<boolean>`(${sql.join(sorted)}) ${comparison} (${sql.join(position)})`;
 }
+
+/** For Kysely's `$call`: sorts a query by these columns, and keeps the rows after the position. */
+export const sortAfterPosition =
+  (columns: readonly string[], direction: 'asc' | 'desc', position?: readonly unknown[]) =>
+  <DB, Table extends keyof DB, Row>(query: SelectQueryBuilder<DB, Table, Row>) =>
+    columns.reduce(
+      (sorted, column) => sorted.orderBy(sql.ref(column), direction),
+      query.where(followsPosition(columns, direction, position)),
+    );
 
 /** How many rows to read for a page: one extra tells whether there is a next. */
 export const countRowsToRead = (limit = DEFAULT_PAGE_SIZE) => limit + 1;

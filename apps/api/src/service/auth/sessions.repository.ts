@@ -1,7 +1,7 @@
 import { PIN_TRIES } from '@florin/contract';
 import { toSqlArray, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
-import { followsPosition } from '#lib/database/paging';
+import { sortAfterPosition } from '#lib/database/paging';
 
 export const insertSession = (tx: Db, session: Insertable<Tables['sessions']>) =>
   tx.insertInto('sessions').values(session).execute();
@@ -75,9 +75,7 @@ export const findOpenSessions = (
     .where('userId', '=', userId)
     .where('locked', '=', false)
     .where('expiresAt', '>', new Date())
-    .where(followsPosition(['startedAt', 'id'], 'desc', before))
-    .orderBy('startedAt', 'desc')
-    .orderBy('id', 'desc')
+    .$call(sortAfterPosition(['startedAt', 'id'], 'desc', before))
     .limit(count)
     .execute();
 

@@ -1,6 +1,6 @@
 import { buildInserts, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
-import { followsPosition } from '#lib/database/paging';
+import { sortAfterPosition } from '#lib/database/paging';
 import { HOUSE_ID } from '#service/ledger/accounts';
 import { END_TO_END_LENGTH, toEndToEndId } from '#service/settlement/rail-ids';
 import { IS_IN_SUSPENSE } from '#service/settlement/suspense';
@@ -55,9 +55,7 @@ export function findCorrections(
   return selectCorrections(db)
     .where('decidedAt', isWaiting ? 'is' : 'is not', null)
     .where(doesNotConcern(reviewerId))
-    .where(followsPosition([time, 'corrections.id'], direction, after))
-    .orderBy(time, direction)
-    .orderBy('corrections.id', direction)
+    .$call(sortAfterPosition([time, 'corrections.id'], direction, after))
     .limit(limit)
     .execute();
 }

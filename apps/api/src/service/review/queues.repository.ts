@@ -1,7 +1,7 @@
 import type { TransferQueueQuery } from '@florin/contract';
 import type { Db } from '@florin/database';
 import { sql } from 'kysely';
-import { followsPosition } from '#lib/database/paging';
+import { followsPosition, sortAfterPosition } from '#lib/database/paging';
 import { IS_IN_REVIEW } from '#service/transfers/status';
 import { LAST_AUTHOR, PAYEE_NAME, selectChecks, selectTransfers } from './cases.repository';
 import { matchSearch } from './queue-search';
@@ -42,9 +42,7 @@ export const findWaitingChecks = (db: Db, { reviewerId, q, from, count }: QueueF
         ids: sql`kyc_checks.id, user_id`,
       }),
     )
-    .where(followsPosition(['submittedAt', 'kycChecks.id'], 'asc', from))
-    .orderBy('submittedAt')
-    .orderBy('kycChecks.id')
+    .$call(sortAfterPosition(['submittedAt', 'kycChecks.id'], 'asc', from))
     .limit(count)
     .execute();
 
@@ -57,9 +55,7 @@ export const findWaitingTransfers = (
     .where(transferMatches(q))
     .where(userId ? sql<boolean>`sender_id = ${userId}` : ALWAYS)
     .where(replied ? REPLIED : ALWAYS)
-    .where(followsPosition(['reviewDueAt', 'transfers.id'], 'asc', from))
-    .orderBy('reviewDueAt')
-    .orderBy('transfers.id')
+    .$call(sortAfterPosition(['reviewDueAt', 'transfers.id'], 'asc', from))
     .limit(count)
     .execute();
 

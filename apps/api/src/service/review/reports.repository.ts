@@ -1,6 +1,6 @@
 import type { Db } from '@florin/database';
 import { sql } from 'kysely';
-import { followsPosition } from '#lib/database/paging';
+import { sortAfterPosition } from '#lib/database/paging';
 import { selectMessageCount } from '#service/conversations/conversations.service';
 import { selectSupportCases } from '#service/support/answers.service';
 import { matchSearch } from './queue-search';
@@ -51,9 +51,7 @@ export function findWaitingReports(db: Db, { reviewerId, q, from, count }: Queue
   let query = selectVisibleReports(db, reviewerId).where('decidedAt', 'is', null);
   if (q) query = query.where(reportMatches(q));
   return query
-    .where(followsPosition(['dueAt', 'supportCases.id'], 'asc', from))
-    .orderBy('dueAt')
-    .orderBy('supportCases.id')
+    .$call(sortAfterPosition(['dueAt', 'supportCases.id'], 'asc', from))
     .limit(count)
     .execute();
 }

@@ -1,7 +1,7 @@
 import type { BankAction } from '@florin/contract';
 import { buildInserts, type Db, type Row, type Tables } from '@florin/database';
 import { sql, type Insertable, type Updateable } from 'kysely';
-import { followsPosition } from '#lib/database/paging';
+import { sortAfterPosition } from '#lib/database/paging';
 import { IS_IN_SUSPENSE } from './suspense';
 
 /** A reviewer never sees an exception about their own money, which may hold a screening match. */
@@ -127,9 +127,7 @@ export function findExceptions(
   const direction = isOpen ? 'asc' : 'desc';
   return withHandles(db, reviewerId)
     .where('resolvedAt', isOpen ? 'is' : 'is not', null)
-    .where(followsPosition([time, 'bankExceptions.id'], direction, after))
-    .orderBy(time, direction)
-    .orderBy('bankExceptions.id', direction)
+    .$call(sortAfterPosition([time, 'bankExceptions.id'], direction, after))
     .limit(limit)
     .execute();
 }

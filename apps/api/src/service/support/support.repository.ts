@@ -1,6 +1,6 @@
 import type { Db, Row, Tables } from '@florin/database';
 import { sql, type Insertable } from 'kysely';
-import { followsPosition } from '#lib/database/paging';
+import { sortAfterPosition } from '#lib/database/paging';
 import { selectLastAuthor } from '#service/conversations/conversations.service';
 
 /** Cases with the transactions that they are about. */
@@ -40,9 +40,7 @@ export function findOwnCases(
   let query = selectSupportCases(db).where('supportCases.userId', '=', userId);
   if (transactionId) query = query.where('transactionId', '=', transactionId);
   return query
-    .where(followsPosition(['supportCases.createdAt', 'supportCases.id'], 'desc', before))
-    .orderBy('supportCases.createdAt', 'desc')
-    .orderBy('supportCases.id', 'desc')
+    .$call(sortAfterPosition(['supportCases.createdAt', 'supportCases.id'], 'desc', before))
     .limit(count)
     .execute();
 }
