@@ -140,6 +140,7 @@ test('money from before the first statement is booked by two reviewers', async (
   await app.expectAccessible();
   await app.tap('Propose');
   await app.see('You proposed this');
+  await expect(app.page.getByText('Receipt ID')).toHaveCount(0);
   await app.shot('books-opening-proposed');
   const [{ id }] = (await api.call(omar, 'GET /admin/corrections')).items.slice(-1);
   await api.call(omar, `POST /admin/corrections/${id}/approve`, {});

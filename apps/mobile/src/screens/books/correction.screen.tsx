@@ -115,7 +115,7 @@ function CorrectionFacts({ correction }: { correction: Correction }) {
           note={describeRecipient(customer)}
         />
       )}
-      {!to && <FactRow label={t('correction.receipt')} value={subjectId} />}
+      {!to && subjectId !== null && <FactRow label={t('correction.receipt')} value={subjectId} />}
       <FactRow
         label={t('correction.proposedBy')}
         value={`@${correction.proposedBy}`}
